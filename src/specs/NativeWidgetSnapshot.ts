@@ -3,8 +3,8 @@ import { type TurboModule, TurboModuleRegistry } from 'react-native';
 export interface Spec extends TurboModule {
   /**
    * Replaces the stored snapshot and redraws every widget. `snapshotJson` is a
-   * serialized `WidgetSnapshot`. Rejects with code `E_SNAPSHOT_WRITE` and keeps
-   * the previous snapshot when the write fails.
+   * serialized `WidgetSnapshot`. Rejects with code `E_SNAPSHOT_WRITE` when the
+   * write fails.
    */
   writeSnapshot(snapshotJson: string): Promise<void>;
 }
