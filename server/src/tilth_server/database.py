@@ -1,21 +1,30 @@
-"""The SQLAlchemy engine and its FastAPI dependency."""
+"""PostgreSQL connection settings and the SQLAlchemy engine."""
 
-from typing import Annotated
+from typing import Any
 
-from fastapi import Depends
-from fastapi.requests import HTTPConnection
-from sqlalchemy import make_url
+from sqlalchemy import URL, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
+CONNECTION_PARAMETERS: dict[str, Any] = {
+    "connect_timeout": 5,
+    "keepalives_idle": 30,
+    "keepalives_interval": 10,
+    "keepalives_count": 3,
+    # Releases the account lock of a worker that lost its network mid-transaction.
+    "options": "-c idle_in_transaction_session_timeout=60s",
+}
 
-def create_database_engine(database_url: str) -> AsyncEngine:
-    url = make_url(database_url).set(drivername="postgresql+psycopg")
-    return create_async_engine(url, pool_pre_ping=True, hide_parameters=True)
+
+def parse_database_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-async def get_engine(connection: HTTPConnection) -> AsyncEngine:
-    engine: AsyncEngine = connection.state.engine
-    return engine
-
-
-EngineDependency = Annotated[AsyncEngine, Depends(get_engine)]
+def create_database_engine(database_url: str, pool_size: int) -> AsyncEngine:
+    return create_async_engine(
+        parse_database_url(database_url),
+        connect_args=CONNECTION_PARAMETERS,
+        pool_size=pool_size,
+        max_overflow=0,
+        pool_pre_ping=True,
+        hide_parameters=True,
+    )

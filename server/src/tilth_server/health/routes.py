@@ -1,27 +1,22 @@
 from typing import Literal
 
-from fastapi import APIRouter, HTTPException, status
-from pydantic import BaseModel
+from fastapi import APIRouter
 from sqlalchemy import select
-from sqlalchemy.exc import OperationalError
 
-from tilth_server.database import EngineDependency
+from tilth_server.context import ContextDependency
+from tilth_server.errors import describe_errors
+from tilth_server.schemas import ApiModel
 
-router = APIRouter()
+router = APIRouter(tags=["health"])
 
 
-class HealthResponse(BaseModel):
+class HealthResponse(ApiModel):
     status: Literal["ok"]
 
 
-@router.get("/health")
-async def get_health(engine: EngineDependency) -> HealthResponse:
+@router.get("/health", responses=describe_errors())
+async def get_health(context: ContextDependency) -> HealthResponse:
     """Return 200 if the database accepts a query, otherwise 503."""
-    try:
-        async with engine.connect() as connection:
-            await connection.execute(select(1))
-    except OperationalError as error:
-        raise HTTPException(
-            status.HTTP_503_SERVICE_UNAVAILABLE, "The database is unreachable."
-        ) from error
+    async with context.engine.connect() as connection:
+        await connection.execute(select(1))
     return HealthResponse(status="ok")

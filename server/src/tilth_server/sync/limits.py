@@ -1,0 +1,9 @@
+"""The size limits of the sync protocol."""
+
+MAX_PUSH_RECORDS = 1000
+MAX_PUSH_BYTES = 2 * 1024 * 1024
+MAX_PAGE_RECORDS = 1000
+MAX_PAGE_BYTES = 2 * 1024 * 1024
+MAX_BODY_BYTES = 32 * 1024
+# JavaScript's Number.MAX_SAFE_INTEGER.
+MAX_UPDATED_AT = 2**53 - 1

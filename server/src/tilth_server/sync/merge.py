@@ -1,0 +1,124 @@
+"""The server's merge rules: last write wins, and deletion is final."""
+
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import delete, text, update
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from tilth_server.models import Account, Record
+from tilth_server.sync.schemas import RecordEnvelope
+
+RECORD_LIST_ADAPTER = TypeAdapter(list[RecordEnvelope])
+
+IS_NEWER = (
+    "(excluded.deleted, excluded.updated_at) > (stored.deleted, stored.updated_at)"
+)
+
+# A pushed version that loses still gives the stored version a new sequence. The
+# device that pushed it then pulls the winner even if its cursor had passed it.
+# An identical version, such as a retry, changes nothing.
+UPSERT_RECORDS = text(f"""
+    INSERT INTO records AS stored
+        (account_id, sequence, kind, id, project_id, updated_at, deleted, body)
+    SELECT :account_id, :base_sequence + ordinality,
+        kind, id, project_id, updated_at, deleted, body
+    FROM ROWS FROM (
+        jsonb_to_recordset(CAST(:records AS jsonb)) AS (
+            kind text, id text, project_id text,
+            updated_at bigint, deleted boolean, body text
+        )
+    ) WITH ORDINALITY
+    ON CONFLICT (account_id, kind, id) DO UPDATE SET
+        sequence = excluded.sequence,
+        project_id =
+            CASE WHEN {IS_NEWER} THEN excluded.project_id ELSE stored.project_id END,
+        updated_at =
+            CASE WHEN {IS_NEWER} THEN excluded.updated_at ELSE stored.updated_at END,
+        deleted = CASE WHEN {IS_NEWER} THEN excluded.deleted ELSE stored.deleted END,
+        body = CASE WHEN {IS_NEWER} THEN excluded.body ELSE stored.body END
+    WHERE (excluded.project_id, excluded.updated_at, excluded.body)
+        IS DISTINCT FROM (stored.project_id, stored.updated_at, stored.body)
+""")
+
+RESEQUENCE_PROJECT_TOMBSTONES = text("""
+    UPDATE records
+    SET sequence = CAST(:base_sequence AS bigint)
+        + array_position(CAST(:project_ids AS text[]), id)
+    WHERE account_id = :account_id AND kind = 'project' AND deleted
+        AND id = ANY(CAST(:project_ids AS text[]))
+    RETURNING id
+""")
+
+
+async def merge_records(
+    connection: AsyncConnection, account_id: UUID, records: list[RecordEnvelope]
+) -> None:
+    """Merge `records` into the account, within the transaction of `connection`."""
+    records = _deduplicate_records(records)
+    parent_ids = list({record.project_id for record in records if record.project_id})
+    base_sequence = await _allocate_sequences(
+        connection, account_id, len(parent_ids) + len(records)
+    )
+
+    # A device that pushes a child of a deleted project may have discarded the
+    # project's tombstone, so its next pull must deliver the tombstone again.
+    previously_deleted_ids = await connection.scalars(
+        RESEQUENCE_PROJECT_TOMBSTONES,
+        {
+            "account_id": account_id,
+            "base_sequence": base_sequence,
+            "project_ids": parent_ids,
+        },
+    )
+    newly_deleted_ids = [
+        record.id for record in records if record.kind == "project" and record.deleted
+    ]
+    deleted_project_ids = {*previously_deleted_ids, *newly_deleted_ids}
+    retained_records = [
+        record for record in records if record.project_id not in deleted_project_ids
+    ]
+
+    await connection.execute(
+        UPSERT_RECORDS,
+        {
+            "account_id": account_id,
+            "base_sequence": base_sequence + len(parent_ids),
+            "records": RECORD_LIST_ADAPTER.dump_json(retained_records).decode(),
+        },
+    )
+    if newly_deleted_ids:
+        await connection.execute(
+            delete(Record).where(
+                Record.account_id == account_id,
+                Record.project_id.in_(newly_deleted_ids),
+            )
+        )
+
+
+def _deduplicate_records(records: list[RecordEnvelope]) -> list[RecordEnvelope]:
+    """Keep the winning version of each record; a repeated key aborts an upsert."""
+    winners: dict[tuple[str, str], RecordEnvelope] = {}
+    for record in records:
+        key = (record.kind, record.id)
+        winner = winners.setdefault(key, record)
+        if (record.deleted, record.updated_at) > (winner.deleted, winner.updated_at):
+            winners[key] = record
+    return list(winners.values())
+
+
+async def _allocate_sequences(
+    connection: AsyncConnection, account_id: UUID, count: int
+) -> int:
+    """Allocate `count` sequence numbers and return the number that precedes them.
+
+    The update locks the account row until commit. Sequences therefore become visible
+    in increasing order, and a cursor cannot pass a row that commits later.
+    """
+    result = await connection.execute(
+        update(Account)
+        .where(Account.id == account_id)
+        .values(last_sequence=Account.last_sequence + count)
+        .returning(Account.last_sequence)
+    )
+    return result.scalar_one() - count
