@@ -109,7 +109,11 @@ def upgrade() -> None:
         postgresql_where=sa.text("project_id IS NOT NULL"),
     )
     op.create_index(
-        "ix_records_sequence", "records", ["account_id", "sequence"], unique=False
+        "ix_records_sequence",
+        "records",
+        ["account_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("sequence > 0"),
     )
 
 

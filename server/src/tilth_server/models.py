@@ -88,7 +88,14 @@ class RateLimitCounter(Base):
 class Record(Base):
     __tablename__ = "records"
     __table_args__ = (
-        Index("ix_records_sequence", "account_id", "sequence"),
+        # The predicate is true of every row and reserves this index for pulls. With
+        # stale statistics, lookups by primary key would scan an account through it.
+        Index(
+            "ix_records_sequence",
+            "account_id",
+            "sequence",
+            postgresql_where=text("sequence > 0"),
+        ),
         Index(
             "ix_records_project_id",
             "project_id",
