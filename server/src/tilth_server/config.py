@@ -3,7 +3,7 @@
 from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
-from pydantic import Field, HttpUrl, PositiveInt, SecretStr, ValidationError
+from pydantic import Field, HttpUrl, NameEmail, PositiveInt, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 Secret = Annotated[SecretStr, Field(min_length=32)]
@@ -44,7 +44,7 @@ class SmtpConfig(EnvironmentConfig):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
-    smtp_sender: str
+    smtp_sender: NameEmail
 
 
 class WeatherConfig(EnvironmentConfig):

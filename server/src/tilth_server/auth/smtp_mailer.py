@@ -2,9 +2,10 @@
 
 import asyncio
 from email.message import EmailMessage
-from email.utils import formatdate, make_msgid
+from email.utils import formataddr, formatdate, make_msgid
 
 import aiosmtplib
+from pydantic import NameEmail
 
 from tilth_server.auth.service import CODE_LIFETIME_MINUTES
 from tilth_server.config import SmtpConfig
@@ -36,13 +37,13 @@ class SmtpMailer:
             raise MailUnavailableError from error
 
 
-def _build_message(sender: str, recipient: str, code: str) -> EmailMessage:
+def _build_message(sender: NameEmail, recipient: str, code: str) -> EmailMessage:
     message = EmailMessage()
-    message["From"] = sender
+    message["From"] = formataddr((sender.name, sender.email))
     message["To"] = recipient
     message["Subject"] = f"{code} is your Tilth sign-in code"
     message["Date"] = formatdate()
-    message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
+    message["Message-ID"] = make_msgid(domain=sender.email.split("@")[-1])
     message.set_content(
         f"Your Tilth sign-in code is {code}.\n\n"
         f"It works once, within {CODE_LIFETIME_MINUTES} minutes.\n"
