@@ -1,0 +1,50 @@
+import type { Method, ValueRange } from '../types/compost';
+
+export interface MethodProfile {
+  temperatureRangeC?: ValueRange;
+  moistureRangePct?: ValueRange;
+  /** Undefined for a method that is never turned. */
+  turnIntervalDays?: number;
+  isTurnOptional?: boolean;
+  typicalDays: number;
+}
+
+export const THERMOPHILIC_RANGE_C: ValueRange = { min: 55, max: 65 };
+export const CURING_MOISTURE_RANGE_PCT: ValueRange = { min: 35, max: 50 };
+export const BOKASHI_FERMENT_DAYS = 14;
+export const BOKASHI_INTEGRATION_DAYS = 14;
+
+export const METHOD_PROFILES: Record<Method, MethodProfile> = {
+  hot: {
+    temperatureRangeC: THERMOPHILIC_RANGE_C,
+    moistureRangePct: { min: 40, max: 60 },
+    turnIntervalDays: 3,
+    typicalDays: 60,
+  },
+  vermi: {
+    temperatureRangeC: { min: 15, max: 25 },
+    moistureRangePct: { min: 60, max: 80 },
+    typicalDays: 120,
+  },
+  bokashi: {
+    typicalDays: BOKASHI_FERMENT_DAYS + BOKASHI_INTEGRATION_DAYS,
+  },
+  cold: {
+    temperatureRangeC: { min: 0, max: 40 },
+    moistureRangePct: { min: 40, max: 60 },
+    turnIntervalDays: 30,
+    isTurnOptional: true,
+    typicalDays: 365,
+  },
+  tumbler: {
+    temperatureRangeC: { min: 40, max: 60 },
+    moistureRangePct: { min: 40, max: 60 },
+    turnIntervalDays: 2,
+    typicalDays: 56,
+  },
+  johnsonSu: {
+    temperatureRangeC: { min: 15, max: 35 },
+    moistureRangePct: { min: 50, max: 65 },
+    typicalDays: 365,
+  },
+};

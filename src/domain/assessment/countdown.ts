@@ -1,0 +1,141 @@
+import {
+  BOKASHI_FERMENT_DAYS,
+  BOKASHI_INTEGRATION_DAYS,
+  METHOD_PROFILES,
+} from '../../data/methodProfiles';
+import type { LocalDate, Timestamp } from '../../types/compost';
+import { formatCount } from '../../utils/formatCount';
+import {
+  addDays,
+  countDaysBetween,
+  countElapsedDays,
+  getDayIndex,
+  getLocalDate,
+} from '../calendar';
+import type { LogSummary } from '../log/logSummary';
+import type { Project } from '../project/project';
+
+interface Deadline {
+  dueDate: LocalDate;
+  /** Zero on `dueDate` and negative after it. */
+  remainingDays: number;
+}
+
+export type Countdown =
+  | ({ kind: 'turn'; isOptional: boolean } & Deadline)
+  | ({ kind: 'ferment'; day: number; totalDays: number } & Deadline)
+  | ({ kind: 'phaseEnd'; day: number; totalDays: number } & Deadline)
+  | { kind: 'curingDay'; day: number }
+  | { kind: 'dayCount'; day: number }
+  | { kind: 'finished'; day: number };
+
+function createDeadline(
+  startDate: LocalDate,
+  durationDays: number,
+  today: LocalDate,
+): Deadline {
+  const dueDate = addDays(startDate, durationDays);
+  return { dueDate, remainingDays: countDaysBetween(today, dueDate) };
+}
+
+function getPhaseCountdown(
+  project: Project,
+  phaseChangedAt: Timestamp,
+  today: LocalDate,
+): Countdown {
+  const startDate = getLocalDate(phaseChangedAt);
+  const day = countElapsedDays(startDate, today);
+  const defaultDays =
+    project.phase === 'soilIntegration' ? BOKASHI_INTEGRATION_DAYS : undefined;
+  const totalDays = project.plannedDays ?? defaultDays;
+  if (totalDays === undefined) {
+    return { kind: 'curingDay', day };
+  }
+  return {
+    kind: 'phaseEnd',
+    day: Math.min(day, totalDays),
+    totalDays,
+    ...createDeadline(startDate, totalDays, today),
+  };
+}
+
+/** Returns the project's age in days. It stops increasing at the harvest. */
+export function countProjectDays(project: Project, today: LocalDate): number {
+  return project.finishedAt === undefined
+    ? countElapsedDays(project.startedAt, today)
+    : getDayIndex(project.startedAt, project.finishedAt);
+}
+
+export function getCountdown(
+  project: Project,
+  summary: LogSummary,
+  today: LocalDate,
+): Countdown {
+  const day = countProjectDays(project, today);
+  if (project.phase === 'finished') {
+    return { kind: 'finished', day };
+  }
+  if (project.phaseChangedAt !== undefined) {
+    return getPhaseCountdown(project, project.phaseChangedAt, today);
+  }
+  if (project.method === 'bokashi') {
+    return {
+      kind: 'ferment',
+      day: Math.min(day + 1, BOKASHI_FERMENT_DAYS),
+      totalDays: BOKASHI_FERMENT_DAYS,
+      ...createDeadline(project.startedAt, BOKASHI_FERMENT_DAYS, today),
+    };
+  }
+  const { turnIntervalDays, isTurnOptional = false } =
+    METHOD_PROFILES[project.method];
+  if (turnIntervalDays === undefined) {
+    return { kind: 'dayCount', day };
+  }
+  const lastTurnDate =
+    summary.lastTurnAt === undefined
+      ? project.startedAt
+      : getLocalDate(summary.lastTurnAt);
+  return {
+    kind: 'turn',
+    isOptional: isTurnOptional,
+    ...createDeadline(lastTurnDate, turnIntervalDays, today),
+  };
+}
+
+export function isCountdownDue(countdown: Countdown): boolean {
+  return 'remainingDays' in countdown && countdown.remainingDays <= 0;
+}
+
+export function formatCountdown(countdown: Countdown): string {
+  switch (countdown.kind) {
+    case 'turn': {
+      const action = countdown.isOptional ? 'Optional turn' : 'Turn';
+      return isCountdownDue(countdown)
+        ? `${action} today`
+        : `${action} in ${formatCount(countdown.remainingDays, 'day')}`;
+    }
+    case 'ferment':
+      return `Ferment day ${countdown.day} of ${countdown.totalDays}`;
+    case 'phaseEnd':
+      return isCountdownDue(countdown)
+        ? 'Ready to harvest'
+        : `Ready in ${formatCount(countdown.remainingDays, 'day')}`;
+    case 'curingDay':
+      return countdown.day === 0
+        ? 'Curing since today'
+        : `Curing for ${formatCount(countdown.day, 'day')}`;
+    case 'dayCount':
+      return `Day ${countdown.day}`;
+    case 'finished':
+      return `Finished in ${formatCount(countdown.day, 'day')}`;
+  }
+}
+
+/** Returns the secondary text of an overdue turn, such as "2 days overdue". */
+export function formatOverdueDays(countdown: Countdown): string | undefined {
+  return countdown.kind === 'turn' &&
+    !countdown.isOptional &&
+    countdown.remainingDays < 0
+    ? `${formatCount(-countdown.remainingDays, 'day')} overdue`
+    : undefined;
+}

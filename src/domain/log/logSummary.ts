@@ -1,0 +1,173 @@
+import { THERMOPHILIC_RANGE_C } from '../../data/methodProfiles';
+import type { Measurement, SqueezeLevel, Timestamp } from '../../types/compost';
+import { HOUR_MS } from '../calendar';
+import { isAbove, isAtLeast } from '../ranges';
+import { getEntryTime, type LogEntry, type Reading } from './logEntry';
+
+/** Increment when a field or its meaning changes: stored summaries are rebuilt. */
+export const LOG_SUMMARY_VERSION = 1;
+
+const RECENT_MEASUREMENT_COUNT = 8;
+const RECENT_MEASUREMENT_SPACING_MS = 6 * HOUR_MS;
+const REHEAT_RISE_C = 10;
+const REHEAT_THRESHOLD_C = 45;
+
+/**
+ * Everything that the rules need from a project's log, in constant space. It
+ * is stored beside the log, so that launch does not read any history.
+ */
+export interface LogSummary {
+  /** The phase change that `phaseBaseline` and `reheatStartedAt` refer to. */
+  phaseChangedAt?: Timestamp;
+  readingCount: number;
+  turnCount: number;
+  photoCount: number;
+  photoByteCount: number;
+  firstEntryAt?: Timestamp;
+  lastEntryAt?: Timestamp;
+  lastReadingAt?: Timestamp;
+  lastTurnAt?: Timestamp;
+  /** Oldest first. The last element is always the latest measurement. */
+  recentTemperatures: Measurement[];
+  recentMoistures: Measurement[];
+  /** Present if the latest moisture came from a squeeze test. */
+  latestSqueezeLevel?: SqueezeLevel;
+  /** The earliest occurrence of the maximum temperature. */
+  peakTemperature?: Measurement;
+  /** When the temperature last fell out of the thermophilic range. */
+  cooledAt?: Timestamp;
+  firstTurnAfterCoolingAt?: Timestamp;
+  /** The first temperature at or after `phaseChangedAt`. */
+  phaseBaseline?: Measurement;
+  /** The first reading of the reheat episode in progress. */
+  reheatStartedAt?: Timestamp;
+}
+
+/** `entries` must be sorted with `compareEntries`. */
+export function summarizeLog(
+  entries: readonly LogEntry[],
+  phaseChangedAt?: Timestamp,
+): LogSummary {
+  const emptySummary: LogSummary = {
+    phaseChangedAt,
+    readingCount: 0,
+    turnCount: 0,
+    photoCount: 0,
+    photoByteCount: 0,
+    recentTemperatures: [],
+    recentMoistures: [],
+  };
+  return extendSummary(emptySummary, entries);
+}
+
+/** `entries` must be sorted, and later than `previous.lastEntryAt`. */
+export function extendSummary(
+  previous: LogSummary,
+  entries: readonly LogEntry[],
+): LogSummary {
+  const summary: LogSummary = {
+    ...previous,
+    recentTemperatures: [...previous.recentTemperatures],
+    recentMoistures: [...previous.recentMoistures],
+  };
+  for (const entry of entries) {
+    summary.lastEntryAt = getEntryTime(entry);
+    summary.firstEntryAt ??= summary.lastEntryAt;
+    switch (entry.kind) {
+      case 'reading':
+        applyReading(summary, entry);
+        break;
+      case 'turn':
+        applyTurn(summary, entry.turnedAt);
+        break;
+      case 'photo':
+        summary.photoCount += 1;
+        summary.photoByteCount += entry.byteCount;
+        break;
+    }
+  }
+  return summary;
+}
+
+function applyReading(summary: LogSummary, reading: Reading): void {
+  const { takenAt, tempC, moisturePct } = reading;
+  summary.readingCount += 1;
+  summary.lastReadingAt = takenAt;
+  if (tempC !== undefined) {
+    const temperature = { takenAt, value: tempC };
+    appendMeasurement(summary.recentTemperatures, temperature);
+    trackPeakAndCooling(summary, temperature);
+    trackReheat(summary, temperature);
+  }
+  if (moisturePct !== undefined) {
+    appendMeasurement(summary.recentMoistures, { takenAt, value: moisturePct });
+    summary.latestSqueezeLevel = reading.squeezeLevel;
+  }
+}
+
+function applyTurn(summary: LogSummary, turnedAt: Timestamp): void {
+  summary.turnCount += 1;
+  summary.lastTurnAt = turnedAt;
+  if (summary.cooledAt !== undefined) {
+    summary.firstTurnAfterCoolingAt ??= turnedAt;
+  }
+}
+
+/** Thins dense input, so that a logger's `recent` values still span days. */
+function appendMeasurement(
+  recent: Measurement[],
+  measurement: Measurement,
+): void {
+  const last = recent[recent.length - 1];
+  const secondLast = recent[recent.length - 2];
+  if (
+    last &&
+    secondLast &&
+    last.takenAt - secondLast.takenAt < RECENT_MEASUREMENT_SPACING_MS
+  ) {
+    recent.pop();
+  }
+  recent.push(measurement);
+  if (recent.length > RECENT_MEASUREMENT_COUNT) {
+    recent.shift();
+  }
+}
+
+function trackPeakAndCooling(
+  summary: LogSummary,
+  temperature: Measurement,
+): void {
+  if (
+    !summary.peakTemperature ||
+    isAbove(temperature.value, summary.peakTemperature.value)
+  ) {
+    summary.peakTemperature = temperature;
+  }
+  if (isAtLeast(temperature.value, THERMOPHILIC_RANGE_C.min)) {
+    summary.cooledAt = undefined;
+    summary.firstTurnAfterCoolingAt = undefined;
+  } else if (
+    isAtLeast(summary.peakTemperature.value, THERMOPHILIC_RANGE_C.min)
+  ) {
+    summary.cooledAt ??= temperature.takenAt;
+  }
+}
+
+function trackReheat(summary: LogSummary, temperature: Measurement): void {
+  if (
+    summary.phaseChangedAt === undefined ||
+    temperature.takenAt < summary.phaseChangedAt
+  ) {
+    return;
+  }
+  summary.phaseBaseline ??= temperature;
+  const riseC = temperature.value - summary.phaseBaseline.value;
+  if (
+    isAtLeast(riseC, REHEAT_RISE_C) ||
+    isAbove(temperature.value, REHEAT_THRESHOLD_C)
+  ) {
+    summary.reheatStartedAt ??= temperature.takenAt;
+  } else {
+    summary.reheatStartedAt = undefined;
+  }
+}

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+/** Each setting is one record, whose id is the setting's name. */
+export const settingBodySchema = z.object({ value: z.unknown() });
+
+export const settingsSchema = z.object({
+  temperatureUnit: z.enum(['C', 'F']),
+  unitSystem: z.enum(['metric', 'us']),
+  appearance: z.enum(['system', 'light', 'dark']),
+  textSize: z.enum(['standard', 'large', 'largest']),
+  pinnedProjectId: z.string().nullable(),
+  reminderHour: z.int().min(0).max(23),
+  isTurnReminderOn: z.boolean(),
+  isReadingReminderOn: z.boolean(),
+  isFermentEndReminderOn: z.boolean(),
+  isReheatReminderOn: z.boolean(),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+export type SettingName = keyof Settings;
+
+/** The unit settings are absent, because they default from the locale. */
+export const DEFAULT_SETTINGS: Omit<
+  Settings,
+  'temperatureUnit' | 'unitSystem'
+> = {
+  appearance: 'system',
+  textSize: 'standard',
+  pinnedProjectId: null,
+  reminderHour: 9,
+  isTurnReminderOn: true,
+  isReadingReminderOn: true,
+  isFermentEndReminderOn: true,
+  isReheatReminderOn: true,
+};
