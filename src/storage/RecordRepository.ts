@@ -1,0 +1,162 @@
+import { UserFacingError } from '../domain/errors';
+import type { LogEntry } from '../domain/log/logEntry';
+import { SerialQueue } from '../utils/SerialQueue';
+import { checkFormatVersion } from './formatVersion';
+import type { JsonStorage } from './JsonStorage';
+import { convertToLog } from './partitions/convertToLog';
+import { PartitionCache } from './partitions/PartitionCache';
+import type { PartitionHeader } from './partitions/partitionHeader';
+import { PartitionStorage } from './partitions/PartitionStorage';
+import { CATALOG_PARTITION_ID, type StoredRecord } from './storedRecord';
+import {
+  type DeletedProject,
+  type RecordWrite,
+  type WriteResolver,
+  WriteTransaction,
+} from './WriteTransaction';
+
+export interface RepositoryChange {
+  /** After `erase`, no record remains. */
+  origin: 'load' | 'local' | 'sync' | 'erase';
+  records: StoredRecord[];
+  /** The children of these projects were removed without tombstones. */
+  deletedProjects: DeletedProject[];
+  headers: Map<string, PartitionHeader>;
+}
+
+type ChangeListener = (change: RepositoryChange) => void;
+
+/**
+ * The device's record database. Operations run one at a time, and listeners
+ * are told of a change only after it is stored.
+ */
+export class RecordRepository {
+  private readonly queue = new SerialQueue();
+  private readonly listeners = new Set<ChangeListener>();
+  private readonly partitionStorage: PartitionStorage;
+  private cache: PartitionCache;
+
+  constructor(private readonly storage: JsonStorage) {
+    this.partitionStorage = new PartitionStorage(storage);
+    this.cache = new PartitionCache(this.partitionStorage);
+  }
+
+  /** The headers of the catalog and of each project's log, by partition id. */
+  get headers(): ReadonlyMap<string, PartitionHeader> {
+    return this.cache.storedHeaders;
+  }
+
+  /** Returns an unsubscriber. */
+  subscribeToChanges(listener: ChangeListener): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Loads the catalog and each project's header, but no log pages. */
+  openDatabase(): Promise<void> {
+    return this.runOperation(async () => {
+      await checkFormatVersion(this.storage);
+      const catalog = await this.cache.loadPartition(CATALOG_PARTITION_ID);
+      const records = catalog.listRecords();
+      const listProjectIds = (deleted: boolean): string[] =>
+        records
+          .filter(
+            (record) => record.kind === 'project' && record.deleted === deleted,
+          )
+          .map((record) => record.id);
+      await this.cache.loadHeaders(listProjectIds(false));
+      await this.removeDeletedLogs(listProjectIds(true));
+      this.emitChange('load', records);
+    });
+  }
+
+  /** Returns every record of a partition, including tombstones. */
+  loadRecords(partitionId: string): Promise<StoredRecord[]> {
+    return this.runOperation(async () => {
+      const partition = await this.cache.loadPartition(partitionId);
+      // Loading a damaged page changes the header.
+      this.emitChange('load');
+      return partition.listRecords();
+    });
+  }
+
+  /** Returns a project's log entries, oldest first. */
+  async loadLog(projectId: string): Promise<LogEntry[]> {
+    return convertToLog(await this.loadRecords(projectId));
+  }
+
+  /**
+   * Resolves each write against the stored record, and stores all results
+   * atomically. `writes` must not refer to one record twice. A write to a
+   * deleted project fails if `origin` is local, and is ignored otherwise.
+   */
+  writeRecords<Write extends RecordWrite>(
+    origin: 'local' | 'sync',
+    writes: readonly Write[],
+    resolveWrite: WriteResolver<Write>,
+  ): Promise<void> {
+    return this.runOperation(async () => {
+      const catalog = await this.cache.loadPartition(CATALOG_PARTITION_ID);
+      const transaction = new WriteTransaction(
+        this.cache,
+        catalog,
+        resolveWrite,
+      );
+      await transaction.applyWrites(writes);
+      if (origin === 'local' && transaction.droppedWriteCount > 0) {
+        throw new UserFacingError('This batch has been deleted.');
+      }
+      await transaction.commitChanges();
+      const { writtenRecords, deletedProjects } = transaction;
+      await this.removeDeletedLogs(
+        deletedProjects.map((project) => project.projectId),
+      );
+      this.emitChange(origin, writtenRecords, deletedProjects);
+    });
+  }
+
+  /** Removes every record and quarantined value, leaving no tombstones. */
+  eraseAllRecords(): Promise<void> {
+    return this.runOperation(async () => {
+      await this.partitionStorage.removeCatalogHeader();
+      this.cache = new PartitionCache(this.partitionStorage);
+      this.emitChange('erase');
+      await this.partitionStorage.removeAllPartitions();
+    });
+  }
+
+  private async removeDeletedLogs(projectIds: string[]): Promise<void> {
+    try {
+      await this.cache.removePartitions(projectIds);
+    } catch {
+      // The tombstones already hide these logs, and each launch retries.
+    }
+  }
+
+  private runOperation<Result>(
+    operation: () => Promise<Result>,
+  ): Promise<Result> {
+    return this.queue.runTask(async () => {
+      try {
+        return await operation();
+      } catch (error) {
+        this.cache.discardPartitions();
+        throw error;
+      } finally {
+        this.cache.evictExcessPartitions();
+      }
+    });
+  }
+
+  private emitChange(
+    origin: RepositoryChange['origin'],
+    records: StoredRecord[] = [],
+    deletedProjects: DeletedProject[] = [],
+  ): void {
+    const headers = this.cache.takeUpdatedHeaders();
+    if (origin === 'erase' || records.length > 0 || headers.size > 0) {
+      const change = { origin, records, deletedProjects, headers };
+      this.listeners.forEach((listener) => listener(change));
+    }
+  }
+}

@@ -1,0 +1,182 @@
+import { group } from 'd3-array';
+import { getEntryTime } from '../domain/log/logEntry';
+import { extendSummary, summarizeLog } from '../domain/log/logSummary';
+import { convertToLog } from './partitions/convertToLog';
+import type { Partition } from './partitions/Partition';
+import type { PartitionCache } from './partitions/PartitionCache';
+import {
+  CATALOG_PARTITION_ID,
+  convertToEntity,
+  getPartitionId,
+  type RecordReference,
+  type StoredRecord,
+} from './storedRecord';
+
+export interface RecordWrite extends RecordReference {
+  /** The id was just generated, so the log need not be searched for it. */
+  isNew?: boolean;
+}
+
+/** Returns the record to store, or undefined to leave `existing` unchanged. */
+export type WriteResolver<Write> = (
+  write: Write,
+  existing: StoredRecord | undefined,
+) => StoredRecord | undefined;
+
+export interface DeletedProject {
+  projectId: string;
+  name?: string;
+  /** How many of its records held changes that the server had not accepted. */
+  unsyncedRecordCount: number;
+}
+
+/** Applies a list of writes in memory, then commits them atomically. */
+export class WriteTransaction<Write extends RecordWrite> {
+  readonly writtenRecords: StoredRecord[] = [];
+  readonly deletedProjects: DeletedProject[] = [];
+  /** Writes that were ignored because their project is deleted. */
+  droppedWriteCount = 0;
+  private readonly changedLogs: Partition[] = [];
+
+  constructor(
+    private readonly cache: PartitionCache,
+    private readonly catalog: Partition,
+    private readonly resolveWrite: WriteResolver<Write>,
+  ) {}
+
+  async applyWrites(writes: readonly Write[]): Promise<void> {
+    const writesByPartition = group(writes, getPartitionId);
+    const catalogWrites = writesByPartition.get(CATALOG_PARTITION_ID) ?? [];
+    writesByPartition.delete(CATALOG_PARTITION_ID);
+
+    // The catalog is first, because a deletion or phase change affects a log.
+    for (const write of catalogWrites) {
+      await this.applyCatalogWrite(write);
+      const affectsLog = write.kind === 'project' || write.kind === 'phase';
+      if (affectsLog && !writesByPartition.has(write.id)) {
+        writesByPartition.set(write.id, []);
+      }
+    }
+    for (const [projectId, logWrites] of writesByPartition) {
+      if (this.isProjectDeleted(projectId)) {
+        this.droppedWriteCount += logWrites.length;
+      } else {
+        await this.applyLogWrites(projectId, logWrites);
+      }
+    }
+  }
+
+  async commitChanges(): Promise<void> {
+    const partitions = this.catalog.isDirty
+      ? [this.catalog, ...this.changedLogs]
+      : this.changedLogs;
+    if (partitions.length > 0) {
+      await this.cache.commitPartitions(partitions);
+    }
+  }
+
+  private async applyCatalogWrite(write: Write): Promise<void> {
+    if (
+      write.projectId !== undefined &&
+      this.isProjectDeleted(write.projectId)
+    ) {
+      this.droppedWriteCount += 1;
+      return;
+    }
+    const existing = this.catalog.findRecord(write);
+    const record = this.resolveWrite(write, existing);
+    if (!record) {
+      return;
+    }
+    if (record.kind === 'project' && record.deleted && !existing?.deleted) {
+      await this.removeProjectChildren(record.id, existing);
+    }
+    this.catalog.putRecord(record);
+    this.writtenRecords.push(record);
+  }
+
+  private async removeProjectChildren(
+    projectId: string,
+    project: StoredRecord | undefined,
+  ): Promise<void> {
+    const { outbox } = (await this.cache.openPartition(projectId)).header;
+    const children = this.catalog
+      .listRecords()
+      .filter((record) => record.projectId === projectId);
+    children.forEach((child) => this.catalog.removeRecord(child));
+    const unsyncedRecords = [project, ...children].filter(
+      (record) => record && record.syncState !== 'synced',
+    );
+    this.deletedProjects.push({
+      projectId,
+      name: convertToEntity<'project'>(project)?.name,
+      unsyncedRecordCount:
+        unsyncedRecords.length + outbox.pendingCount + outbox.failedCount,
+    });
+  }
+
+  private async applyLogWrites(
+    projectId: string,
+    writes: Write[],
+  ): Promise<void> {
+    const log = await this.cache.openPartition(projectId);
+    if (writes.length > 0) {
+      await this.cache.loadPages(
+        log,
+        writes.every((write) => write.isNew) ? 'last' : 'all',
+      );
+    }
+
+    const records: StoredRecord[] = [];
+    const insertedRecords: StoredRecord[] = [];
+    let hasEditedBody = false;
+    for (const write of writes) {
+      const existing = log.findRecord(write);
+      const record = this.resolveWrite(write, existing);
+      if (record) {
+        records.push(record);
+        if (existing) {
+          hasEditedBody ||= record.body !== existing.body;
+        } else {
+          insertedRecords.push(record);
+        }
+      }
+    }
+
+    // Entries that follow the whole log extend its summary. Any other change
+    // of content requires the summary to be computed from every page.
+    const { summary } = log.header;
+    const phaseChangedAt = await this.cache.getPhaseChangeTime(projectId);
+    const newEntries = convertToLog(insertedRecords);
+    const isBackdated =
+      newEntries[0] !== undefined &&
+      getEntryTime(newEntries[0]) <= (summary.lastEntryAt ?? -1);
+    const needsFullSummary =
+      hasEditedBody || isBackdated || phaseChangedAt !== summary.phaseChangedAt;
+    if (needsFullSummary) {
+      await this.cache.loadPages(log, 'all');
+    }
+    for (const record of records) {
+      log.putRecord(record);
+      this.writtenRecords.push(record);
+    }
+    if (needsFullSummary) {
+      log.header.summary = summarizeLog(
+        convertToLog(log.listRecords()),
+        phaseChangedAt,
+      );
+    } else if (newEntries.length > 0) {
+      log.header.summary = extendSummary(summary, newEntries);
+    }
+    if (needsFullSummary || log.isDirty) {
+      this.changedLogs.push(log);
+    }
+  }
+
+  private isProjectDeleted(projectId: string): boolean {
+    return (
+      this.catalog.findRecord({ kind: 'project', id: projectId })?.deleted ??
+      false
+    );
+  }
+}

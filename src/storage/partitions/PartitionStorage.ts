@@ -1,0 +1,137 @@
+import { range } from 'd3-array';
+import { splitIntoChunks } from '../../utils/splitIntoChunks';
+import {
+  type JsonStorage,
+  MAX_KEYS_PER_CALL,
+  QUARANTINE_PREFIX,
+} from '../JsonStorage';
+import { CATALOG_PARTITION_ID, type StoredRecord } from '../storedRecord';
+import { createEmptyHeader, type PartitionHeader } from './partitionHeader';
+
+const HEADER_PREFIX = 'header/';
+const PAGE_PREFIX = 'page/';
+
+export interface PartitionWrite {
+  partitionId: string;
+  header: PartitionHeader;
+  /** The page count of the header that is being replaced. */
+  storedPageCount: number;
+  pageTexts: Map<number, string>;
+}
+
+function getPageKey(partitionId: string, pageIndex: number): string {
+  return `${PAGE_PREFIX}${partitionId}/${pageIndex}`;
+}
+
+// Bodies were validated before they were stored. These structural checks
+// detect damage at a fraction of the cost of parsing each record with zod.
+
+function isHeader(value: unknown): value is PartitionHeader {
+  const header = value as Partial<PartitionHeader> | null | undefined;
+  return (
+    Number.isInteger(header?.pageCount) &&
+    Number.isInteger(header?.outbox?.pendingCount) &&
+    Number.isInteger(header?.summary?.readingCount)
+  );
+}
+
+function isPage(value: unknown): value is StoredRecord[] {
+  return (
+    Array.isArray(value) &&
+    value.every(
+      (record: Partial<StoredRecord> | null) =>
+        typeof record?.kind === 'string' &&
+        typeof record.id === 'string' &&
+        typeof record.body === 'object',
+    )
+  );
+}
+
+/** Maps partition headers and pages to storage keys. */
+export class PartitionStorage {
+  constructor(private readonly storage: JsonStorage) {}
+
+  /**
+   * Omits partitions that do not exist. An unreadable header is replaced by
+   * one with `summaryVersion` 0, which makes the caller rebuild it.
+   */
+  async readHeaders(
+    partitionIds: string[],
+  ): Promise<Map<string, PartitionHeader>> {
+    const keys = partitionIds.map((id) => HEADER_PREFIX + id);
+    const results = await this.storage.readValues(keys, isHeader);
+    const headers = new Map<string, PartitionHeader>();
+    for (const [index, partitionId] of partitionIds.entries()) {
+      const result = results[index];
+      if (result?.status === 'found') {
+        headers.set(partitionId, result.value);
+      } else if (result?.status === 'unreadable') {
+        const pageKeys = await this.storage.listKeys(
+          `${PAGE_PREFIX}${partitionId}/`,
+        );
+        headers.set(partitionId, {
+          ...createEmptyHeader(),
+          pageCount: pageKeys.length,
+          summaryVersion: 0,
+        });
+      }
+    }
+    return headers;
+  }
+
+  /** Returns undefined in place of each missing or unreadable page. */
+  async readPages(
+    partitionId: string,
+    pageIndexes: number[],
+  ): Promise<(StoredRecord[] | undefined)[]> {
+    const keys = pageIndexes.map((index) => getPageKey(partitionId, index));
+    const results = await this.storage.readValues(keys, isPage);
+    return results.map((result) =>
+      result.status === 'found' ? result.value : undefined,
+    );
+  }
+
+  /** Makes all of `writes` visible, or none of them. */
+  async writePartitions(writes: PartitionWrite[]): Promise<void> {
+    const newPages: [string, string][] = [];
+    const visibleEntries: [string, string][] = [];
+    for (const { partitionId, header, storedPageCount, pageTexts } of writes) {
+      visibleEntries.push([
+        HEADER_PREFIX + partitionId,
+        JSON.stringify(header),
+      ]);
+      for (const [pageIndex, text] of pageTexts) {
+        const target = pageIndex < storedPageCount ? visibleEntries : newPages;
+        target.push([getPageKey(partitionId, pageIndex), text]);
+      }
+    }
+    if (newPages.length + visibleEntries.length <= MAX_KEYS_PER_CALL) {
+      return this.storage.writeTexts([...newPages, ...visibleEntries]);
+    }
+    // No stored header counts the new pages yet, so they can be written in
+    // separate calls without a reader seeing a partial result.
+    for (const chunk of splitIntoChunks(newPages, MAX_KEYS_PER_CALL)) {
+      await this.storage.writeTexts(chunk);
+    }
+    return this.storage.writeTexts(visibleEntries);
+  }
+
+  /** Removes the header last, so that an interrupted removal is found again. */
+  removePartition(partitionId: string, pageCount: number): Promise<void> {
+    const pageKeys = range(pageCount).map((index) =>
+      getPageKey(partitionId, index),
+    );
+    return this.storage.removeKeys([...pageKeys, HEADER_PREFIX + partitionId]);
+  }
+
+  /** Hides every project in one step, because logs are found by the catalog. */
+  removeCatalogHeader(): Promise<void> {
+    return this.storage.removeKeys([HEADER_PREFIX + CATALOG_PARTITION_ID]);
+  }
+
+  async removeAllPartitions(): Promise<void> {
+    for (const prefix of [HEADER_PREFIX, PAGE_PREFIX, QUARANTINE_PREFIX]) {
+      await this.storage.removeKeys(await this.storage.listKeys(prefix));
+    }
+  }
+}

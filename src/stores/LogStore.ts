@@ -1,0 +1,94 @@
+import { UserFacingError } from '../domain/errors';
+import type { LogEntry } from '../domain/log/logEntry';
+import { canLogTurn } from '../domain/project/project';
+import type { LogKind, RecordBody } from '../domain/records/recordKinds';
+import type { Clock } from '../services/Clock';
+import type { RecordRepository } from '../storage/RecordRepository';
+import {
+  buildDeletion,
+  buildInsert,
+  buildUpsert,
+  type RecordEdit,
+  type RecordWriter,
+} from '../storage/RecordWriter';
+import type { UndoAction } from './FeedbackStore';
+import { ProjectLog } from './ProjectLog';
+import type { ProjectStore } from './ProjectStore';
+
+/** Reads and changes the log entries of projects. */
+export class LogStore {
+  private readonly logsByProjectId = new Map<string, ProjectLog>();
+
+  constructor(
+    private readonly projects: ProjectStore,
+    private readonly repository: RecordRepository,
+    private readonly writer: RecordWriter,
+    private readonly clock: Clock,
+  ) {}
+
+  getLog(projectId: string): ProjectLog {
+    let log = this.logsByProjectId.get(projectId);
+    if (!log) {
+      log = new ProjectLog(projectId, this.repository);
+      this.logsByProjectId.set(projectId, log);
+    }
+    return log;
+  }
+
+  /** With `isTurned`, also logs a turn at the time of the reading. */
+  async addReading(
+    projectId: string,
+    reading: RecordBody<'reading'>,
+    isTurned = false,
+  ): Promise<UndoAction> {
+    const inserts = [buildInsert('reading', reading, projectId)];
+    if (isTurned) {
+      inserts.push(
+        this.buildTurnInsert(projectId, { turnedAt: reading.takenAt }),
+      );
+    }
+    return this.insertEntries(projectId, inserts);
+  }
+
+  async addTurn(
+    projectId: string,
+    turn: RecordBody<'turn'> = { turnedAt: this.clock.getCurrentTime() },
+  ): Promise<UndoAction> {
+    return this.insertEntries(projectId, [
+      this.buildTurnInsert(projectId, turn),
+    ]);
+  }
+
+  /** Stores `inserts` atomically. The returned action deletes them again. */
+  async insertEntries(
+    projectId: string,
+    inserts: RecordEdit[],
+  ): Promise<UndoAction> {
+    this.projects.getUnfinishedProject(projectId);
+    await this.writer.saveEdits(inserts);
+    return () => this.writer.saveEdits(inserts.map(buildDeletion));
+  }
+
+  async updateEntry<Kind extends LogKind>(
+    entry: { kind: Kind; id: string; projectId: string },
+    fields: Partial<RecordBody<Kind>>,
+  ): Promise<void> {
+    this.projects.getUnfinishedProject(entry.projectId);
+    await this.writer.saveEdits([buildUpsert(entry, fields)]);
+  }
+
+  async deleteEntry(entry: LogEntry): Promise<void> {
+    this.projects.getUnfinishedProject(entry.projectId);
+    await this.writer.saveEdits([buildDeletion(entry)]);
+  }
+
+  private buildTurnInsert(
+    projectId: string,
+    turn: RecordBody<'turn'>,
+  ): RecordEdit {
+    if (!canLogTurn(this.projects.getProject(projectId))) {
+      throw new UserFacingError('This batch doesn’t get turned.');
+    }
+    return buildInsert('turn', turn, projectId);
+  }
+}

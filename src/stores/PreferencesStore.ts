@@ -1,0 +1,59 @@
+import { compareShallow, computed, makeObservable } from 'mobx';
+import type { DisplayFormat } from '../domain/format/displayFormat';
+import {
+  DEFAULT_SETTINGS,
+  type SettingName,
+  type Settings,
+  settingsSchema,
+} from '../domain/records/settingSchemas';
+import {
+  buildUpsert,
+  type RecordEdit,
+  type RecordWriter,
+} from '../storage/RecordWriter';
+import type { CatalogStore } from './CatalogStore';
+
+export function buildSettingEdit<Name extends SettingName>(
+  name: Name,
+  value: Settings[Name],
+): RecordEdit {
+  return buildUpsert({ kind: 'setting', id: name }, { value });
+}
+
+export class PreferencesStore {
+  constructor(
+    private readonly catalog: CatalogStore,
+    private readonly writer: RecordWriter,
+    private readonly localeFormat: DisplayFormat,
+  ) {
+    makeObservable(this, {
+      settings: computed({ equals: compareShallow, keepAlive: true }),
+      format: computed({ equals: compareShallow, keepAlive: true }),
+    });
+  }
+
+  /** A stored value that this version does not support reads as the default. */
+  get settings(): Settings {
+    const { temperatureUnit, unitSystem } = this.localeFormat;
+    const settings = { ...DEFAULT_SETTINGS, temperatureUnit, unitSystem };
+    for (const [name, schema] of Object.entries(settingsSchema.shape)) {
+      const stored = this.catalog.findEntity('setting', name);
+      if (stored && schema.safeParse(stored.value).success) {
+        Object.assign(settings, { [name]: stored.value });
+      }
+    }
+    return settings;
+  }
+
+  get format(): DisplayFormat {
+    const { temperatureUnit, unitSystem } = this.settings;
+    return { ...this.localeFormat, temperatureUnit, unitSystem };
+  }
+
+  saveSetting<Name extends SettingName>(
+    name: Name,
+    value: Settings[Name],
+  ): Promise<void> {
+    return this.writer.saveEdits([buildSettingEdit(name, value)]);
+  }
+}

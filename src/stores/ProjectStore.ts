@@ -1,0 +1,148 @@
+import { computed, type IComputedValue, makeObservable } from 'mobx';
+import {
+  type Assessment,
+  assessProject,
+  compareByUrgency,
+} from '../domain/assessment/assessProject';
+import { UserFacingError } from '../domain/errors';
+import { composeProject, type Project } from '../domain/project/project';
+import type {
+  Entity,
+  LogKind,
+  RecordBody,
+} from '../domain/records/recordKinds';
+import {
+  buildDeletion,
+  buildInsert,
+  buildUpsert,
+  type RecordEdit,
+  type RecordWriter,
+} from '../storage/RecordWriter';
+import type { CatalogStore } from './CatalogStore';
+import { buildSettingEdit, type PreferencesStore } from './PreferencesStore';
+import type { TimeStore } from './TimeStore';
+
+/** A project, or one of its records that has a note. */
+export type AnnotatedRecord = Entity<
+  'project' | 'harvest' | Exclude<LogKind, 'photo'>
+>;
+
+export class ProjectStore {
+  /** One computed value per project, so that a save reassesses only that one. */
+  private readonly assessmentsById = new Map<
+    string,
+    IComputedValue<Assessment | undefined>
+  >();
+
+  constructor(
+    private readonly catalog: CatalogStore,
+    private readonly preferences: PreferencesStore,
+    private readonly time: TimeStore,
+    private readonly writer: RecordWriter,
+  ) {
+    makeObservable<this, 'pinnedProjectId'>(this, {
+      assessments: computed({ keepAlive: true }),
+      pinnedProjectId: computed,
+    });
+  }
+
+  /** Every project, most urgent first. */
+  get assessments(): Assessment[] {
+    return this.catalog
+      .listIds('project')
+      .flatMap((projectId) => this.findAssessment(projectId) ?? [])
+      .sort(compareByUrgency);
+  }
+
+  findAssessment(projectId: string): Assessment | undefined {
+    let assessment = this.assessmentsById.get(projectId);
+    if (!assessment) {
+      assessment = computed(() => this.computeAssessment(projectId));
+      this.assessmentsById.set(projectId, assessment);
+    }
+    return assessment.get();
+  }
+
+  /** Throws a `UserFacingError` if the project is deleted. */
+  getProject(projectId: string): Project {
+    const project = this.findAssessment(projectId)?.project;
+    if (!project) {
+      throw new UserFacingError('This batch has been deleted.');
+    }
+    return project;
+  }
+
+  /** Throws a `UserFacingError` if the project is deleted or finished. */
+  getUnfinishedProject(projectId: string): Project {
+    const project = this.getProject(projectId);
+    if (project.phase === 'finished') {
+      throw new UserFacingError(
+        'This batch is finished, so only its notes can be changed.',
+      );
+    }
+    return project;
+  }
+
+  /** Returns the new project's id. */
+  async createProject(body: RecordBody<'project'>): Promise<string> {
+    const edit = buildInsert('project', body);
+    await this.writer.saveEdits([edit]);
+    return edit.id;
+  }
+
+  async updateProject(
+    projectId: string,
+    fields: Partial<RecordBody<'project'>>,
+  ): Promise<void> {
+    const project = this.getUnfinishedProject(projectId);
+    const changesMethod =
+      fields.method !== undefined && fields.method !== project.method;
+    if (changesMethod && project.phase !== 'active') {
+      throw new UserFacingError(
+        'The method can only change while a batch is active.',
+      );
+    }
+    await this.writer.saveEdits([buildUpsert(project, fields)]);
+  }
+
+  /** Unlike other fields, notes can change after the project is finished. */
+  updateNote(record: AnnotatedRecord, note: string | undefined): Promise<void> {
+    return this.writer.saveEdits([buildUpsert(record, { note })]);
+  }
+
+  deleteProject(projectId: string): Promise<void> {
+    return this.writer.saveEdits([
+      buildDeletion({ kind: 'project', id: projectId }),
+      ...this.buildUnpinEdits(projectId),
+    ]);
+  }
+
+  /** Returns the edit that unpins `projectId`, or none if it is not pinned. */
+  buildUnpinEdits(projectId: string): RecordEdit[] {
+    return this.pinnedProjectId === projectId
+      ? [buildSettingEdit('pinnedProjectId', null)]
+      : [];
+  }
+
+  private get pinnedProjectId(): string | null {
+    return this.preferences.settings.pinnedProjectId;
+  }
+
+  private computeAssessment(projectId: string): Assessment | undefined {
+    const record = this.catalog.findEntity('project', projectId);
+    if (!record) {
+      return undefined;
+    }
+    const project = composeProject({
+      project: record,
+      phase: this.catalog.findEntity('phase', projectId),
+      harvest: this.catalog.findEntity('harvest', projectId),
+      pinnedProjectId: this.pinnedProjectId,
+    });
+    return assessProject(
+      project,
+      this.catalog.getSummary(projectId),
+      this.time.today,
+    );
+  }
+}
