@@ -1,0 +1,24 @@
+import { observer } from 'mobx-react-lite';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { useAppStores } from '../hooks/useAppStores';
+import { darkPalette, lightPalette } from '../theme/palettes';
+import { PaletteContext, TextScaleContext } from '../theme/ThemeContext';
+import { TEXT_SIZE_SCALES } from '../theme/typeScale';
+
+export const ThemeProvider = observer(function ThemeProvider({
+  children,
+}: PropsWithChildren): ReactElement {
+  const { appearance, textSize } = useAppStores().preferences.settings;
+  const systemAppearance = useColorScheme();
+  const isDark =
+    (appearance === 'system' ? systemAppearance : appearance) === 'dark';
+  return (
+    <PaletteContext value={isDark ? darkPalette : lightPalette}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <TextScaleContext value={TEXT_SIZE_SCALES[textSize]}>
+        {children}
+      </TextScaleContext>
+    </PaletteContext>
+  );
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { Switch } from 'react-native';
+import { lightPalette } from '../../theme/palettes';
+import { usePalette } from '../../theme/ThemeContext';
+import type { IconName } from '../../types/icon';
+import { ListRow } from './ListRow';
+
+interface SwitchRowProps {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({
+  title,
+  detail,
+  icon,
+  value,
+  onChange,
+}: SwitchRowProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <ListRow
+      title={title}
+      detail={detail}
+      icon={icon}
+      trailing={
+        <Switch
+          aria-label={title}
+          value={value}
+          onValueChange={onChange}
+          thumbColor={lightPalette.cardSurface}
+          trackColor={{ true: palette.primaryAction, false: palette.mutedText }}
+        />
+      }
+    />
+  );
+}

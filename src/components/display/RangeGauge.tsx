@@ -1,0 +1,102 @@
+import { scaleLinear } from 'd3-scale';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radiusScale, spacingScale } from '../../theme/metrics';
+import { usePalette } from '../../theme/ThemeContext';
+import type { ValueRange } from '../../types/compost';
+import { Typography } from './Typography';
+
+const TRACK_HEIGHT = 8;
+const KNOB_SIZE = 16;
+const LABEL_WIDTH = 56;
+/** The track extends this many target widths beyond each end of the target. */
+const MARGIN_RATIO = 2;
+
+interface RangeGaugeProps {
+  value?: number;
+  target: ValueRange;
+  formatValue: (value: number) => string;
+}
+
+/** A track that shows where `value` lies relative to a target range. */
+export function RangeGauge({
+  value,
+  target,
+  formatValue,
+}: RangeGaugeProps): ReactElement {
+  const palette = usePalette();
+  const margin = (target.max - target.min) * MARGIN_RATIO;
+  const getPercentage = scaleLinear(
+    [target.min - margin, target.max + margin],
+    [2, 98],
+  ).clamp(true);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Target ${formatValue(target.min)} to ${formatValue(target.max)}`}
+      style={styles.gauge}
+    >
+      <View style={[styles.track, { backgroundColor: palette.mutedSurface }]} />
+      <View
+        style={[
+          styles.track,
+          {
+            left: `${getPercentage(target.min)}%`,
+            right: `${100 - getPercentage(target.max)}%`,
+            backgroundColor: palette.statusOk,
+          },
+        ]}
+      />
+      {value !== undefined && (
+        <View
+          style={[
+            styles.knob,
+            {
+              left: `${getPercentage(value)}%`,
+              backgroundColor: palette.bodyText,
+              borderColor: palette.cardSurface,
+            },
+          ]}
+        />
+      )}
+      {[target.min, target.max].map((bound) => (
+        <Typography
+          key={bound}
+          variant="badge"
+          color="mutedText"
+          align="center"
+          style={[styles.label, { left: `${getPercentage(bound)}%` }]}
+        >
+          {formatValue(bound)}
+        </Typography>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  gauge: { height: KNOB_SIZE + spacingScale.xs + spacingScale.lg },
+  track: {
+    position: 'absolute',
+    top: (KNOB_SIZE - TRACK_HEIGHT) / 2,
+    left: 0,
+    right: 0,
+    height: TRACK_HEIGHT,
+    borderRadius: radiusScale.pill,
+  },
+  knob: {
+    position: 'absolute',
+    width: KNOB_SIZE,
+    height: KNOB_SIZE,
+    marginLeft: -KNOB_SIZE / 2,
+    borderWidth: 3,
+    borderRadius: radiusScale.pill,
+  },
+  label: {
+    position: 'absolute',
+    top: KNOB_SIZE + spacingScale.xs,
+    width: LABEL_WIDTH,
+    marginLeft: -LABEL_WIDTH / 2,
+  },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import type { LogEntry } from '../../domain/log/logEntry';
+import { useAppStores } from '../../hooks/useAppStores';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useDialogs } from '../../hooks/useDialogs';
+import { IconButton } from '../controls/IconButton';
+
+interface DeleteEntryButtonProps {
+  entry: LogEntry;
+  /** What the user calls the entry, such as "reading". */
+  noun: string;
+  onDeleted: () => void;
+}
+
+export function DeleteEntryButton({
+  entry,
+  noun,
+  onDeleted,
+}: DeleteEntryButtonProps): ReactElement {
+  const { feedback, logs } = useAppStores();
+  const { requestConfirmation } = useDialogs();
+  const { runAction: deleteEntry } = useAsyncAction(async () => {
+    await logs.deleteEntry(entry);
+    onDeleted();
+    feedback.showConfirmation('Removed from the log');
+  });
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete this ${noun}?`,
+      message: 'This can’t be undone.',
+      confirmLabel: 'Delete',
+    });
+    if (isConfirmed) {
+      deleteEntry();
+    }
+  }
+
+  return (
+    <IconButton
+      icon="delete-outline"
+      label={`Delete ${noun}`}
+      emphasis="tonal"
+      onPress={() => void confirmDeletion()}
+    />
+  );
+}

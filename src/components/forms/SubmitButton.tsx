@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { SchemaForm } from '../../hooks/useSchemaForm';
+import { spacingScale } from '../../theme/metrics';
+import { ActionButton } from '../controls/ActionButton';
+import { InlineMessage } from '../display/InlineMessage';
+import { layoutStyles } from '../layout/layoutStyles';
+import { WrappingRow } from '../layout/WrappingRow';
+
+interface SubmitButtonProps {
+  form: Pick<SchemaForm<object>, 'submitForm' | 'isSaving' | 'saveError'>;
+  label?: string;
+  /** Secondary actions, shown beside the button. */
+  children?: ReactNode;
+}
+
+/** A form's main button, below the reason why the last save failed. */
+export function SubmitButton({
+  form,
+  label = 'Save',
+  children,
+}: SubmitButtonProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      {form.saveError !== undefined && (
+        <InlineMessage status="problem" text={form.saveError} />
+      )}
+      <WrappingRow>
+        <ActionButton
+          label={label}
+          isBusy={form.isSaving}
+          onPress={form.submitForm}
+          style={layoutStyles.grow}
+        />
+        {children}
+      </WrappingRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacingScale.sm },
+});

@@ -1,0 +1,50 @@
+import { useRoute } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { PressableArea } from '../controls/PressableArea';
+import { Icon } from '../display/Icon';
+import { Typography } from '../display/Typography';
+
+const TABS = [
+  { routeName: 'ProjectList', label: 'Batches', icon: 'sprout-outline' },
+] as const;
+
+export function TabBar(): ReactElement {
+  const navigation = useAppNavigation();
+  const route = useRoute();
+  return (
+    <View role="tablist" style={styles.bar}>
+      {TABS.map(({ routeName, label, icon }) => {
+        const isSelected = route.name === routeName;
+        const color = isSelected ? 'primaryAction' : 'mutedText';
+        // Resetting the stack keeps tab switches out of the back history.
+        const selectTab = (): void => {
+          if (!isSelected) {
+            navigation.reset({ routes: [{ name: routeName }] });
+          }
+        };
+        return (
+          <PressableArea
+            key={routeName}
+            role="tab"
+            aria-label={label}
+            aria-selected={isSelected}
+            onPress={selectTab}
+            style={styles.tab}
+          >
+            <Icon name={icon} size={26} color={color} />
+            <Typography variant="badge" color={color} numberOfLines={1}>
+              {label}
+            </Typography>
+          </PressableArea>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+/** Inferred from the screens that `MainStack` registers. */
+export type RouteParams = {
+  [
+    Name in keyof ReactNavigation.RootParamList
+  ]: ReactNavigation.RootParamList[Name];
+};
+
+export function useAppNavigation(): NativeStackNavigationProp<RouteParams> {
+  return useNavigation<NativeStackNavigationProp<RouteParams>>();
+}

@@ -1,0 +1,23 @@
+import {
+  createStaticNavigation,
+  DefaultTheme,
+  type Theme,
+} from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+import { usePalette } from '../theme/ThemeContext';
+import { MainStack } from './MainStack';
+
+const StaticNavigation = createStaticNavigation(MainStack);
+
+export function MainNavigation(): ReactElement {
+  const palette = usePalette();
+  const theme = useMemo<Theme>(
+    () => ({
+      ...DefaultTheme,
+      dark: palette.isDark,
+      colors: { ...DefaultTheme.colors, background: palette.screenGradient[0] },
+    }),
+    [palette],
+  );
+  return <StaticNavigation theme={theme} documentTitle={{ enabled: false }} />;
+}

@@ -1,0 +1,23 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { DialogHost } from '../components/overlays/DialogHost';
+import { projectRoutes } from './routes/projectRoutes';
+import { settingsRoutes } from './routes/settingsRoutes';
+
+export const MainStack = createNativeStackNavigator({
+  initialRouteName: 'ProjectList',
+  screenOptions: { headerShown: false },
+  screenLayout: ({ children }): ReactElement => (
+    <DialogHost>{children}</DialogHost>
+  ),
+  screens: {
+    ...projectRoutes,
+    ...settingsRoutes,
+  },
+});
+
+type MainStackType = typeof MainStack;
+
+declare module '@react-navigation/core' {
+  interface RootNavigator extends MainStackType {}
+}

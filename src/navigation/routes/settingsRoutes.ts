@@ -1,0 +1,5 @@
+import { SettingsScreen } from '../../screens/Settings/SettingsScreen';
+
+export const settingsRoutes = {
+  Settings: { screen: SettingsScreen },
+};

@@ -1,0 +1,131 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PressableArea } from '../../../components/controls/PressableArea';
+import { Icon } from '../../../components/display/Icon';
+import { Typography } from '../../../components/display/Typography';
+import type { KeypadKey } from '../../../domain/forms/keypadInput';
+import { useAppStores } from '../../../hooks/useAppStores';
+import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
+import { radiusScale, spacingScale } from '../../../theme/metrics';
+import { usePalette } from '../../../theme/ThemeContext';
+
+const COLUMN_COUNT = 4;
+
+interface KeyButtonProps {
+  label: string;
+  onPress: () => void;
+  columnSpan?: number;
+  isDisabled?: boolean;
+  children: ReactNode;
+}
+
+function KeyButton({
+  label,
+  onPress,
+  columnSpan = 1,
+  isDisabled,
+  children,
+}: KeyButtonProps): ReactElement {
+  const { haptics } = useAppStores().services;
+  const palette = usePalette();
+  const isCompactHeight = useIsCompactHeight();
+  return (
+    <View
+      style={[
+        styles.cell,
+        isCompactHeight && styles.compactCell,
+        { width: `${(100 * columnSpan) / COLUMN_COUNT}%` },
+      ]}
+    >
+      <PressableArea
+        aria-label={label}
+        disabled={isDisabled}
+        onPress={() => {
+          haptics.playFeedback('selection');
+          onPress();
+        }}
+        style={[
+          styles.key,
+          !isCompactHeight && styles.tallKey,
+          { backgroundColor: palette.mutedSurface },
+        ]}
+      >
+        {children}
+      </PressableArea>
+    </View>
+  );
+}
+
+interface KeypadProps {
+  decimalSeparator: string;
+  isSigned: boolean;
+  onKeyPress: (key: KeypadKey) => void;
+  onNext: () => void;
+}
+
+/** Replaces the system's decimal pad, which has no minus key on iOS. */
+export function Keypad({
+  decimalSeparator,
+  isSigned,
+  onKeyPress,
+  onNext,
+}: KeypadProps): ReactElement {
+  const renderDigit = (digit: number): ReactElement => (
+    <KeyButton
+      key={digit}
+      label={String(digit)}
+      columnSpan={digit === 0 ? 3 : 1}
+      onPress={() => onKeyPress(digit)}
+    >
+      <Typography variant="heading">{digit}</Typography>
+    </KeyButton>
+  );
+  return (
+    <View style={styles.keypad}>
+      <View style={styles.row}>
+        {[1, 2, 3].map(renderDigit)}
+        <KeyButton label="Backspace" onPress={() => onKeyPress('backspace')}>
+          <Icon name="backspace-outline" />
+        </KeyButton>
+      </View>
+      <View style={styles.row}>
+        {[4, 5, 6].map(renderDigit)}
+        <KeyButton
+          label="Plus or minus"
+          isDisabled={!isSigned}
+          onPress={() => onKeyPress('sign')}
+        >
+          <Typography variant="heading">±</Typography>
+        </KeyButton>
+      </View>
+      <View style={styles.row}>
+        {[7, 8, 9].map(renderDigit)}
+        <KeyButton
+          label="Decimal separator"
+          onPress={() => onKeyPress('separator')}
+        >
+          <Typography variant="heading">{decimalSeparator}</Typography>
+        </KeyButton>
+      </View>
+      <View style={styles.row}>
+        {renderDigit(0)}
+        <KeyButton label="Next field" onPress={onNext}>
+          <Typography variant="button">Next</Typography>
+        </KeyButton>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  keypad: { marginHorizontal: -spacingScale.xs },
+  row: { flexDirection: 'row' },
+  cell: { padding: spacingScale.xs },
+  compactCell: { paddingVertical: spacingScale.xs / 2 },
+  key: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radiusScale.button,
+  },
+  tallKey: { minHeight: 50 },
+});

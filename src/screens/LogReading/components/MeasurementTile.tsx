@@ -1,0 +1,113 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { PressableArea } from '../../../components/controls/PressableArea';
+import { Icon } from '../../../components/display/Icon';
+import { LargeValue } from '../../../components/display/LargeValue';
+import { Typography } from '../../../components/display/Typography';
+import { layoutStyles } from '../../../components/layout/layoutStyles';
+import { STATUS_ICONS } from '../../../data/labels';
+import type { Rating } from '../../../domain/assessment/conditions';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
+import { radiusScale, spacingScale } from '../../../theme/metrics';
+import { STATUS_COLORS } from '../../../theme/palettes';
+import { usePalette } from '../../../theme/ThemeContext';
+
+interface MeasurementTileProps {
+  label: string;
+  text: string;
+  unit: string;
+  /** Shown while there is no `rating`. */
+  hint?: string;
+  rating?: Rating;
+  hasError: boolean;
+  isActive: boolean;
+  onPress: () => void;
+  style: StyleProp<ViewStyle>;
+}
+
+function describeRating({ deviation }: Rating): string {
+  if (deviation === 0) {
+    return 'In range';
+  }
+  return deviation < 0 ? 'Below range' : 'Above range';
+}
+
+/** A number field that is edited with the sheet's own keypad. */
+export function MeasurementTile({
+  label,
+  text,
+  unit,
+  hint = 'Optional',
+  rating,
+  hasError,
+  isActive,
+  onPress,
+  style,
+}: MeasurementTileProps): ReactElement {
+  const palette = usePalette();
+  const isCompactWidth = useIsCompactWidth();
+  const validBorderColor = isActive
+    ? palette.primaryAction
+    : palette.cardBorder;
+  const valueText = text.replace('-', '−') || '––';
+  const valueColor = text ? 'bodyText' : 'mutedText';
+  const caption = rating ? describeRating(rating) : hint;
+  const captionColor = rating ? STATUS_COLORS[rating.status].text : 'mutedText';
+  useAnnouncement(isActive && text ? text + unit : undefined);
+
+  return (
+    <PressableArea
+      aria-label={`${label}, ${text ? text + unit : 'empty'}, ${caption}${isActive ? ', editing' : ''}`}
+      onPress={onPress}
+      style={[
+        styles.tile,
+        isActive && styles.activeTile,
+        { borderColor: hasError ? palette.statusProblem : validBorderColor },
+        style,
+      ]}
+    >
+      <Typography variant="caption" color="mutedText" numberOfLines={1}>
+        {label}
+      </Typography>
+      {isCompactWidth ? (
+        <Typography variant="metric" color={valueColor}>
+          {valueText + unit}
+        </Typography>
+      ) : (
+        <LargeValue value={valueText} unit={unit} color={valueColor} />
+      )}
+      <View style={styles.caption}>
+        {rating && (
+          <Icon
+            name={STATUS_ICONS[rating.status]}
+            size={14}
+            color={captionColor}
+          />
+        )}
+        <Typography
+          variant="caption"
+          color={captionColor}
+          style={layoutStyles.shrink}
+        >
+          {caption}
+        </Typography>
+      </View>
+    </PressableArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    paddingVertical: spacingScale.sm + 1,
+    paddingLeft: spacingScale.md + 1,
+    borderWidth: 1,
+    borderRadius: radiusScale.card,
+  },
+  activeTile: {
+    paddingVertical: spacingScale.sm,
+    paddingLeft: spacingScale.md,
+    borderWidth: 2,
+  },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.xs },
+});

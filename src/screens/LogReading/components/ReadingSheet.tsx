@@ -1,0 +1,144 @@
+import { observer } from 'mobx-react-lite';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { Chip } from '../../../components/controls/Chip';
+import { EntryTimeChip } from '../../../components/forms/EntryTimeChip';
+import { FieldError } from '../../../components/forms/FieldError';
+import { TextField } from '../../../components/forms/TextField';
+import { SheetLayout } from '../../../components/layout/SheetLayout';
+import { WrappingRow } from '../../../components/layout/WrappingRow';
+import type { Assessment } from '../../../domain/assessment/assessProject';
+import {
+  applyKeypadKey,
+  type KeypadKey,
+} from '../../../domain/forms/keypadInput';
+import type {
+  MeasurementName,
+  ReadingFormDefinition,
+  ReadingFormValues,
+} from '../../../domain/log/entryForms';
+import { useAppStores } from '../../../hooks/useAppStores';
+import type { SchemaForm } from '../../../hooks/useSchemaForm';
+import { Keypad } from './Keypad';
+import { MeasurementTiles } from './MeasurementTiles';
+import { SqueezeTestPicker } from './SqueezeTestPicker';
+
+const VALIDATED_FIELDS = ['takenAt', 'tempC', 'moisturePct', 'note'] as const;
+
+interface ReadingSheetProps {
+  title: string;
+  subtitle: string;
+  assessment: Assessment;
+  definition: ReadingFormDefinition;
+  form: SchemaForm<ReadingFormValues>;
+  offersTurn: boolean;
+  actions: ReactNode;
+}
+
+/** The fields and keypad of a reading. The caller decides how it is saved. */
+export const ReadingSheet = observer(function ReadingSheet({
+  title,
+  subtitle,
+  assessment,
+  definition,
+  form,
+  offersTurn,
+  actions,
+}: ReadingSheetProps): ReactElement {
+  const { decimalSeparator } = useAppStores().preferences.format;
+  const { project } = assessment;
+  const { values } = form;
+  const [activeField, setActiveField] = useState<MeasurementName | 'note'>(
+    'tempC',
+  );
+
+  function selectMeasurement(name: MeasurementName): void {
+    Keyboard.dismiss();
+    setActiveField(name);
+  }
+
+  function typeKey(name: MeasurementName, key: KeypadKey): void {
+    const text = applyKeypadKey(values[name], key, decimalSeparator);
+    form.setValues(
+      name === 'tempC'
+        ? { tempC: text }
+        : { moisturePct: text, squeezeLevel: null },
+    );
+  }
+
+  return (
+    <SheetLayout
+      title={title}
+      subtitle={subtitle}
+      headerAction={
+        <EntryTimeChip
+          earliestDate={project.startedAt}
+          {...form.getFieldProps('takenAt')}
+        />
+      }
+      footer={
+        <>
+          {VALIDATED_FIELDS.map((name) => (
+            <FieldError key={name} error={form.getFieldProps(name).error} />
+          ))}
+          {activeField === 'note' ? (
+            <TextField
+              label="Note"
+              placeholder="Smell, colour, what you added…"
+              multiline
+              autoFocus
+              value={values.note}
+              onChange={(note) => form.setValues({ note })}
+            />
+          ) : (
+            <Keypad
+              decimalSeparator={decimalSeparator}
+              isSigned={activeField === 'tempC'}
+              onKeyPress={(key) => typeKey(activeField, key)}
+              onNext={() =>
+                setActiveField(
+                  activeField === 'tempC' ? 'moisturePct' : 'tempC',
+                )
+              }
+            />
+          )}
+          {actions}
+        </>
+      }
+    >
+      <MeasurementTiles
+        assessment={assessment}
+        definition={definition}
+        form={form}
+        activeField={activeField}
+        onSelect={selectMeasurement}
+      />
+      <SqueezeTestPicker
+        method={project.method}
+        value={values.squeezeLevel}
+        onChange={(squeezeLevel) =>
+          form.setValues({ squeezeLevel, moisturePct: '' })
+        }
+      />
+      <WrappingRow>
+        <Chip
+          label="Note"
+          icon={values.note ? 'check' : 'note-text-outline'}
+          isSelected={activeField === 'note'}
+          onPress={() =>
+            setActiveField(activeField === 'note' ? 'tempC' : 'note')
+          }
+        />
+        {offersTurn && (
+          <Chip
+            role="checkbox"
+            label="Turned it too"
+            icon={values.isTurned ? 'check' : 'shovel'}
+            isSelected={values.isTurned}
+            onPress={() => form.setValues({ isTurned: !values.isTurned })}
+          />
+        )}
+      </WrappingRow>
+    </SheetLayout>
+  );
+});

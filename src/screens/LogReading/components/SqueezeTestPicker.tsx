@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PressableArea } from '../../../components/controls/PressableArea';
+import { Typography } from '../../../components/display/Typography';
+import { LabeledField } from '../../../components/forms/LabeledField';
+import { SQUEEZE_DESCRIPTIONS, SQUEEZE_LABELS } from '../../../data/labels';
+import { radiusScale, spacingScale } from '../../../theme/metrics';
+import { usePalette } from '../../../theme/ThemeContext';
+import {
+  type Method,
+  SQUEEZE_LEVELS,
+  type SqueezeLevel,
+} from '../../../types/compost';
+
+interface SqueezeTestPickerProps {
+  method: Method;
+  value: SqueezeLevel | null;
+  /** Receives null when the selected level is pressed again. */
+  onChange: (level: SqueezeLevel | null) => void;
+}
+
+export function SqueezeTestPicker({
+  method,
+  value,
+  onChange,
+}: SqueezeTestPickerProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <LabeledField label="Squeeze test">
+      <View role="radiogroup" aria-label="Squeeze test" style={styles.row}>
+        {SQUEEZE_LEVELS.map((level) => {
+          const isSelected = level === value;
+          const colors = isSelected
+            ? {
+                backgroundColor: palette.moistureSurface,
+                borderColor: palette.moistureSeries,
+              }
+            : { borderColor: palette.cardBorder };
+          return (
+            <PressableArea
+              key={level}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onChange(isSelected ? null : level)}
+              style={[styles.option, colors]}
+            >
+              <Typography
+                variant="button"
+                color={isSelected ? 'moistureSeries' : 'bodyText'}
+              >
+                {SQUEEZE_LABELS[level]}
+              </Typography>
+              <Typography variant="caption" color="mutedText" align="center">
+                {SQUEEZE_DESCRIPTIONS[method][level]}
+              </Typography>
+            </PressableArea>
+          );
+        })}
+      </View>
+    </LabeledField>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacingScale.sm },
+  option: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 54,
+    paddingVertical: spacingScale.xs,
+    borderWidth: 1,
+    borderRadius: radiusScale.button,
+  },
+});

@@ -1,0 +1,46 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { ProjectGate } from '../../components/states/ProjectGate';
+import { UnreadableDataNotice } from '../../components/states/UnreadableDataNotice';
+import { PhaseBanner } from './components/banner/PhaseBanner';
+import { GuidanceList } from './components/GuidanceList';
+import { LogActions } from './components/LogActions';
+import { LogCharts } from './components/LogCharts';
+import { ProjectFacts } from './components/ProjectFacts';
+import { ProjectMenuButton } from './components/ProjectMenuButton';
+import { LogTimeline } from './components/timeline/LogTimeline';
+
+export function ProjectDetailScreen({
+  route,
+}: StaticScreenProps<{ projectId: string }>): ReactElement {
+  return (
+    <ProjectGate projectId={route.params.projectId}>
+      {(assessment) => {
+        const { project } = assessment;
+        return (
+          <ScreenLayout
+            header={
+              <ScreenHeader
+                title={project.name}
+                actions={<ProjectMenuButton project={project} />}
+              />
+            }
+            footer={
+              project.phase !== 'finished' && <LogActions project={project} />
+            }
+          >
+            <LogTimeline project={project}>
+              <UnreadableDataNotice />
+              <PhaseBanner assessment={assessment} />
+              <GuidanceList assessment={assessment} />
+              <LogCharts assessment={assessment} />
+              <ProjectFacts project={project} />
+            </LogTimeline>
+          </ScreenLayout>
+        );
+      }}
+    </ProjectGate>
+  );
+}

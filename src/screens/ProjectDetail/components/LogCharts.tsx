@@ -1,0 +1,98 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { getFractionalDay } from '../../../components/charts/chartGeometry';
+import { TimeSeriesChart } from '../../../components/charts/TimeSeriesChart';
+import { GroupHeading } from '../../../components/display/GroupHeading';
+import { Card, Divider } from '../../../components/layout/Card';
+import { METHOD_PROFILES } from '../../../data/methodProfiles';
+import type { Assessment } from '../../../domain/assessment/assessProject';
+import { getTargets } from '../../../domain/assessment/conditions';
+import { getDayIndex } from '../../../domain/calendar';
+import {
+  formatDegrees,
+  formatMoistureRange,
+  formatTemperatureRange,
+} from '../../../domain/format/formatQuantities';
+import { useAppStores } from '../../../hooks/useAppStores';
+import { useLogCharts } from '../../../hooks/useLogCharts';
+
+export const LogCharts = observer(function LogCharts({
+  assessment,
+}: {
+  assessment: Assessment;
+}): ReactElement | null {
+  const { logs, preferences } = useAppStores();
+  const { format } = preferences;
+  const { project, summary } = assessment;
+  const log = logs.getLog(project.id);
+  const { temperatureSeries, moistureSeries, turnMarkers } = useLogCharts(
+    log.entries,
+    project.startedAt,
+  );
+
+  // A curing pile has no temperature target, but its curve shows the active phase too.
+  const { temperatureRangeC } = METHOD_PROFILES[project.method];
+  const { moistureRangePct } = getTargets(project);
+  const peak = summary.peakTemperature;
+  const hasTemperatureChart =
+    temperatureRangeC !== undefined || peak !== undefined;
+  const hasMoistureChart =
+    moistureRangePct !== undefined || summary.recentMoistures.length > 0;
+  if (
+    log.state.status !== 'loaded' ||
+    (!hasTemperatureChart && !hasMoistureChart)
+  ) {
+    return null;
+  }
+
+  const lastDay = getFractionalDay(project.startedAt, summary.lastEntryAt ?? 0);
+  const temperatureFacts = [
+    peak
+      ? `Peak ${formatDegrees(peak.value, format)} on day ${getDayIndex(project.startedAt, peak.takenAt)}`
+      : temperatureRangeC &&
+        `Target ${formatTemperatureRange(temperatureRangeC, format)}`,
+    summary.turnCount > 0 && '▲ turn',
+  ];
+
+  return (
+    <Card>
+      {hasTemperatureChart && (
+        <>
+          <GroupHeading
+            title="Temperature"
+            detail={temperatureFacts.filter(Boolean).join(' · ')}
+          />
+          <TimeSeriesChart
+            quantity="Temperature"
+            series={temperatureSeries}
+            markers={[turnMarkers]}
+            targetRange={temperatureRangeC}
+            lastDay={lastDay}
+            format={format}
+            height={peak ? 160 : 96}
+          />
+        </>
+      )}
+      {hasTemperatureChart && hasMoistureChart && <Divider />}
+      {hasMoistureChart && (
+        <>
+          <GroupHeading
+            title="Moisture"
+            detail={
+              moistureRangePct &&
+              `Target ${formatMoistureRange(moistureRangePct)}`
+            }
+          />
+          <TimeSeriesChart
+            quantity="Moisture"
+            series={moistureSeries}
+            targetRange={moistureRangePct}
+            lastDay={lastDay}
+            format={format}
+            height={96}
+          />
+        </>
+      )}
+    </Card>
+  );
+});

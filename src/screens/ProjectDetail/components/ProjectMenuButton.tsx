@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { IconButton } from '../../../components/controls/IconButton';
+import { canLogTurn, type Project } from '../../../domain/project/project';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useAppStores } from '../../../hooks/useAppStores';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { type MenuItem, useDialogs } from '../../../hooks/useDialogs';
+
+export function ProjectMenuButton({
+  project,
+}: {
+  project: Project;
+}): ReactElement {
+  const { feedback, projects } = useAppStores();
+  const navigation = useAppNavigation();
+  const { requestConfirmation, showMenu } = useDialogs();
+  const projectId = project.id;
+
+  const { runAction: deleteProject } = useAsyncAction(async () => {
+    await projects.deleteProject(projectId);
+    navigation.popToTop();
+    feedback.showConfirmation('Batch deleted');
+  });
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete “${project.name}”?`,
+      message:
+        'Its readings, turns and photos go with it. This can’t be undone.',
+      confirmLabel: 'Delete',
+    });
+    if (isConfirmed) {
+      deleteProject();
+    }
+  }
+
+  function openMenu(): void {
+    const items: MenuItem[] = [];
+    if (project.phase !== 'finished') {
+      items.push({
+        label: 'Edit batch',
+        icon: 'pencil-outline',
+        onPress: () => navigation.navigate('ProjectForm', { projectId }),
+      });
+    }
+    items.push({
+      label: project.note ? 'Edit note' : 'Add a note',
+      icon: 'note-text-outline',
+      onPress: () => navigation.navigate('EditNote', { projectId }),
+    });
+    if (canLogTurn(project)) {
+      items.push({
+        label: 'Log an earlier turn',
+        icon: 'history',
+        onPress: () => navigation.navigate('LogTurn', { projectId }),
+      });
+    }
+    items.push({
+      label: 'Delete batch',
+      icon: 'delete-outline',
+      isDestructive: true,
+      onPress: () => void confirmDeletion(),
+    });
+    showMenu({ title: project.name, items });
+  }
+
+  return (
+    <IconButton
+      icon="dots-horizontal"
+      label="More actions"
+      onPress={openMenu}
+    />
+  );
+}

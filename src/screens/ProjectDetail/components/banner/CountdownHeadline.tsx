@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { ProgressBar } from '../../../../components/display/ProgressBar';
+import { Typography } from '../../../../components/display/Typography';
+import { WrappingRow } from '../../../../components/layout/WrappingRow';
+import type { Assessment } from '../../../../domain/assessment/assessProject';
+import { formatCountdown } from '../../../../domain/assessment/countdown';
+import {
+  getPhaseProgress,
+  listPhaseSteps,
+} from '../../../../domain/assessment/phaseProgress';
+import { BannerCaption } from './BannerCaption';
+
+/** The banner of a project whose progress is measured in days. */
+export function CountdownHeadline({
+  assessment,
+}: {
+  assessment: Assessment;
+}): ReactElement {
+  const { project, countdown } = assessment;
+  const progress = getPhaseProgress(assessment);
+  return (
+    <>
+      <Typography variant="title">{formatCountdown(countdown)}</Typography>
+      <BannerCaption assessment={assessment} includesTemperature />
+      {progress && (
+        <ProgressBar
+          label="Progress through this phase"
+          color={project.method}
+          {...progress}
+        />
+      )}
+      <WrappingRow isJustified>
+        {listPhaseSteps(project.method).map(({ phase, label }) => (
+          <Typography
+            key={phase}
+            variant="badge"
+            color={phase === project.phase ? project.method : 'mutedText'}
+          >
+            {label}
+          </Typography>
+        ))}
+      </WrappingRow>
+    </>
+  );
+}

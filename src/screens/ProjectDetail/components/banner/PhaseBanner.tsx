@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../../components/display/Icon';
+import { ProjectStatusBadge } from '../../../../components/display/StatusBadge';
+import { Typography } from '../../../../components/display/Typography';
+import { BannerCard } from '../../../../components/layout/BannerCard';
+import { layoutStyles } from '../../../../components/layout/layoutStyles';
+import { METHOD_LABELS, PHASE_LABELS } from '../../../../data/labels';
+import { METHOD_PROFILES } from '../../../../data/methodProfiles';
+import type { Assessment } from '../../../../domain/assessment/assessProject';
+import { spacingScale } from '../../../../theme/metrics';
+import { CountdownHeadline } from './CountdownHeadline';
+import { TemperatureHeadline } from './TemperatureHeadline';
+
+export function PhaseBanner({
+  assessment,
+}: {
+  assessment: Assessment;
+}): ReactElement {
+  const { project, conditions, countdown, dayCount } = assessment;
+  const { name, icon } = METHOD_LABELS[project.method];
+  const isTemperatureDriven =
+    project.phase === 'active' &&
+    project.method !== 'bokashi' &&
+    project.method !== 'johnsonSu';
+
+  const facts = [name, PHASE_LABELS[project.phase]];
+  if (countdown.kind === 'turn') {
+    const { typicalDays } = METHOD_PROFILES[project.method];
+    facts.push(
+      dayCount > typicalDays
+        ? `Day ${dayCount}`
+        : `Day ${dayCount} of about ${typicalDays}`,
+    );
+  } else if (countdown.kind === 'phaseEnd' || countdown.kind === 'curingDay') {
+    facts.push(`Day ${dayCount}`);
+  }
+
+  return (
+    <BannerCard>
+      <View style={styles.heading}>
+        <Icon name={icon} size={16} color="mutedText" />
+        <Typography
+          variant="caption"
+          color="mutedText"
+          style={layoutStyles.fill}
+        >
+          {facts.join(' · ')}
+        </Typography>
+        <ProjectStatusBadge assessment={assessment} />
+      </View>
+      {isTemperatureDriven && conditions.temperature ? (
+        <TemperatureHeadline
+          assessment={assessment}
+          tempC={conditions.temperature.value}
+        />
+      ) : (
+        <CountdownHeadline assessment={assessment} />
+      )}
+    </BannerCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.xs },
+});

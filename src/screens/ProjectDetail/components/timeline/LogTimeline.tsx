@@ -1,0 +1,73 @@
+import { observer } from 'mobx-react-lite';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { ListRow } from '../../../../components/controls/ListRow';
+import { GroupHeading } from '../../../../components/display/GroupHeading';
+import { IconTile } from '../../../../components/display/IconTile';
+import { CardSegment } from '../../../../components/layout/CardSegment';
+import { layoutStyles } from '../../../../components/layout/layoutStyles';
+import { LogLoadState } from '../../../../components/states/LogLoadState';
+import { formatRelativeDate } from '../../../../domain/format/formatDates';
+import type { Project } from '../../../../domain/project/project';
+import { useAppStores } from '../../../../hooks/useAppStores';
+import { spacingScale } from '../../../../theme/metrics';
+import { LogEntryRow } from './LogEntryRow';
+
+interface LogTimelineProps {
+  project: Project;
+  /** Content above the log, which scrolls with it. */
+  children: ReactNode;
+}
+
+/** A virtualized list of a project's entries, newest first. */
+export const LogTimeline = observer(function LogTimeline({
+  project,
+  children,
+}: LogTimelineProps): ReactElement {
+  const { logs, preferences, time } = useAppStores();
+  const log = logs.getLog(project.id);
+  const { entries } = log;
+  const newestFirst = useMemo(() => [...entries].reverse(), [entries]);
+
+  return (
+    <FlatList
+      data={newestFirst}
+      keyExtractor={(entry) => entry.id}
+      renderItem={({ item, index }) => (
+        <CardSegment isFirst={index === 0}>
+          <LogEntryRow
+            entry={item}
+            isProjectFinished={project.phase === 'finished'}
+          />
+        </CardSegment>
+      )}
+      tabIndex={0}
+      windowSize={7}
+      contentContainerStyle={layoutStyles.screenContent}
+      ListHeaderComponent={
+        <View style={[layoutStyles.stack, styles.header]}>
+          {children}
+          <GroupHeading title="Log" />
+          <LogLoadState log={log} />
+        </View>
+      }
+      ListFooterComponent={
+        <CardSegment isFirst={entries.length === 0} isLast>
+          <ListRow
+            leading={<IconTile icon="flag-outline" />}
+            title="Started"
+            detail={formatRelativeDate(
+              project.startedAt,
+              time.today,
+              preferences.format,
+            )}
+          />
+        </CardSegment>
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  header: { marginBottom: spacingScale.md },
+});

@@ -1,0 +1,127 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Sparkline } from '../../../components/charts/Sparkline';
+import { ActionButton } from '../../../components/controls/ActionButton';
+import { PressableArea } from '../../../components/controls/PressableArea';
+import { MethodTile } from '../../../components/display/IconTile';
+import { ProjectStatusBadge } from '../../../components/display/StatusBadge';
+import { Typography } from '../../../components/display/Typography';
+import { Card } from '../../../components/layout/Card';
+import { layoutStyles } from '../../../components/layout/layoutStyles';
+import { METHOD_LABELS, PHASE_LABELS } from '../../../data/labels';
+import type { Assessment } from '../../../domain/assessment/assessProject';
+import { getTargets } from '../../../domain/assessment/conditions';
+import {
+  formatCountdown,
+  formatOverdueDays,
+  isCountdownDue,
+} from '../../../domain/assessment/countdown';
+import { formatDegrees } from '../../../domain/format/formatQuantities';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useAppStores } from '../../../hooks/useAppStores';
+import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
+import { spacingScale } from '../../../theme/metrics';
+
+export const ProjectCard = observer(function ProjectCard({
+  assessment,
+}: {
+  assessment: Assessment;
+}): ReactElement {
+  const { format } = useAppStores().preferences;
+  const navigation = useAppNavigation();
+  const isCompactWidth = useIsCompactWidth();
+  const { project, summary, countdown, dayCount } = assessment;
+  const latestTemperature = summary.recentTemperatures.at(-1);
+  const overdueText = formatOverdueDays(countdown);
+
+  const facts = [
+    METHOD_LABELS[project.method].name,
+    PHASE_LABELS[project.phase],
+  ];
+  const countdownShowsDayCount =
+    countdown.kind === 'dayCount' || countdown.kind === 'finished';
+  if (!countdownShowsDayCount) {
+    facts.push(`Day\u00A0${dayCount}`);
+  }
+
+  const openDetail = (): void =>
+    navigation.navigate('ProjectDetail', { projectId: project.id });
+
+  return (
+    <Card style={styles.card}>
+      <PressableArea onPress={openDetail} style={styles.summary}>
+        <MethodTile method={project.method} />
+        <View style={layoutStyles.fill}>
+          <Typography variant="subheading" numberOfLines={2}>
+            {project.name}
+          </Typography>
+          <Typography variant="caption" color="mutedText">
+            {facts.join(' · ')}
+          </Typography>
+        </View>
+        {latestTemperature && (
+          <View style={styles.temperature}>
+            {!isCompactWidth && (
+              <Sparkline
+                temperatures={summary.recentTemperatures}
+                targetRange={getTargets(project).temperatureRangeC}
+              />
+            )}
+            <Typography variant="metric">
+              {formatDegrees(latestTemperature.value, format)}
+            </Typography>
+          </View>
+        )}
+      </PressableArea>
+      <View style={styles.footer}>
+        <PressableArea onPress={openDetail} style={styles.status}>
+          <ProjectStatusBadge assessment={assessment} />
+          <View style={layoutStyles.shrink}>
+            <Typography variant={isCountdownDue(countdown) ? 'label' : 'body'}>
+              {formatCountdown(countdown)}
+            </Typography>
+            {overdueText !== undefined && (
+              <Typography variant="caption" color="mutedText">
+                {overdueText}
+              </Typography>
+            )}
+          </View>
+        </PressableArea>
+        {project.phase !== 'finished' && (
+          <ActionButton
+            label="Log"
+            accessibilityLabel={`Log a reading for ${project.name}`}
+            icon="plus"
+            emphasis="tonal"
+            isCompact
+            onPress={() =>
+              navigation.navigate('LogReading', { projectId: project.id })
+            }
+          />
+        )}
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: spacingScale.sm, padding: spacingScale.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.md },
+  temperature: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacingScale.sm,
+    marginLeft: -spacingScale.sm,
+  },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.sm },
+  status: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: spacingScale.sm,
+    rowGap: spacingScale.xs,
+  },
+});
