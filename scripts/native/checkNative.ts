@@ -1,6 +1,5 @@
 /** Runs every check of ios/ and android/ that needs no platform SDK. */
 import path from 'node:path';
-
 import {
   checkAndroidClasses,
   checkAndroidResources,

@@ -1,7 +1,6 @@
 /** Reads the snapshot's type declarations from each of the three languages. */
 import type { SgNode } from '@ast-grep/napi';
 import ts from 'typescript';
-
 import type { ProjectFile } from './projectFiles';
 import { findNodes, findNodeText, parseSyntaxTree } from './syntaxTree';
 

@@ -1,7 +1,6 @@
 import kotlin from '@ast-grep/lang-kotlin';
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
-
 import type { ProjectFile } from './projectFiles';
 
 registerDynamicLanguage({ kotlin, swift });

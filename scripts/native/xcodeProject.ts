@@ -1,5 +1,4 @@
 import path from 'node:path';
-
 import { PBXNativeTarget, XcodeProject } from '@bacons/xcode';
 
 export const APP_TARGET = 'Tilth';

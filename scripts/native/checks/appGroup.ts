@@ -1,6 +1,5 @@
 import { parse as parsePlist } from 'plist';
 import { z } from 'zod';
-
 import { findCaptures, readFile } from '../projectFiles';
 import { readTarget, TARGET_NAMES } from '../xcodeProject';
 

@@ -1,7 +1,6 @@
 import type { SgNode } from '@ast-grep/napi';
 import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom';
 import { parse as parsePlist } from 'plist';
-
 import { type ProjectFile, readFiles } from '../projectFiles';
 import { parseSyntaxTree } from '../syntaxTree';
 

@@ -1,5 +1,4 @@
 import path from 'node:path';
-
 import { codegenConfig } from '../../../package.json';
 import { runInTemporaryDirectory, runReactNativeCli } from '../commands';
 import { findCaptures, listFiles, readFile, readFiles } from '../projectFiles';

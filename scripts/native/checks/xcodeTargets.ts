@@ -1,11 +1,9 @@
 import path from 'node:path';
-
 import {
   PBXCopyFilesBuildPhase,
   PBXFileReference,
   type PBXNativeTarget,
 } from '@bacons/xcode';
-
 import { listFiles } from '../projectFiles';
 import {
   APP_TARGET,

@@ -1,0 +1,49 @@
+import { createElement } from 'react';
+import type { DisplayFormat } from '../../src/domain/format/displayFormat';
+import type { AppServices } from '../../src/services/AppServices';
+import { FakeClock } from './FakeClock';
+import { FakeLifecycle } from './FakeLifecycle';
+import { FakeLocationProvider } from './FakeLocationProvider';
+import { MemoryStorage } from './MemoryStorage';
+
+/** Saturday 15 May 2027 at 09:41, in the process's time zone. */
+export const FAKE_START_TIME = new Date(2027, 4, 15, 9, 41).getTime();
+
+export const METRIC_FORMAT: DisplayFormat = {
+  temperatureUnit: 'C',
+  unitSystem: 'metric',
+  decimalSeparator: '.',
+  groupingSeparator: ',',
+  uses24HourClock: true,
+  isMonthFirst: false,
+};
+
+interface FakeDeviceServices {
+  storage: MemoryStorage;
+  clock: FakeClock;
+  lifecycle: FakeLifecycle;
+  location: FakeLocationProvider;
+}
+
+export type FakeServices = AppServices & FakeDeviceServices;
+
+/** Imports nothing from React Native, so benchmarks can run it in plain Node. */
+export function createFakeServices(
+  overrides: Partial<FakeServices> = {},
+): FakeServices {
+  const clock = overrides.clock ?? new FakeClock(FAKE_START_TIME);
+  return {
+    storage: new MemoryStorage(),
+    clock,
+    lifecycle: new FakeLifecycle(),
+    haptics: { playFeedback: () => undefined },
+    location: new FakeLocationProvider(),
+    views: {
+      Gradient: () => null,
+      DatePicker: (props) =>
+        createElement('DatePicker', { testID: 'date-picker', ...props }),
+    },
+    getLocaleFormat: () => METRIC_FORMAT,
+    ...overrides,
+  };
+}

@@ -1,0 +1,23 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { getLocaleFormat } from '../../src/adapters/device/getLocaleFormat';
+import { subscribeToForeground } from '../../src/adapters/device/subscribeToForeground';
+import { systemClock } from '../../src/adapters/device/systemClock';
+import type { AppServices } from '../../src/services/AppServices';
+import { FakeLifecycle } from '../fakes/FakeLifecycle';
+import { FakeLocationProvider } from '../fakes/FakeLocationProvider';
+import { BrowserDatePicker } from './views/BrowserDatePicker';
+import { BrowserGradient } from './views/BrowserGradient';
+
+export function createPreviewServices(): AppServices {
+  const lifecycle = new FakeLifecycle();
+  subscribeToForeground(() => lifecycle.emitForeground());
+  return {
+    storage: createAsyncStorage('tilth'),
+    clock: systemClock,
+    lifecycle,
+    haptics: { playFeedback: () => undefined },
+    location: new FakeLocationProvider(),
+    views: { Gradient: BrowserGradient, DatePicker: BrowserDatePicker },
+    getLocaleFormat,
+  };
+}

@@ -1,0 +1,49 @@
+body {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  gap: 40px;
+  height: 100dvh;
+  margin: 0;
+  background: #cfc4b2;
+  color: #2b2118;
+  font:
+    14px/1.45 system-ui,
+    sans-serif;
+}
+iframe {
+  width: 390px;
+  height: min(844px, 100dvh - 32px);
+  border: 5px solid #17120e;
+  border-radius: 28px;
+}
+aside {
+  width: 320px;
+  max-height: calc(100dvh - 32px);
+  overflow-y: auto;
+}
+h2 {
+  margin: 20px 0 8px;
+  font-size: 16px;
+}
+button {
+  margin: 0 8px 8px 0;
+  padding: 10px 14px;
+  border: 0;
+  border-radius: 10px;
+  background: #fffcf6;
+  font: inherit;
+  cursor: pointer;
+}
+
+@media (max-width: 780px) {
+  iframe {
+    width: 100%;
+    height: 100%;
+    border: 0;
+    border-radius: 0;
+  }
+  aside {
+    display: none;
+  }
+}

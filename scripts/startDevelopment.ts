@@ -1,0 +1,35 @@
+import { concurrently } from 'concurrently';
+
+const {
+  SERVER_PORT = '8000',
+  METRO_PORT = '8081',
+  PREVIEW_PORT = '5173',
+} = process.env;
+
+console.log(`Preview  http://127.0.0.1:${PREVIEW_PORT}
+Server   http://127.0.0.1:${SERVER_PORT}
+Metro    http://localhost:${METRO_PORT}
+Ctrl-C stops all three.
+`);
+
+// A command that exits does not stop the others: the app works without the server.
+const { result } = concurrently(
+  [
+    {
+      name: 'server',
+      command: 'poetry -C server run python -m dev',
+      env: { PORT: SERVER_PORT },
+    },
+    { name: 'metro', command: `react-native start --port ${METRO_PORT}` },
+    {
+      name: 'preview',
+      command: `vite --port ${PREVIEW_PORT} --strictPort --clearScreen false`,
+      env: { VITE_SERVER_URL: `http://127.0.0.1:${SERVER_PORT}` },
+    },
+  ],
+  { prefixColors: ['auto'] },
+);
+
+result.catch(() => {
+  process.exitCode = 1;
+});
