@@ -1,0 +1,34 @@
+import { execSync } from 'node:child_process';
+import { defineConfig } from '@playwright/test';
+
+const { PREVIEW_PORT = '4173', CHROMIUM_PATH } = process.env;
+const baseURL = `http://127.0.0.1:${PREVIEW_PORT}`;
+
+export default defineConfig({
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  fullyParallel: true,
+  workers: 2,
+  reporter: 'list',
+  projects: [
+    { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'screenshots', testDir: 'test/screenshots' },
+  ],
+  testMatch: '*.spec.ts',
+  use: {
+    baseURL,
+    actionTimeout: 20_000,
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    viewport: { width: 390, height: 844 },
+    launchOptions: {
+      executablePath:
+        CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim(),
+    },
+  },
+  webServer: {
+    command: `vite build --logLevel error && vite preview --port ${PREVIEW_PORT} --strictPort`,
+    url: baseURL,
+    timeout: 180_000,
+  },
+});

@@ -1,0 +1,19 @@
+import { screen } from '@testing-library/react-native';
+import { renderApp } from '../helpers/renderApp';
+import { submitProjectForm, submitReading } from '../helpers/userActions';
+
+describe('a hot project at 40 °C and 55 % moisture', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await submitProjectForm({ method: 'Hot' });
+    await submitReading({ temperature: '40', moisture: '55' });
+  });
+
+  it('has the status Problem', () => {
+    expect(screen.getByText('Problem')).toBeOnTheScreen();
+  });
+
+  it('shows below-range guidance', () => {
+    expect(screen.getByText(/^Below thermophilic range/)).toBeOnTheScreen();
+  });
+});
