@@ -47,6 +47,11 @@ export const GUIDANCE_TEXT = {
     title: 'Below thermophilic range: turn it to see if it reheats',
     body: 'It may be nearly done. Hold off on greens, because they would restart the batch.',
   },
+  hotAwaitingReheat: {
+    icon: 'timer-sand',
+    title: 'Below thermophilic range: wait to see if it reheats',
+    body: 'Take a reading two days after the turn. If it is still cool then, it is ready to cure.',
+  },
   hotReadyToCure: {
     icon: 'timer-sand',
     title: 'Below thermophilic range: ready to cure',

@@ -76,6 +76,8 @@ export const bannerPalette: Palette = {
   ...darkPalette,
   bodyText: '#FBF3E4',
   mutedText: '#D5C3AA',
+  primaryAction: '#F9A56C',
+  hot: '#F9A56C',
   cardSurface: '#35271A',
   mutedSurface: '#5A4938',
   cardBorder: '#665441',

@@ -1,25 +1,22 @@
 import type { GuidanceId } from '../../data/guidanceText';
 import type { Status } from '../../types/compost';
-import { isAtLeast } from '../ranges';
 import { STATUS_RANKS } from './conditions';
 import { isCountdownDue } from './countdown';
 import type { ProjectState } from './projectState';
 import { selectTemperatureGuidance } from './temperatureGuidance';
 
-const FIRE_RISK_C = 80;
+/** These are severe even if the deviation alone would not be. */
+const URGENT_GUIDANCE_IDS: GuidanceId[] = [
+  'fireRisk',
+  'hotOverheated',
+  'vermiOverheated',
+];
 const JOHNSON_SU_PIPE_DAYS = 3;
 
 export interface Guidance {
   id: GuidanceId;
   /** Sets the card's colour and order. It does not affect the status badge. */
   severity: Status;
-}
-
-function checkFireRisk({ conditions }: ProjectState): Guidance[] {
-  return conditions.temperature &&
-    isAtLeast(conditions.temperature.value, FIRE_RISK_C)
-    ? [{ id: 'fireRisk', severity: 'problem' }]
-    : [];
 }
 
 function checkReheat({ conditions, summary }: ProjectState): Guidance[] {
@@ -40,8 +37,7 @@ function checkTemperature(state: ProjectState): Guidance[] {
   const status = state.conditions.temperature?.status ?? 'ok';
   return selectTemperatureGuidance(state).map((id) => ({
     id,
-    severity:
-      id === 'hotOverheated' || id === 'vermiOverheated' ? 'problem' : status,
+    severity: URGENT_GUIDANCE_IDS.includes(id) ? 'problem' : status,
   }));
 }
 
@@ -96,9 +92,8 @@ function checkStaleness({ conditions }: ProjectState): Guidance[] {
 
 /** Among cards of equal severity, this order is the display order. */
 const GUIDANCE_RULES = [
-  checkFireRisk,
-  checkReheat,
   checkTemperature,
+  checkReheat,
   checkMoisture,
   checkPhaseEnd,
   checkStaleness,

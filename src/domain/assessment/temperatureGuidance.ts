@@ -1,9 +1,10 @@
 import type { GuidanceId } from '../../data/guidanceText';
 import type { Measurement } from '../../types/compost';
 import { getDayIndex, getLocalDate } from '../calendar';
-import { isAbove } from '../ranges';
+import { isAbove, isAtLeast } from '../ranges';
 import type { ProjectState } from './projectState';
 
+const FIRE_RISK_C = 80;
 const HOT_OVERHEATED_C = 70;
 const HOT_HEAT_UP_DAYS = 7;
 const HOT_MATURE_DAYS = 21;
@@ -24,15 +25,21 @@ function selectCoolHotPileGuidance(
     return 'hotTooCool';
   }
   const turnedAt = summary.firstTurnAfterCoolingAt;
+  if (turnedAt === undefined) {
+    return 'hotCooledUnturned';
+  }
   const isCoolAfterTurn =
-    turnedAt !== undefined &&
     getDayIndex(getLocalDate(turnedAt), temperature.takenAt) >= HOT_REHEAT_DAYS;
-  return isCoolAfterTurn ? 'hotReadyToCure' : 'hotCooledUnturned';
+  return isCoolAfterTurn ? 'hotReadyToCure' : 'hotAwaitingReheat';
 }
 
 /** Returns the advice for a temperature that is outside the target range. */
 export function selectTemperatureGuidance(state: ProjectState): GuidanceId[] {
   const { temperature } = state.conditions;
+  // The other cards advise turning or waiting, and both are unsafe here.
+  if (temperature && isAtLeast(temperature.value, FIRE_RISK_C)) {
+    return ['fireRisk'];
+  }
   if (!temperature || temperature.deviation === 0) {
     return [];
   }

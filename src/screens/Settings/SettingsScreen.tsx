@@ -1,14 +1,32 @@
 import type { ReactElement } from 'react';
+import { ListRow } from '../../components/controls/ListRow';
+import { GroupHeading } from '../../components/display/GroupHeading';
+import { RowsCard } from '../../components/layout/Card';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { DisplaySection } from './components/DisplaySection';
 
 export function SettingsScreen(): ReactElement {
+  const navigation = useAppNavigation();
   return (
     <ScreenLayout header={<ScreenHeader title="Settings" />}>
       <ScrollContent>
         <DisplaySection />
+        <GroupHeading title="About" />
+        <RowsCard>
+          <ListRow
+            icon="help-circle-outline"
+            title="Composting help"
+            onPress={() => navigation.navigate('Help')}
+          />
+          <ListRow
+            icon="shield-check-outline"
+            title="Privacy"
+            onPress={() => navigation.navigate('Privacy')}
+          />
+        </RowsCard>
       </ScrollContent>
     </ScreenLayout>
   );
