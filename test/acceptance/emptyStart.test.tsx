@@ -1,0 +1,20 @@
+import { screen } from '@testing-library/react-native';
+import { renderApp } from '../helpers/renderApp';
+import { pressButton } from '../helpers/userActions';
+
+describe('a fresh install', () => {
+  it('shows the first-use button', async () => {
+    await renderApp();
+    expect(
+      screen.getByRole('button', { name: 'Start your first batch' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens the project form from that button', async () => {
+    await renderApp();
+    await pressButton('Start your first batch');
+    expect(
+      screen.getByRole('heading', { name: 'New batch' }),
+    ).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,110 @@
+import { METHODS } from '../../../src/types/compost';
+import {
+  assessOnDay,
+  createReading,
+  createTurn,
+  getDayTime,
+  listGuidanceIds,
+} from '../../helpers/assessment';
+
+describe('guidance for a hot project below range', () => {
+  const cooledEntries = [
+    createReading(5, { tempC: 62 }),
+    createReading(21, { tempC: 40 }),
+  ];
+
+  it('advises waiting before day 7', () => {
+    expect(
+      listGuidanceIds(
+        assessOnDay(6, { entries: [createReading(6, { tempC: 40 })] }),
+      ),
+    ).toEqual(['hotHeatingUp']);
+  });
+
+  it('advises greens from day 7', () => {
+    expect(
+      listGuidanceIds(
+        assessOnDay(7, { entries: [createReading(7, { tempC: 40 })] }),
+      ),
+    ).toEqual(['hotTooCool']);
+  });
+
+  it('advises a turn once a mature pile has cooled', () => {
+    expect(
+      listGuidanceIds(assessOnDay(21, { entries: cooledEntries })),
+    ).toEqual(['hotCooledUnturned']);
+  });
+
+  it('advises waiting for two days after that turn', () => {
+    const entries = [
+      ...cooledEntries,
+      createTurn(21),
+      createReading(22, { tempC: 40 }),
+    ];
+    expect(listGuidanceIds(assessOnDay(22, { entries }))).toEqual([
+      'hotAwaitingReheat',
+    ]);
+  });
+
+  it('advises curing if it is still cool two days after that turn', () => {
+    const entries = [
+      ...cooledEntries,
+      createTurn(21),
+      createReading(23, { tempC: 40 }),
+    ];
+    expect(listGuidanceIds(assessOnDay(23, { entries }))).toEqual([
+      'hotReadyToCure',
+    ]);
+  });
+});
+
+describe('guidance', () => {
+  it.each([
+    ['hot', { tempC: 70 }, ['hotTooWarm']],
+    ['hot', { tempC: 71 }, ['hotOverheated', 'hotTooWarm']],
+    ['hot', { moisturePct: 70 }, ['pileTooWet']],
+    ['vermi', { tempC: 27 }, ['vermiTooWarm']],
+    ['vermi', { tempC: 31 }, ['vermiOverheated']],
+    ['vermi', { moisturePct: 70, squeezeLevel: 'wet' }, ['vermiWetEnough']],
+    ['johnsonSu', { tempC: 60 }, ['johnsonSuEarlyHeat']],
+    ['johnsonSu', { moisturePct: 30 }, ['johnsonSuTooDry']],
+    ['tumbler', { tempC: 25 }, ['tumblerTooCool']],
+    ['cold', { tempC: -3 }, ['coldFrozen']],
+  ])('selects for %s at %j the cards %j', (method, fields, expected) => {
+    expect(
+      listGuidanceIds(
+        assessOnDay(5, { method, entries: [createReading(5, fields)] }),
+      ),
+    ).toEqual(expected);
+  });
+
+  it.each(METHODS)(
+    'replaces the temperature advice for %s by fire safety at 80 °C',
+    (method) => {
+      expect(
+        listGuidanceIds(
+          assessOnDay(5, {
+            method,
+            entries: [createReading(5, { tempC: 80 })],
+          }),
+        ),
+      ).toEqual(['fireRisk']);
+    },
+  );
+
+  it('treats Johnson-Su heat as a fault from day 14', () => {
+    const entries = [createReading(14, { tempC: 50 })];
+    expect(
+      listGuidanceIds(assessOnDay(14, { method: 'johnsonSu', entries })),
+    ).toEqual(['johnsonSuTooWarm']);
+  });
+
+  it('reports a first curing reading above 45 °C as still hot', () => {
+    const entries = [createReading(31, { tempC: 50 })];
+    expect(
+      listGuidanceIds(
+        assessOnDay(31, { entries, phaseChangedAt: getDayTime(30) }),
+      ),
+    ).toEqual(['curingStillHot']);
+  });
+});

@@ -1,0 +1,51 @@
+import { expect, test } from '@playwright/test';
+import {
+  clickButton,
+  clickDigits,
+  openApp,
+  openProject,
+} from '../helpers/browser';
+
+test('a project, a reading and a turn survive a reload', async ({ page }) => {
+  await openApp(page);
+  await clickButton(page, 'Start your first batch');
+  await page.getByLabel('Name').fill('North bay');
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Log Reading');
+  await clickDigits(page, '40');
+  await clickButton(page, 'Next field');
+  await clickDigits(page, '55');
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Log Turn');
+  await page.getByText('Turn logged').waitFor();
+
+  await page.reload();
+  await openProject(page, 'North bay');
+
+  await expect(page.getByText(/^Below thermophilic range/)).toBeVisible();
+  await expect(page.getByText('40°C · 55% moisture')).toBeVisible();
+  await expect(page.getByText('1 turn so far')).toBeVisible();
+});
+
+test('dragging across a chart shows the nearest reading', async ({ page }) => {
+  await openApp(page, 'garden');
+  await openProject(page, 'North bay');
+  const chart = page.getByRole('img', { name: /^Temperature chart/ });
+  await chart.hover();
+  const { x, y, height } = await chart.boundingBox();
+
+  await page.mouse.down();
+  await page.mouse.move(x + 5, y + height / 2, { steps: 10 });
+
+  await expect(page.getByText(/^\d+°C · Day 0 · /)).toBeVisible();
+});
+
+test.describe('in the US locale', () => {
+  test.use({ locale: 'en-US' });
+
+  test('temperatures default to Fahrenheit', async ({ page }) => {
+    await openApp(page);
+    await clickButton(page, 'New batch');
+    await expect(page.getByText(/Aim for 131–149°F/)).toBeVisible();
+  });
+});
