@@ -41,13 +41,10 @@ export class LogStore {
     reading: RecordBody<'reading'>,
     isTurned = false,
   ): Promise<UndoAction> {
-    const inserts = [buildInsert('reading', reading, projectId)];
-    if (isTurned) {
-      inserts.push(
-        this.buildTurnInsert(projectId, { turnedAt: reading.takenAt }),
-      );
-    }
-    return this.insertEntries(projectId, inserts);
+    return this.insertEntries(
+      projectId,
+      this.buildReadingInserts(projectId, reading, isTurned),
+    );
   }
 
   async addTurn(
@@ -69,17 +66,41 @@ export class LogStore {
     return () => this.writer.saveEdits(inserts.map(buildDeletion));
   }
 
+  /** Stores `relatedEdits` in the same atomic write. */
   async updateEntry<Kind extends LogKind>(
     entry: { kind: Kind; id: string; projectId: string },
     fields: Partial<RecordBody<Kind>>,
+    relatedEdits: RecordEdit[] = [],
   ): Promise<void> {
     this.projects.getUnfinishedProject(entry.projectId);
-    await this.writer.saveEdits([buildUpsert(entry, fields)]);
+    await this.writer.saveEdits([buildUpsert(entry, fields), ...relatedEdits]);
   }
 
+  /** Deleting a reading also deletes its photo. */
   async deleteEntry(entry: LogEntry): Promise<void> {
-    this.projects.getUnfinishedProject(entry.projectId);
-    await this.writer.saveEdits([buildDeletion(entry)]);
+    const { projectId } = entry;
+    this.projects.getUnfinishedProject(projectId);
+    const deletions = [buildDeletion(entry)];
+    if (entry.kind === 'reading' && entry.photoId !== undefined) {
+      deletions.push(
+        buildDeletion({ kind: 'photo', id: entry.photoId, projectId }),
+      );
+    }
+    await this.writer.saveEdits(deletions);
+  }
+
+  buildReadingInserts(
+    projectId: string,
+    reading: RecordBody<'reading'>,
+    isTurned: boolean,
+  ): RecordEdit[] {
+    const inserts = [buildInsert('reading', reading, projectId)];
+    if (isTurned) {
+      inserts.push(
+        this.buildTurnInsert(projectId, { turnedAt: reading.takenAt }),
+      );
+    }
+    return inserts;
   }
 
   private buildTurnInsert(

@@ -12,8 +12,10 @@ import { TEMPERATURE_UNITS } from '../format/units';
 import { createNumberField, noteFieldSchema } from '../forms/fieldSchemas';
 import type { FormDefinition } from '../forms/formDefinition';
 import { PERCENTAGE_LIMITS, TEMPERATURE_LIMITS_C } from '../limits';
+import type { PhotoDraft } from '../photos/photoEntries';
 import { isInRange } from '../ranges';
 import type { RecordBody } from '../records/recordKinds';
+import type { Photo } from './logEntry';
 
 export const SQUEEZE_MOISTURE_PCT: Record<SqueezeLevel, number> = {
   dry: 30,
@@ -63,18 +65,22 @@ function describeTemperatureLimits(
     : message;
 }
 
+/** The stored photo, a newly selected one, or none. */
+export type ReadingPhoto = Photo | PhotoDraft | null;
+
 export interface ReadingFormValues {
   takenAt: Timestamp | null;
   tempC: string;
   moisturePct: string;
   squeezeLevel: SqueezeLevel | null;
   note: string;
-  hasPhoto: boolean;
+  photo: ReadingPhoto;
   isTurned: boolean;
 }
 
 export interface ReadingInput {
   reading: Omit<RecordBody<'reading'>, 'photoId'>;
+  photo: ReadingPhoto;
   isTurned: boolean;
 }
 
@@ -91,6 +97,7 @@ export interface ReadingFormDefinition extends FormDefinition<
 export function defineReadingForm(
   context: EntryFormContext,
   stored?: RecordBody<'reading'>,
+  storedPhoto?: Photo,
 ): ReadingFormDefinition {
   const { format } = context;
   const fields = {
@@ -116,12 +123,12 @@ export function defineReadingForm(
       moisturePct: fields.moisturePct.schema,
       squeezeLevel: z.enum(SQUEEZE_LEVELS).nullable(),
       note: noteFieldSchema,
-      hasPhoto: z.boolean(),
+      photo: z.custom<ReadingPhoto>(),
       isTurned: z.boolean(),
     })
     .refine(
-      ({ tempC, moisturePct, squeezeLevel, note, hasPhoto }) =>
-        hasPhoto ||
+      ({ tempC, moisturePct, squeezeLevel, note, photo }) =>
+        photo !== null ||
         (tempC ?? moisturePct ?? squeezeLevel ?? note) !== undefined,
       {
         path: ['tempC'],
@@ -129,7 +136,15 @@ export function defineReadingForm(
       },
     )
     .transform(
-      ({ takenAt, tempC, moisturePct, squeezeLevel, note, isTurned }) => ({
+      ({
+        takenAt,
+        tempC,
+        moisturePct,
+        squeezeLevel,
+        note,
+        photo,
+        isTurned,
+      }) => ({
         reading: {
           takenAt,
           tempC,
@@ -139,6 +154,7 @@ export function defineReadingForm(
           squeezeLevel: squeezeLevel ?? undefined,
           note,
         },
+        photo,
         isTurned,
       }),
     );
@@ -151,7 +167,7 @@ export function defineReadingForm(
       moisturePct: fields.moisturePct.initialText,
       squeezeLevel: stored?.squeezeLevel ?? null,
       note: stored?.note ?? '',
-      hasPhoto: stored?.photoId !== undefined,
+      photo: storedPhoto ?? null,
       isTurned: false,
     },
     parseMeasurement: (name, text) => fields[name].schema.safeParse(text).data,

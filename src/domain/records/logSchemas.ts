@@ -10,6 +10,7 @@ export const readingBodySchema = z.object({
   /** Present if `moisturePct` was derived from a squeeze test. */
   squeezeLevel: z.enum(SQUEEZE_LEVELS).optional(),
   note: z.string().optional(),
+  /** May refer to a photo that is deleted or has not synced yet. */
   photoId: z.string().optional(),
 });
 

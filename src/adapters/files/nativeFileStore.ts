@@ -1,0 +1,26 @@
+import RNFS from 'react-native-fs';
+import type { FileStore } from '../../services/files/FileStore';
+import { convertPathToUri } from './fileUris';
+
+export const nativeFileStore: FileStore = {
+  documentDirectory: RNFS.DocumentDirectoryPath,
+  cacheDirectory: RNFS.CachesDirectoryPath,
+  getUri: convertPathToUri,
+  getFreeByteCount: async () => (await RNFS.getFSInfo()).freeSpace,
+  hasPath: (path) => RNFS.exists(path),
+  createDirectory: (path) => RNFS.mkdir(path),
+  appendText: (path, text) => RNFS.appendFile(path, text, 'utf8'),
+  copyFile: (sourcePath, targetPath) => RNFS.copyFile(sourcePath, targetPath),
+  moveFile: (sourcePath, targetPath) => RNFS.moveFile(sourcePath, targetPath),
+
+  async listDirectory(path) {
+    const items = (await RNFS.exists(path)) ? await RNFS.readDir(path) : [];
+    return items.map(({ name, size }) => ({ name, byteCount: size }));
+  },
+
+  async removePath(path) {
+    if (await RNFS.exists(path)) {
+      await RNFS.unlink(path);
+    }
+  },
+};

@@ -1,0 +1,14 @@
+import Share from 'react-native-share';
+import type { Sharer } from '../../services/files/Sharer';
+import { convertPathToUri } from './fileUris';
+
+export const nativeSharer: Sharer = {
+  async shareFile(path, mimeType) {
+    const { success } = await Share.open({
+      url: convertPathToUri(path),
+      type: mimeType,
+      failOnCancel: false,
+    });
+    return success ? 'shared' : 'cancelled';
+  },
+};

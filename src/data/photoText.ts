@@ -1,0 +1,35 @@
+import type { IconName } from '../types/icon';
+
+export const MISSING_PHOTO_TEXT = {
+  notUploaded: {
+    icon: 'cloud-clock-outline',
+    title: 'Not uploaded yet',
+    message:
+      'This photo is still on the phone that took it. It will appear here once Tilth is open and online there.',
+  },
+  unavailable: {
+    icon: 'cloud-off-outline',
+    title: 'Not on this phone yet',
+    message:
+      'To download this photo, check that you’re online and signed in, then try again.',
+  },
+} satisfies Record<string, { icon: IconName; title: string; message: string }>;
+
+export const PHOTO_PERMISSION_TEXT = {
+  camera: {
+    title: 'Camera access is off',
+    message:
+      'Tilth uses the camera only for the photos you add to a batch. Turn it on in Settings, or choose a photo from your library.',
+  },
+  library: {
+    title: 'Photo access is off',
+    message:
+      'Tilth only sees the photos you choose for a batch. Turn photo access on in Settings, or use the camera.',
+  },
+};
+
+export const PHOTO_REFUSAL_TEXT = {
+  cameraUnavailable:
+    'The camera isn’t available. Choose a photo from your library instead.',
+  unsupported: 'Tilth can’t use that picture. Choose another, or take a photo.',
+};

@@ -1,0 +1,9 @@
+export type ShareResult = 'shared' | 'cancelled';
+
+export interface Sharer {
+  /**
+   * Opens the system share sheet for a file in the cache directory. On Android
+   * the receiving app reads the file after this resolves, so it must remain.
+   */
+  shareFile(path: string, mimeType: string): Promise<ShareResult>;
+}

@@ -1,0 +1,153 @@
+import { sum } from 'd3-array';
+import {
+  convertToPathSegment,
+  getPhotoPath,
+  PHOTO_DIRECTORY_NAME,
+  type PhotoFileKey,
+} from '../../domain/photos/photoPaths';
+import type { DirectoryEntry, FileStore } from '../../services/files/FileStore';
+import { QUARANTINE_PREFIX } from '../../storage/JsonStorage';
+import { CATALOG_PARTITION_ID } from '../../storage/storedRecord';
+import { getParentDirectory } from '../../utils/filePaths';
+import { SerialQueue } from '../../utils/SerialQueue';
+import type { DatabaseStore } from '../DatabaseStore';
+
+/**
+ * The photo files on this device, in one directory per project. A file is
+ * written before its record and removed after it, so an interruption can leave
+ * an orphaned file but never a record without its file.
+ */
+export class PhotoDirectory {
+  private readonly rootDirectory: string;
+  // Keeps a removal from running between a file's write and its record's.
+  private readonly queue = new SerialQueue();
+
+  constructor(
+    private readonly fileStore: FileStore,
+    private readonly database: DatabaseStore,
+  ) {
+    this.rootDirectory = `${fileStore.documentDirectory}/${PHOTO_DIRECTORY_NAME}`;
+  }
+
+  getPath(photo: PhotoFileKey): string {
+    return getPhotoPath(this.fileStore.documentDirectory, photo);
+  }
+
+  /** Copies `sourcePath`, then calls `saveRecord`. A failure undoes the copy. */
+  addFile<Result>(
+    photo: PhotoFileKey,
+    sourcePath: string,
+    saveRecord: () => Promise<Result>,
+  ): Promise<Result> {
+    const path = this.getPath(photo);
+    return this.queue.runTask(async () => {
+      try {
+        await this.fileStore.createDirectory(getParentDirectory(path));
+        await this.fileStore.copyFile(sourcePath, path);
+        return await saveRecord();
+      } catch (error) {
+        await this.fileStore.removePath(path);
+        throw error;
+      }
+    });
+  }
+
+  /** Moves `sourcePath` to the path of a photo that already has a record. */
+  async addDownloadedFile(
+    photo: PhotoFileKey,
+    sourcePath: string,
+  ): Promise<void> {
+    const path = this.getPath(photo);
+    await this.queue.runTask(async () => {
+      // The record may have been deleted during the download.
+      const records = await this.database.repository.loadRecords(
+        photo.projectId,
+      );
+      if (records.some(({ id, deleted }) => id === photo.id && !deleted)) {
+        await this.fileStore.createDirectory(getParentDirectory(path));
+        await this.fileStore.moveFile(sourcePath, path);
+      }
+    });
+  }
+
+  removeAllFiles(): Promise<void> {
+    return this.queue.runTask(() =>
+      this.fileStore.removePath(this.rootDirectory),
+    );
+  }
+
+  removeProjectFiles(projectId: string): Promise<void> {
+    return this.queue.runTask(() =>
+      this.fileStore.removePath(this.getProjectDirectory(projectId)),
+    );
+  }
+
+  /** Removes the files of one project that no photo record refers to. */
+  removeOrphanedFiles(projectId: string): Promise<void> {
+    return this.queue.runTask(() =>
+      this.removeOrphans(
+        this.getProjectDirectory(projectId),
+        projectId,
+        'photo',
+      ),
+    );
+  }
+
+  /** Reads the log of a project only if its files differ from its summary. */
+  async removeAllOrphanedFiles(): Promise<void> {
+    await this.queue.runTask(() =>
+      this.removeOrphans(this.rootDirectory, CATALOG_PARTITION_ID, 'project'),
+    );
+    const directories = await this.fileStore.listDirectory(this.rootDirectory);
+    for (const { name: projectId } of directories) {
+      const files = await this.fileStore.listDirectory(
+        this.getProjectDirectory(projectId),
+      );
+      if (!this.matchesSummary(projectId, files)) {
+        await this.removeOrphanedFiles(projectId);
+      }
+    }
+  }
+
+  private getProjectDirectory(projectId: string): string {
+    return `${this.rootDirectory}/${convertToPathSegment(projectId)}`;
+  }
+
+  private matchesSummary(projectId: string, files: DirectoryEntry[]): boolean {
+    const summary = this.database.repository.headers.get(projectId)?.summary;
+    return (
+      summary?.photoCount === files.length &&
+      summary.photoByteCount === sum(files, (file) => file.byteCount)
+    );
+  }
+
+  /** Each entry of `directory` is named after the id of a record of `kind`. */
+  private async removeOrphans(
+    directory: string,
+    partitionId: string,
+    kind: 'project' | 'photo',
+  ): Promise<void> {
+    const entries = await this.fileStore.listDirectory(directory);
+    if (entries.length === 0) {
+      return;
+    }
+    const records = await this.database.repository.loadRecords(partitionId);
+    const recordsByName = new Map(
+      records
+        .filter((record) => record.kind === kind)
+        .map((record) => [convertToPathSegment(record.id), record]),
+    );
+    for (const { name } of entries) {
+      const record = recordsByName.get(name.replace(/\.\w+$/, ''));
+      // An absent record may be in the quarantine, so its file is then kept.
+      const isOrphan = record ? record.deleted : !(await this.hasQuarantine());
+      if (isOrphan) {
+        await this.fileStore.removePath(`${directory}/${name}`);
+      }
+    }
+  }
+
+  private async hasQuarantine(): Promise<boolean> {
+    return (await this.database.storage.listKeys(QUARANTINE_PREFIX)).length > 0;
+  }
+}

@@ -1,0 +1,155 @@
+import { UserFacingError } from '../../domain/errors';
+import type { ReadingInput } from '../../domain/log/entryForms';
+import type { Photo, Reading } from '../../domain/log/logEntry';
+import {
+  MAX_PHOTO_BYTE_COUNT,
+  type PhotoDraft,
+} from '../../domain/photos/photoEntries';
+import type {
+  PhotoSelection,
+  PhotoSource,
+} from '../../services/files/PhotoPicker';
+import {
+  buildDeletion,
+  buildInsert,
+  buildUpsert,
+  type RecordEdit,
+} from '../../storage/RecordWriter';
+import type { Timestamp } from '../../types/compost';
+import type { CoreStores } from '../createCoreStores';
+import type { UndoAction } from '../FeedbackStore';
+import type { PhotoDirectory } from './PhotoDirectory';
+import type { TemporaryFiles } from './TemporaryFiles';
+
+/** Adds and deletes photos, alone or as part of a reading. */
+export class PhotoStore {
+  constructor(
+    private readonly core: CoreStores,
+    private readonly directory: PhotoDirectory,
+    private readonly temporaryFiles: TemporaryFiles,
+  ) {}
+
+  /** The caller passes the draft to `discardDraft`, whether saved or not. */
+  async selectPhoto(source: PhotoSource): Promise<PhotoSelection> {
+    const { fileStore, photoPicker } = this.core.services;
+    const selection = await photoPicker.selectPhoto(source);
+    if (selection.status !== 'selected') {
+      return selection;
+    }
+    const { draft } = selection;
+    try {
+      if (draft.byteCount > MAX_PHOTO_BYTE_COUNT) {
+        throw new UserFacingError(
+          'That picture is larger than 10 MB. Choose a smaller one.',
+        );
+      }
+      // The picker's own directory is not cleaned at launch.
+      const path = await this.temporaryFiles.allocatePath(draft.fileExtension);
+      await fileStore.moveFile(draft.path, path);
+      return { status: 'selected', draft: { ...draft, path } };
+    } catch (error) {
+      await this.discardDraft(draft);
+      throw error;
+    }
+  }
+
+  discardDraft(draft: PhotoDraft): Promise<void> {
+    return this.temporaryFiles.discardPath(draft.path);
+  }
+
+  addPhoto(
+    projectId: string,
+    draft: PhotoDraft,
+    takenAt = this.core.services.clock.getCurrentTime(),
+  ): Promise<UndoAction> {
+    return this.saveDraft(projectId, draft, takenAt, (photoInsert) =>
+      this.core.logs.insertEntries(projectId, [photoInsert]),
+    );
+  }
+
+  /** Stores a new reading and its photo, if it has one, atomically. */
+  addReading(
+    projectId: string,
+    { reading, photo, isTurned }: ReadingInput,
+  ): Promise<UndoAction> {
+    const { logs } = this.core;
+    if (photo?.kind !== 'draft') {
+      return logs.addReading(projectId, reading, isTurned);
+    }
+    return this.saveDraft(projectId, photo, reading.takenAt, (photoInsert) =>
+      logs.insertEntries(projectId, [
+        photoInsert,
+        ...logs.buildReadingInserts(
+          projectId,
+          { ...reading, photoId: photoInsert.id },
+          isTurned,
+        ),
+      ]),
+    );
+  }
+
+  /** Changes a reading, and keeps, replaces or deletes `storedPhoto` with it. */
+  updateReading(
+    storedReading: Reading,
+    storedPhoto: Photo | undefined,
+    { reading, photo }: ReadingInput,
+  ): Promise<void> {
+    const { logs } = this.core;
+    const { takenAt } = reading;
+    const photoEdits: RecordEdit[] = [];
+    if (storedPhoto && photo?.kind !== 'photo') {
+      photoEdits.push(buildDeletion(storedPhoto));
+    } else if (storedPhoto && storedPhoto.takenAt !== takenAt) {
+      photoEdits.push(buildUpsert(storedPhoto, { takenAt }));
+    }
+    if (photo?.kind !== 'draft') {
+      return logs.updateEntry(storedReading, reading, photoEdits);
+    }
+    return this.saveDraft(
+      storedReading.projectId,
+      photo,
+      takenAt,
+      (photoInsert) =>
+        logs.updateEntry(
+          storedReading,
+          { ...reading, photoId: photoInsert.id },
+          [...photoEdits, photoInsert],
+        ),
+    );
+  }
+
+  /**
+   * Also deletes a reading that held nothing but `photo`. Any other reading is
+   * not written, so that an edit to it on another device is not overwritten.
+   */
+  async deletePhoto(photo: Photo): Promise<void> {
+    const entries = await this.core.database.repository.loadLog(
+      photo.projectId,
+    );
+    const emptyReading = entries.find(
+      (entry) =>
+        entry.kind === 'reading' &&
+        entry.photoId === photo.id &&
+        (entry.tempC ?? entry.moisturePct ?? entry.note) === undefined,
+    );
+    await this.core.logs.deleteEntry(emptyReading ?? photo);
+  }
+
+  private saveDraft<Result>(
+    projectId: string,
+    { path, fileExtension, byteCount }: PhotoDraft,
+    takenAt: Timestamp,
+    saveRecords: (photoInsert: RecordEdit) => Promise<Result>,
+  ): Promise<Result> {
+    const insert = buildInsert(
+      'photo',
+      { takenAt, fileExtension, byteCount },
+      projectId,
+    );
+    return this.directory.addFile(
+      { id: insert.id, projectId, fileExtension },
+      path,
+      () => saveRecords(insert),
+    );
+  }
+}
