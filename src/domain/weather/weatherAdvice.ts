@@ -1,0 +1,42 @@
+import type { WeatherAdviceId } from '../../data/weatherText';
+import type { Status } from '../../types/compost';
+import type { ProjectState } from '../assessment/projectState';
+import { VERMI_OVERHEATED_C } from '../assessment/temperatureGuidance';
+import { isAbove, isAtLeast } from '../ranges';
+import { type Forecast, isExposedToWeather } from './forecast';
+
+const HEAVY_RAIN_MM = 10;
+const DRYING_HEAT_C = 30;
+const FREEZING_POINT_C = 0;
+
+export interface WeatherAdvice {
+  id: WeatherAdviceId;
+  /** Sets the advice's colour and order. It does not affect the status badge. */
+  severity: Status;
+}
+
+/** Returns the advice that `forecast` adds for a project, most severe first. */
+export function selectWeatherAdvice(
+  { project, conditions }: Pick<ProjectState, 'project' | 'conditions'>,
+  { rainNext24hMm, maxTempNext24hC, minTempNext24hC }: Forecast,
+): WeatherAdvice[] {
+  if (!isExposedToWeather(project)) {
+    return [];
+  }
+  const isVermi = project.method === 'vermi';
+  const isBelowMoistureRange = (conditions.moisture?.deviation ?? 0) < 0;
+  const advice: WeatherAdvice[] = [];
+  if (isVermi && isAbove(maxTempNext24hC, VERMI_OVERHEATED_C)) {
+    advice.push({ id: 'shadeBin', severity: 'problem' });
+  }
+  if (isVermi && !isAtLeast(minTempNext24hC, FREEZING_POINT_C)) {
+    advice.push({ id: 'insulateBin', severity: 'problem' });
+  }
+  if (isAbove(rainNext24hMm, HEAVY_RAIN_MM)) {
+    advice.push({ id: 'coverPile', severity: 'attention' });
+  }
+  if (isBelowMoistureRange && isAbove(maxTempNext24hC, DRYING_HEAT_C)) {
+    advice.push({ id: 'waterToday', severity: 'attention' });
+  }
+  return advice;
+}
