@@ -4,8 +4,10 @@ import { AdviceCard } from '../../../components/display/AdviceCard';
 import { GUIDANCE_TEXT } from '../../../data/guidanceText';
 import type { Assessment } from '../../../domain/assessment/assessProject';
 import { localizeTemperatures } from '../../../domain/format/formatQuantities';
+import { getSuggestedAction } from '../../../domain/phases/transitions';
 import { useAppStores } from '../../../hooks/useAppStores';
 import { STATUS_COLORS } from '../../../theme/palettes';
+import { PhaseActionButton } from './phases/PhaseActionButton';
 
 export const GuidanceList = observer(function GuidanceList({
   assessment,
@@ -15,16 +17,25 @@ export const GuidanceList = observer(function GuidanceList({
   const { format } = useAppStores().preferences;
   return (
     <>
-      {assessment.guidance.map(({ id, severity }) => {
-        const { icon, title, body } = GUIDANCE_TEXT[id];
+      {assessment.guidance.map((guidance) => {
+        const { icon, title, body } = GUIDANCE_TEXT[guidance.id];
+        const action = getSuggestedAction(guidance);
         return (
           <AdviceCard
-            key={id}
+            key={guidance.id}
             icon={icon}
-            color={STATUS_COLORS[severity].text}
+            color={STATUS_COLORS[guidance.severity].text}
             title={title}
             body={localizeTemperatures(body, format)}
-          />
+          >
+            {action && (
+              <PhaseActionButton
+                project={assessment.project}
+                action={action}
+                emphasis="primary"
+              />
+            )}
+          </AdviceCard>
         );
       })}
     </>

@@ -56,6 +56,11 @@ export function ProjectMenuButton({
       });
     }
     items.push({
+      label: 'Compare with other batches',
+      icon: 'compare-horizontal',
+      onPress: () => navigation.navigate('Compare', { projectId }),
+    });
+    items.push({
       label: 'Delete batch',
       icon: 'delete-outline',
       isDestructive: true,

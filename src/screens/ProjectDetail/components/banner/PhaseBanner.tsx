@@ -10,19 +10,37 @@ import { METHOD_PROFILES } from '../../../../data/methodProfiles';
 import type { Assessment } from '../../../../domain/assessment/assessProject';
 import { spacingScale } from '../../../../theme/metrics';
 import { CountdownHeadline } from './CountdownHeadline';
+import { HarvestHeadline } from './HarvestHeadline';
 import { TemperatureHeadline } from './TemperatureHeadline';
+
+function Headline({ assessment }: { assessment: Assessment }): ReactElement {
+  const { project, conditions } = assessment;
+  if (project.harvest) {
+    return (
+      <HarvestHeadline assessment={assessment} harvest={project.harvest} />
+    );
+  }
+  const isTemperatureDriven =
+    project.phase === 'active' &&
+    project.method !== 'bokashi' &&
+    project.method !== 'johnsonSu';
+  return isTemperatureDriven && conditions.temperature ? (
+    <TemperatureHeadline
+      assessment={assessment}
+      tempC={conditions.temperature.value}
+    />
+  ) : (
+    <CountdownHeadline assessment={assessment} />
+  );
+}
 
 export function PhaseBanner({
   assessment,
 }: {
   assessment: Assessment;
 }): ReactElement {
-  const { project, conditions, countdown, dayCount } = assessment;
+  const { project, countdown, dayCount } = assessment;
   const { name, icon } = METHOD_LABELS[project.method];
-  const isTemperatureDriven =
-    project.phase === 'active' &&
-    project.method !== 'bokashi' &&
-    project.method !== 'johnsonSu';
 
   const facts = [name, PHASE_LABELS[project.phase]];
   if (countdown.kind === 'turn') {
@@ -49,14 +67,7 @@ export function PhaseBanner({
         </Typography>
         <ProjectStatusBadge assessment={assessment} />
       </View>
-      {isTemperatureDriven && conditions.temperature ? (
-        <TemperatureHeadline
-          assessment={assessment}
-          tempC={conditions.temperature.value}
-        />
-      ) : (
-        <CountdownHeadline assessment={assessment} />
-      )}
+      <Headline assessment={assessment} />
     </BannerCard>
   );
 }

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import type { Timestamp } from '../../types/compost';
+import { formatCount } from '../../utils/formatCount';
+import { type Countdown, isCountdownDue } from '../assessment/countdown';
+import { createNumberField } from '../forms/fieldSchemas';
+import type { FormDefinition } from '../forms/formDefinition';
+import { PLANNED_DAYS_LIMITS } from '../limits';
+import {
+  createEntryTimeSchema,
+  type EntryFormContext,
+} from '../log/entryForms';
+import type { RecordBody } from '../records/recordKinds';
+
+const PLANNED_DAYS_MESSAGE = `Enter a whole number of days from ${PLANNED_DAYS_LIMITS.min} to ${PLANNED_DAYS_LIMITS.max}.`;
+
+interface PhaseFormValues {
+  changedAt: Timestamp | null;
+  plannedDays: string;
+}
+
+export type PhaseInput = Omit<RecordBody<'phase'>, 'phase'>;
+
+export function definePhaseForm(
+  context: EntryFormContext,
+): FormDefinition<PhaseFormValues, PhaseInput> {
+  const plannedDays = createNumberField({
+    format: context.format,
+    limits: PLANNED_DAYS_LIMITS,
+    describeLimits: () => PLANNED_DAYS_MESSAGE,
+  });
+  return {
+    initialValues: { changedAt: null, plannedDays: plannedDays.initialText },
+    schema: z.object({
+      changedAt: createEntryTimeSchema(context),
+      plannedDays: plannedDays.schema.pipe(
+        z.int(PLANNED_DAYS_MESSAGE).optional(),
+      ),
+    }),
+  };
+}
+
+/** Returns the warning to confirm if a phase change would end a ferment early. */
+export function describeEarlyChange(countdown: Countdown): string | undefined {
+  return countdown.kind === 'ferment' && !isCountdownDue(countdown)
+    ? `The ferment has ${formatCount(countdown.remainingDays, 'day')} to go. Scraps that are buried early can rot and attract animals.`
+    : undefined;
+}

@@ -1,0 +1,84 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { type ReactElement, useState } from 'react';
+import { Chip } from '../../components/controls/Chip';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { WrappingRow } from '../../components/layout/WrappingRow';
+import {
+  MAX_COMPARED_COUNT,
+  MIN_COMPARED_COUNT,
+} from '../../domain/analytics/comparison';
+import { CandidateList } from './components/CandidateList';
+import { ComparisonCharts } from './components/ComparisonCharts';
+import { MethodChip } from './components/MethodChip';
+import { PeakTable } from './components/PeakTable';
+import { SelectionFooter } from './components/SelectionFooter';
+import { TooFewProjectsMessage } from './components/TooFewProjectsMessage';
+import { useComparisonSelection } from './useComparisonSelection';
+
+type CompareScreenProps = StaticScreenProps<{
+  /** The project that is selected initially. */
+  projectId?: string;
+}>;
+
+export const CompareScreen = observer(function CompareScreen({
+  route,
+}: CompareScreenProps): ReactElement {
+  const selection = useComparisonSelection(route.params.projectId);
+  const [isConfirmed, setIsConfirmed] = useState(false);
+  const { method, candidates, selected } = selection;
+
+  // A method change or a deletion reopens the list until the next confirmation.
+  if (isConfirmed && selected.length < MIN_COMPARED_COUNT) {
+    setIsConfirmed(false);
+  }
+
+  const header = <ScreenHeader title="Compare" />;
+  const methodChip = <MethodChip selection={selection} />;
+
+  if (candidates.length < MIN_COMPARED_COUNT) {
+    return (
+      <ScreenLayout header={header}>
+        <ScrollContent>
+          <WrappingRow>{methodChip}</WrappingRow>
+          <TooFewProjectsMessage method={method} />
+        </ScrollContent>
+      </ScreenLayout>
+    );
+  }
+  if (!isConfirmed) {
+    return (
+      <ScreenLayout
+        header={header}
+        footer={
+          <SelectionFooter
+            selection={selection}
+            onConfirm={() => setIsConfirmed(true)}
+          />
+        }
+      >
+        <CandidateList key={method} selection={selection}>
+          {methodChip}
+        </CandidateList>
+      </ScreenLayout>
+    );
+  }
+  return (
+    <ScreenLayout header={header}>
+      <ScrollContent>
+        <WrappingRow>
+          {methodChip}
+          <Chip
+            label={`${selected.length} of ${MAX_COMPARED_COUNT} batches`}
+            trailingIcon="chevron-down"
+            onPress={() => setIsConfirmed(false)}
+          />
+        </WrappingRow>
+        <ComparisonCharts method={method} states={selected} />
+        <PeakTable states={selected} />
+      </ScrollContent>
+    </ScreenLayout>
+  );
+});

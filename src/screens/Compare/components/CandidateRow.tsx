@@ -1,0 +1,52 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { ListRow } from '../../../components/controls/ListRow';
+import { PressableArea } from '../../../components/controls/PressableArea';
+import { Icon } from '../../../components/display/Icon';
+import { PHASE_LABELS } from '../../../data/labels';
+import type { ProjectState } from '../../../domain/assessment/projectState';
+import { formatCalendarDate } from '../../../domain/format/formatDates';
+import { formatDegrees } from '../../../domain/format/formatQuantities';
+import { useAppStores } from '../../../hooks/useAppStores';
+
+interface CandidateRowProps {
+  state: ProjectState;
+  isSelected: boolean;
+  onToggle: () => void;
+}
+
+export const CandidateRow = observer(function CandidateRow({
+  state,
+  isSelected,
+  onToggle,
+}: CandidateRowProps): ReactElement {
+  const { format } = useAppStores().preferences;
+  const { project, summary, today } = state;
+  const detail = [
+    formatCalendarDate(project.startedAt, today, format),
+    PHASE_LABELS[project.phase],
+    summary.peakTemperature
+      ? `Peak\u00A0${formatDegrees(summary.peakTemperature.value, format)}`
+      : 'No temperatures',
+  ].join(' · ');
+  return (
+    <PressableArea
+      role="checkbox"
+      aria-label={`${project.name}, ${detail}`}
+      aria-checked={isSelected}
+      onPress={onToggle}
+    >
+      <ListRow
+        leading={
+          <Icon
+            name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            size={26}
+            color={isSelected ? 'primaryAction' : 'mutedText'}
+          />
+        }
+        title={project.name}
+        detail={detail}
+      />
+    </PressableArea>
+  );
+});

@@ -1,0 +1,111 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import { ChartCurve } from '../../../components/charts/ChartCurve';
+import { StatusBadge } from '../../../components/display/StatusBadge';
+import { Typography } from '../../../components/display/Typography';
+import { RowsCard } from '../../../components/layout/Card';
+import { layoutStyles } from '../../../components/layout/layoutStyles';
+import { WrappingRow } from '../../../components/layout/WrappingRow';
+import {
+  comparePeaks,
+  type PeakComparison,
+} from '../../../domain/analytics/comparison';
+import type { ProjectState } from '../../../domain/assessment/projectState';
+import type { DisplayFormat } from '../../../domain/format/displayFormat';
+import {
+  formatTemperature,
+  formatTemperatureValue,
+} from '../../../domain/format/formatQuantities';
+import { useAppStores } from '../../../hooks/useAppStores';
+import { spacingScale } from '../../../theme/metrics';
+import { getSeriesStyle } from './seriesStyles';
+
+function describeRow(
+  { project, peak, isFirstToPeak }: PeakComparison,
+  format: DisplayFormat,
+): string {
+  if (!peak) {
+    return `${project.name}: no temperatures`;
+  }
+  const text = `${project.name}: peak ${formatTemperature(peak.tempC, format)} on day ${peak.dayIndex}`;
+  return isFirstToPeak ? `${text}, first to peak` : text;
+}
+
+/** Each project's peak. The table is also the legend of the charts. */
+export const PeakTable = observer(function PeakTable({
+  states,
+}: {
+  states: ProjectState[];
+}): ReactElement {
+  const { format } = useAppStores().preferences;
+  return (
+    <RowsCard>
+      <View aria-hidden style={styles.row}>
+        <Typography variant="badge" color="mutedText" style={layoutStyles.fill}>
+          Batch
+        </Typography>
+        <Typography variant="badge" color="mutedText" style={styles.peak}>
+          Peak
+        </Typography>
+        <Typography variant="badge" color="mutedText" style={styles.day}>
+          Day
+        </Typography>
+      </View>
+      {comparePeaks(states).map((row, index) => (
+        <View
+          key={row.project.id}
+          accessible
+          role="group"
+          aria-label={describeRow(row, format)}
+          style={styles.row}
+        >
+          <WrappingRow style={styles.name}>
+            <Svg width={26} height={8}>
+              <ChartCurve
+                path="M2 4H24"
+                markedPoints={[]}
+                {...getSeriesStyle(index)}
+              />
+            </Svg>
+            <Typography
+              variant="label"
+              numberOfLines={3}
+              style={layoutStyles.shrink}
+            >
+              {row.project.name}
+            </Typography>
+            {row.isFirstToPeak && (
+              <StatusBadge
+                status="attention"
+                label="First to peak"
+                icon="trophy-outline"
+              />
+            )}
+          </WrappingRow>
+          <Typography variant="subheading" style={styles.peak}>
+            {row.peak
+              ? `${formatTemperatureValue(row.peak.tempC, format)}°`
+              : '–'}
+          </Typography>
+          <Typography variant="subheading" style={styles.day}>
+            {row.peak?.dayIndex ?? '–'}
+          </Typography>
+        </View>
+      ))}
+    </RowsCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacingScale.sm,
+    paddingVertical: spacingScale.sm + 2,
+  },
+  name: { flex: 1, rowGap: spacingScale.xs },
+  peak: { textAlign: 'right' },
+  day: { minWidth: 36, textAlign: 'right' },
+});

@@ -1,0 +1,72 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { ListRow } from '../../../../components/controls/ListRow';
+import { RowsCard } from '../../../../components/layout/Card';
+import { formatTimestamp } from '../../../../domain/format/formatDates';
+import {
+  canUndoHarvest,
+  getUndoDeadline,
+} from '../../../../domain/harvest/harvestUndo';
+import type { Harvest } from '../../../../domain/project/project';
+import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { useAppStores } from '../../../../hooks/useAppStores';
+import { useAsyncAction } from '../../../../hooks/useAsyncAction';
+import { useDialogs } from '../../../../hooks/useDialogs';
+
+interface FinishedActionsProps {
+  projectId: string;
+  harvest: Harvest;
+}
+
+export const FinishedActions = observer(function FinishedActions({
+  projectId,
+  harvest,
+}: FinishedActionsProps): ReactElement {
+  const { feedback, phases, preferences, time } = useAppStores();
+  const navigation = useAppNavigation();
+  const { requestConfirmation } = useDialogs();
+  const { runAction: undoHarvest } = useAsyncAction(async () => {
+    await phases.undoHarvest(projectId);
+    feedback.showConfirmation('Harvest undone');
+  });
+
+  async function confirmUndo(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Undo this harvest?',
+      message:
+        'The batch carries on where it left off. The yield, rating and harvest note are removed.',
+      confirmLabel: 'Undo harvest',
+    });
+    if (isConfirmed) {
+      undoHarvest();
+    }
+  }
+
+  return (
+    <RowsCard>
+      <ListRow
+        icon="card-text-outline"
+        title="Run Summary"
+        onPress={() => navigation.navigate('RunSummary', { projectId })}
+      />
+      <ListRow
+        icon="note-text-outline"
+        title={harvest.note ? 'Harvest note' : 'Add a harvest note'}
+        detail={harvest.note}
+        maxDetailLineCount={4}
+        onPress={() =>
+          navigation.navigate('EditNote', { projectId, entry: harvest })
+        }
+      />
+      {canUndoHarvest(harvest, time.now) && (
+        <ListRow
+          icon="undo"
+          title="Undo harvest"
+          detail={`Last chance: ${formatTimestamp(getUndoDeadline(harvest), time.today, preferences.format)}`}
+          trailing={null}
+          onPress={() => void confirmUndo()}
+        />
+      )}
+    </RowsCard>
+  );
+});
