@@ -4,6 +4,10 @@ import type { AppServices } from '../../src/services/AppServices';
 import { FakeClock } from './FakeClock';
 import { FakeLifecycle } from './FakeLifecycle';
 import { FakeLocationProvider } from './FakeLocationProvider';
+import {
+  createFakeFileServices,
+  type FakeFileServices,
+} from './files/createFakeFileServices';
 import { MemoryStorage } from './MemoryStorage';
 
 /** Saturday 15 May 2027 at 09:41, in the process's time zone. */
@@ -25,7 +29,7 @@ interface FakeDeviceServices {
   location: FakeLocationProvider;
 }
 
-export type FakeServices = AppServices & FakeDeviceServices;
+export type FakeServices = AppServices & FakeDeviceServices & FakeFileServices;
 
 /** Imports nothing from React Native, so benchmarks can run it in plain Node. */
 export function createFakeServices(
@@ -44,6 +48,7 @@ export function createFakeServices(
         createElement('DatePicker', { testID: 'date-picker', ...props }),
     },
     getLocaleFormat: () => METRIC_FORMAT,
+    ...createFakeFileServices(overrides.fileStore),
     ...overrides,
   };
 }

@@ -7,6 +7,7 @@ import { nativeHaptics } from './device/nativeHaptics';
 import { nativeLifecycle } from './device/nativeLifecycle';
 import { nativeLocationProvider } from './device/nativeLocationProvider';
 import { systemClock } from './device/systemClock';
+import { createNativeFileServices } from './files/createNativeFileServices';
 
 export function createNativeServices(): AppServices {
   return {
@@ -18,5 +19,6 @@ export function createNativeServices(): AppServices {
     location: nativeLocationProvider,
     views: { Gradient: LinearGradient, DatePicker: NativeDatePicker },
     getLocaleFormat,
+    ...createNativeFileServices(),
   };
 }

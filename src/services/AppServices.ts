@@ -1,13 +1,14 @@
 import type { DisplayFormat } from '../domain/format/displayFormat';
 import type { AppLifecycle } from './AppLifecycle';
 import type { Clock } from './Clock';
+import type { FileServices } from './files/FileServices';
 import type { Haptics } from './Haptics';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { LocationProvider } from './LocationProvider';
 import type { NativeViews } from './NativeViews';
 
 /** Everything that the app needs from its host. The entry point supplies it. */
-export interface AppServices {
+export interface AppServices extends FileServices {
   storage: KeyValueStorage;
   clock: Clock;
   lifecycle: AppLifecycle;

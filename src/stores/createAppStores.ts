@@ -1,9 +1,12 @@
 import type { AppServices } from '../services/AppServices';
 import { type CoreStores, createCoreStores } from './createCoreStores';
+import { createFileStores, type FileStores } from './files/createFileStores';
 
-export type AppStores = CoreStores;
+export type AppStores = CoreStores & FileStores;
 
 /** Performs no I/O. The entry point then calls `database.openDatabase`. */
 export function createAppStores(services: AppServices): AppStores {
-  return createCoreStores(services);
+  const core = createCoreStores(services);
+  const files = createFileStores(core);
+  return { ...core, ...files };
 }
