@@ -3,6 +3,9 @@ import type {
   NotificationPress,
 } from '../../types/notification';
 
+/** An earlier `fireAt` could pass while `schedule` is in progress. */
+export const MIN_SCHEDULE_DELAY_MS = 5000;
+
 export type PressHandler = (press: NotificationPress) => Promise<void>;
 
 export interface Notifier {

@@ -1,0 +1,49 @@
+import type { LocalDate } from '../../types/compost';
+import type { ReminderKind } from '../../types/notification';
+import type { Assessment } from '../assessment/assessProject';
+import { getLastActivityDate } from '../assessment/conditions';
+import { addDays, getLocalDate } from '../calendar';
+import type { LogSummary } from '../log/logSummary';
+import type { Project } from '../project/project';
+
+const READING_INTERVAL_DAYS = 3;
+
+/** Something that a project needs on `dueDate`, which may be in the past. */
+export interface DueTask {
+  kind: ReminderKind;
+  dueDate: LocalDate;
+  assessment: Assessment;
+}
+
+export function getNextReadingDate(
+  project: Project,
+  summary: LogSummary,
+): LocalDate {
+  return addDays(getLastActivityDate(project, summary), READING_INTERVAL_DAYS);
+}
+
+/** Returns the project's next task of each kind that applies to it. */
+export function listDueTasks(assessment: Assessment): DueTask[] {
+  const { project, summary, countdown, conditions } = assessment;
+  if (project.phase === 'finished') {
+    return [];
+  }
+  const tasks: DueTask[] = [
+    {
+      kind: 'reading',
+      dueDate: getNextReadingDate(project, summary),
+      assessment,
+    },
+  ];
+  if (countdown.kind === 'turn') {
+    tasks.push({ kind: 'turn', dueDate: countdown.dueDate, assessment });
+  }
+  if (countdown.kind === 'ferment') {
+    tasks.push({ kind: 'fermentEnd', dueDate: countdown.dueDate, assessment });
+  }
+  if (conditions.isReheating && summary.reheatStartedAt !== undefined) {
+    const dueDate = getLocalDate(summary.reheatStartedAt);
+    tasks.push({ kind: 'reheat', dueDate, assessment });
+  }
+  return tasks;
+}
