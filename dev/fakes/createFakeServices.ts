@@ -9,6 +9,10 @@ import {
   type FakeFileServices,
 } from './files/createFakeFileServices';
 import { MemoryStorage } from './MemoryStorage';
+import {
+  createFakeReminderServices,
+  type FakeReminderServices,
+} from './reminders/createFakeReminderServices';
 
 /** Saturday 15 May 2027 at 09:41, in the process's time zone. */
 export const FAKE_START_TIME = new Date(2027, 4, 15, 9, 41).getTime();
@@ -29,7 +33,10 @@ interface FakeDeviceServices {
   location: FakeLocationProvider;
 }
 
-export type FakeServices = AppServices & FakeDeviceServices & FakeFileServices;
+export type FakeServices = AppServices &
+  FakeDeviceServices &
+  FakeReminderServices &
+  FakeFileServices;
 
 /** Imports nothing from React Native, so benchmarks can run it in plain Node. */
 export function createFakeServices(
@@ -49,6 +56,7 @@ export function createFakeServices(
     },
     getLocaleFormat: () => METRIC_FORMAT,
     ...createFakeFileServices(overrides.fileStore),
+    ...createFakeReminderServices(clock),
     ...overrides,
   };
 }

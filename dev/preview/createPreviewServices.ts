@@ -5,6 +5,7 @@ import { systemClock } from '../../src/adapters/device/systemClock';
 import type { AppServices } from '../../src/services/AppServices';
 import { FakeLifecycle } from '../fakes/FakeLifecycle';
 import { FakeLocationProvider } from '../fakes/FakeLocationProvider';
+import { createFakeReminderServices } from '../fakes/reminders/createFakeReminderServices';
 import { createPreviewFileServices } from './files/createPreviewFileServices';
 import { BrowserDatePicker } from './views/BrowserDatePicker';
 import { BrowserGradient } from './views/BrowserGradient';
@@ -20,6 +21,7 @@ export function createPreviewServices(): AppServices {
     location: new FakeLocationProvider(),
     views: { Gradient: BrowserGradient, DatePicker: BrowserDatePicker },
     getLocaleFormat,
+    ...createFakeReminderServices(systemClock),
     ...createPreviewFileServices(),
   };
 }

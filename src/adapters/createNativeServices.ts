@@ -8,6 +8,7 @@ import { nativeLifecycle } from './device/nativeLifecycle';
 import { nativeLocationProvider } from './device/nativeLocationProvider';
 import { systemClock } from './device/systemClock';
 import { createNativeFileServices } from './files/createNativeFileServices';
+import { createNativeReminderServices } from './reminders/createNativeReminderServices';
 
 export function createNativeServices(): AppServices {
   return {
@@ -19,6 +20,7 @@ export function createNativeServices(): AppServices {
     location: nativeLocationProvider,
     views: { Gradient: LinearGradient, DatePicker: NativeDatePicker },
     getLocaleFormat,
+    ...createNativeReminderServices(),
     ...createNativeFileServices(),
   };
 }

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { DialogHost } from '../components/overlays/DialogHost';
+import { harvestRoutes } from './routes/harvestRoutes';
 import { projectRoutes } from './routes/projectRoutes';
 import { settingsRoutes } from './routes/settingsRoutes';
 
@@ -12,6 +13,7 @@ export const MainStack = createNativeStackNavigator({
   ),
   screens: {
     ...projectRoutes,
+    ...harvestRoutes,
     ...settingsRoutes,
   },
 });

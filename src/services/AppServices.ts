@@ -6,9 +6,10 @@ import type { Haptics } from './Haptics';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { LocationProvider } from './LocationProvider';
 import type { NativeViews } from './NativeViews';
+import type { ReminderServices } from './reminders/ReminderServices';
 
 /** Everything that the app needs from its host. The entry point supplies it. */
-export interface AppServices extends FileServices {
+export interface AppServices extends ReminderServices, FileServices {
   storage: KeyValueStorage;
   clock: Clock;
   lifecycle: AppLifecycle;

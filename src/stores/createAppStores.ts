@@ -1,12 +1,25 @@
 import type { AppServices } from '../services/AppServices';
 import { type CoreStores, createCoreStores } from './createCoreStores';
 import { createFileStores, type FileStores } from './files/createFileStores';
+import {
+  createPhaseStores,
+  type PhaseStores,
+} from './phases/createPhaseStores';
+import {
+  createReminderStores,
+  type ReminderStores,
+} from './reminders/createReminderStores';
 
-export type AppStores = CoreStores & FileStores;
+export type AppStores = CoreStores & FileStores & PhaseStores & ReminderStores;
 
 /** Performs no I/O. The entry point then calls `database.openDatabase`. */
 export function createAppStores(services: AppServices): AppStores {
   const core = createCoreStores(services);
   const files = createFileStores(core);
-  return { ...core, ...files };
+  return {
+    ...core,
+    ...files,
+    ...createPhaseStores(core),
+    ...createReminderStores(core),
+  };
 }

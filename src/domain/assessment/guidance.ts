@@ -1,5 +1,7 @@
 import type { GuidanceId } from '../../data/guidanceText';
 import type { Status } from '../../types/compost';
+import { REHEAT_THRESHOLD_C } from '../log/logSummary';
+import { isAbove } from '../ranges';
 import { STATUS_RANKS } from './conditions';
 import { isCountdownDue } from './countdown';
 import type { ProjectState } from './projectState';
@@ -23,8 +25,11 @@ function checkReheat({ conditions, summary }: ProjectState): Guidance[] {
   if (!conditions.isReheating) {
     return [];
   }
+  const baseline = summary.phaseBaseline;
   const hasNeverCooled =
-    summary.reheatStartedAt === summary.phaseBaseline?.takenAt;
+    baseline !== undefined &&
+    isAbove(baseline.value, REHEAT_THRESHOLD_C) &&
+    summary.reheatStartedAt === baseline.takenAt;
   return [
     {
       id: hasNeverCooled ? 'curingStillHot' : 'curingReheat',

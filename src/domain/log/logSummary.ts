@@ -10,7 +10,7 @@ export const LOG_SUMMARY_VERSION = 1;
 const RECENT_MEASUREMENT_COUNT = 8;
 const RECENT_MEASUREMENT_SPACING_MS = 6 * HOUR_MS;
 const REHEAT_RISE_C = 10;
-const REHEAT_THRESHOLD_C = 45;
+export const REHEAT_THRESHOLD_C = 45;
 
 /**
  * Everything that the rules need from a project's log, in constant space. It

@@ -8,8 +8,11 @@ import { PhaseBanner } from './components/banner/PhaseBanner';
 import { GuidanceList } from './components/GuidanceList';
 import { LogActions } from './components/LogActions';
 import { LogCharts } from './components/LogCharts';
+import { PhaseActions } from './components/phases/PhaseActions';
+import { PinButton } from './components/PinButton';
 import { ProjectFacts } from './components/ProjectFacts';
 import { ProjectMenuButton } from './components/ProjectMenuButton';
+import { ReminderPrompt } from './components/ReminderPrompt';
 import { LogTimeline } from './components/timeline/LogTimeline';
 
 export function ProjectDetailScreen({
@@ -24,7 +27,12 @@ export function ProjectDetailScreen({
             header={
               <ScreenHeader
                 title={project.name}
-                actions={<ProjectMenuButton project={project} />}
+                actions={
+                  <>
+                    <PinButton project={project} />
+                    <ProjectMenuButton project={project} />
+                  </>
+                }
               />
             }
             footer={
@@ -35,7 +43,9 @@ export function ProjectDetailScreen({
               <UnreadableDataNotice />
               <PhaseBanner assessment={assessment} />
               <GuidanceList assessment={assessment} />
+              <ReminderPrompt project={project} />
               <LogCharts assessment={assessment} />
+              <PhaseActions assessment={assessment} />
               <ProjectFacts project={project} />
             </LogTimeline>
           </ScreenLayout>

@@ -7,6 +7,7 @@ import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { DisplaySection } from './components/DisplaySection';
+import { RemindersSection } from './components/RemindersSection';
 
 export function SettingsScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -14,6 +15,7 @@ export function SettingsScreen(): ReactElement {
     <ScreenLayout header={<ScreenHeader title="Settings" />}>
       <ScrollContent>
         <DisplaySection />
+        <RemindersSection />
         <GroupHeading title="About" />
         <RowsCard>
           <ListRow
