@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useRef } from 'react';
 import type { View } from 'react-native';
+import { ActionButton } from '../../components/controls/ActionButton';
 import { AdviceCard } from '../../components/display/AdviceCard';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
@@ -11,7 +12,10 @@ import {
   HarvestGate,
 } from '../../components/states/HarvestGate';
 import { LogLoadState } from '../../components/states/LogLoadState';
+import { listPhotos } from '../../domain/photos/photoEntries';
 import { useAppStores } from '../../hooks/useAppStores';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { PhotoHighlights, PhotoTimeline } from './components/PhotoTimeline';
 import { SummaryCard } from './components/SummaryCard';
 import { SummaryChart } from './components/SummaryChart';
 
@@ -19,14 +23,30 @@ const RunSummary = observer(function RunSummary({
   assessment,
   harvest,
 }: FinishedProjectProps): ReactElement {
-  const { logs } = useAppStores();
+  const { logs, sharing } = useAppStores();
   const { project } = assessment;
   const log = logs.getLog(project.id);
   const isLoaded = log.state.status === 'loaded';
+  const photos = listPhotos(log.entries);
   const cardRef = useRef<View>(null);
+  const { runAction: shareCard, isRunning: isSharing } = useAsyncAction(
+    () => sharing.shareViewAsImage(cardRef, project.name),
+    'Tilth couldn’t make the image. Check that your phone has free space, then try again.',
+  );
 
   return (
-    <ScreenLayout header={<ScreenHeader isModal title="Run Summary" />}>
+    <ScreenLayout
+      header={<ScreenHeader isModal title="Run Summary" />}
+      footer={
+        <ActionButton
+          label="Share as image"
+          icon="export-variant"
+          isBusy={isSharing}
+          isDisabled={!isLoaded}
+          onPress={shareCard}
+        />
+      }
+    >
       <ScrollContent>
         <SummaryCard
           assessment={assessment}
@@ -37,7 +57,9 @@ const RunSummary = observer(function RunSummary({
           {isLoaded && (
             <SummaryChart assessment={assessment} entries={log.entries} />
           )}
+          <PhotoHighlights photos={photos} startedAt={project.startedAt} />
         </SummaryCard>
+        <PhotoTimeline photos={photos} startedAt={project.startedAt} />
         {harvest.note !== undefined && (
           <AdviceCard
             icon="note-text-outline"
