@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import {
+  VOLUME_MEASURES,
+  type VolumeMeasureId,
+} from '../../data/volumeMeasures';
+import type { DisplayFormat } from '../format/displayFormat';
+import { formatMass } from '../format/formatQuantities';
+import { createNumberField, type NumberField } from '../forms/fieldSchemas';
+import type { FormDefinition } from '../forms/formDefinition';
+import type { RecipeItem } from '../records/recipeSchemas';
+import type { Ingredient } from './ingredient';
+import {
+  getAmountUnit,
+  ITEM_MASS_LIMITS_KG,
+  MEASURES_BY_UNIT_SYSTEM,
+} from './itemAmounts';
+
+const MASS_LABELS = { metric: 'Kilograms', us: 'Pounds' };
+
+type Measure = VolumeMeasureId | 'mass';
+
+export interface AmountFormValues {
+  amount: string;
+  measure: Measure;
+}
+
+/** Returns the measures of the user's unit system, and that of `storedItem`. */
+export function listMeasureOptions(
+  format: DisplayFormat,
+  storedItem?: RecipeItem,
+): { value: Measure; label: string }[] {
+  const measureIds = new Set(
+    Object.values(MEASURES_BY_UNIT_SYSTEM[format.unitSystem]),
+  );
+  if (storedItem?.volumeMeasure) {
+    measureIds.add(storedItem.volumeMeasure);
+  }
+  return [
+    { value: 'mass', label: MASS_LABELS[format.unitSystem] },
+    ...Array.from(measureIds, (value) => ({
+      value,
+      label: VOLUME_MEASURES[value].label,
+    })),
+  ];
+}
+
+export function defineAmountForm(
+  ingredient: Ingredient,
+  format: DisplayFormat,
+  storedItem?: RecipeItem,
+): FormDefinition<AmountFormValues, RecipeItem> {
+  function createAmountField(volumeMeasure?: VolumeMeasureId): NumberField {
+    return createNumberField({
+      format,
+      unit: getAmountUnit({ ...ingredient, volumeMeasure }, format),
+      limits: ITEM_MASS_LIMITS_KG,
+      describeLimits: () =>
+        `Enter an amount that weighs from 1 gram to ${formatMass(ITEM_MASS_LIMITS_KG.max, format)}.`,
+      // In another measure, the same text is a different mass.
+      storedValue:
+        volumeMeasure === storedItem?.volumeMeasure
+          ? storedItem?.massKg
+          : undefined,
+      maxDecimalCount: 2,
+    });
+  }
+
+  const schema = z
+    .custom<AmountFormValues>()
+    .transform(({ amount, measure }, context) => {
+      const volumeMeasure = measure === 'mass' ? undefined : measure;
+      const { data: massKg, error } =
+        createAmountField(volumeMeasure).schema.safeParse(amount);
+      if (massKg === undefined) {
+        context.addIssue({
+          code: 'custom',
+          path: ['amount'],
+          message: error?.issues[0]?.message ?? 'Enter an amount.',
+        });
+        return z.NEVER;
+      }
+      return { ...ingredient, massKg, volumeMeasure };
+    });
+
+  return {
+    schema,
+    initialValues: {
+      amount: createAmountField(storedItem?.volumeMeasure).initialText,
+      measure: storedItem?.volumeMeasure ?? 'mass',
+    },
+  };
+}

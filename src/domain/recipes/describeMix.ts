@@ -1,0 +1,99 @@
+import { formatCount } from '../../utils/formatCount';
+import type { DisplayFormat } from '../format/displayFormat';
+import {
+  formatMass,
+  formatNumber,
+  formatPercentage,
+} from '../format/formatQuantities';
+import { isAbove } from '../ranges';
+import type { IngredientValues, RecipeItem } from '../records/recipeSchemas';
+import {
+  analyzeMix,
+  type MixAnalysis,
+  TARGET_RATIO,
+  type Verdict,
+} from './analyzeMix';
+
+export const VERDICT_LABELS: Record<Verdict, string> = {
+  empty: 'No ingredients yet',
+  noNitrogen: 'Add a nitrogen source',
+  nitrogenRich: 'Too nitrogen-rich',
+  balanced: 'Balanced',
+  carbonRich: 'Too carbon-rich',
+};
+
+export type IngredientClass = 'green' | 'brown' | 'inert';
+
+export function classifyIngredient({
+  carbonPct,
+  nitrogenPct,
+}: IngredientValues): IngredientClass {
+  if (carbonPct === 0 && nitrogenPct === 0) {
+    return 'inert';
+  }
+  return isAbove(carbonPct, TARGET_RATIO * nitrogenPct) ? 'brown' : 'green';
+}
+
+/** Returns "31:1". `ratio` must already be rounded for display. */
+export function formatRatio(ratio: number, format: DisplayFormat): string {
+  return `${formatNumber(ratio, format, 1)}:1`;
+}
+
+export function formatMixMass(
+  { massKg, isEstimate }: MixAnalysis,
+  format: DisplayFormat,
+): string {
+  return (isEstimate ? '≈' : '') + formatMass(massKg, format);
+}
+
+export function formatMixMoisture(
+  { moisturePct }: MixAnalysis,
+  format: DisplayFormat,
+): string {
+  return moisturePct === undefined
+    ? 'Unknown'
+    : formatPercentage(Math.round(moisturePct), format);
+}
+
+/** Returns "Brown · 54:1". */
+export function describeIngredient(
+  ingredient: IngredientValues,
+  format: DisplayFormat,
+): string {
+  const { carbonPct, nitrogenPct } = ingredient;
+  const ingredientClass = classifyIngredient(ingredient);
+  if (ingredientClass === 'inert') {
+    return 'No carbon or nitrogen';
+  }
+  const ratioText =
+    nitrogenPct > 0
+      ? formatRatio(Math.round(carbonPct / nitrogenPct), format)
+      : 'no nitrogen';
+  return `${ingredientClass === 'green' ? 'Green' : 'Brown'} · ${ratioText}`;
+}
+
+/** Appends the estimated mass of an item that was entered by volume. */
+export function describeItem(item: RecipeItem, format: DisplayFormat): string {
+  const description = describeIngredient(item, format);
+  return item.volumeMeasure
+    ? `${description}\nAbout ${formatMass(item.massKg, format)}`
+    : description;
+}
+
+/** Returns "4 ingredients · 46 kg". */
+export function describeRecipeSize(
+  items: readonly RecipeItem[],
+  format: DisplayFormat,
+): string {
+  return `${formatCount(items.length, 'ingredient')} · ${formatMixMass(analyzeMix(items), format)}`;
+}
+
+/** Returns "31:1 · Balanced", or the verdict alone if there is no ratio. */
+export function describeVerdict(
+  { ratio, verdict }: MixAnalysis,
+  format: DisplayFormat,
+): string {
+  return ratio === undefined
+    ? VERDICT_LABELS[verdict]
+    : `${formatRatio(ratio, format)} · ${VERDICT_LABELS[verdict]}`;
+}
