@@ -4,7 +4,7 @@ import {
   type VolumeMeasureId,
 } from '../../data/volumeMeasures';
 import type { DisplayFormat } from '../format/displayFormat';
-import { formatMass } from '../format/formatQuantities';
+import { formatMass, formatVolume } from '../format/formatQuantities';
 import { createNumberField, type NumberField } from '../forms/fieldSchemas';
 import type { FormDefinition } from '../forms/formDefinition';
 import type { RecipeItem } from '../records/recipeSchemas';
@@ -17,18 +17,17 @@ import {
 
 const MASS_LABELS = { metric: 'Kilograms', us: 'Pounds' };
 
-type Measure = VolumeMeasureId | 'mass';
-
 export interface AmountFormValues {
   amount: string;
-  measure: Measure;
+  /** Null if `amount` is a mass. */
+  volumeMeasure: VolumeMeasureId | null;
 }
 
 /** Returns the measures of the user's unit system, and that of `storedItem`. */
 export function listMeasureOptions(
   format: DisplayFormat,
   storedItem?: RecipeItem,
-): { value: Measure; label: string }[] {
+): { value: VolumeMeasureId | null; label: string }[] {
   const measureIds = new Set(
     Object.values(MEASURES_BY_UNIT_SYSTEM[format.unitSystem]),
   );
@@ -36,12 +35,31 @@ export function listMeasureOptions(
     measureIds.add(storedItem.volumeMeasure);
   }
   return [
-    { value: 'mass', label: MASS_LABELS[format.unitSystem] },
+    { value: null, label: MASS_LABELS[format.unitSystem] },
     ...Array.from(measureIds, (value) => ({
       value,
       label: VOLUME_MEASURES[value].label,
     })),
   ];
+}
+
+/** `massKg` is undefined while the amount field is blank or invalid. */
+export function describeEstimate(
+  volumeMeasure: VolumeMeasureId,
+  massKg: number | undefined,
+  format: DisplayFormat,
+): string {
+  const wheelbarrowVolume = formatVolume(
+    VOLUME_MEASURES.wheelbarrow.volumeL,
+    format,
+  );
+  const sentences = [
+    massKg !== undefined && `About ${formatMass(massKg, format)}.`,
+    volumeMeasure === 'wheelbarrow' &&
+      `A wheelbarrow counts as ${wheelbarrowVolume}.`,
+    'The weight is an estimate: packed or wet material weighs more.',
+  ];
+  return sentences.filter(Boolean).join(' ');
 }
 
 export function defineAmountForm(
@@ -65,28 +83,27 @@ export function defineAmountForm(
     });
   }
 
-  const schema = z
-    .custom<AmountFormValues>()
-    .transform(({ amount, measure }, context) => {
-      const volumeMeasure = measure === 'mass' ? undefined : measure;
-      const { data: massKg, error } =
-        createAmountField(volumeMeasure).schema.safeParse(amount);
-      if (massKg === undefined) {
-        context.addIssue({
-          code: 'custom',
-          path: ['amount'],
-          message: error?.issues[0]?.message ?? 'Enter an amount.',
-        });
-        return z.NEVER;
-      }
-      return { ...ingredient, massKg, volumeMeasure };
-    });
+  const schema = z.custom<AmountFormValues>().transform((values, context) => {
+    const volumeMeasure = values.volumeMeasure ?? undefined;
+    const { data: massKg, error } = createAmountField(
+      volumeMeasure,
+    ).schema.safeParse(values.amount);
+    if (massKg === undefined) {
+      context.addIssue({
+        code: 'custom',
+        path: ['amount'],
+        message: error?.issues[0]?.message ?? 'Enter an amount.',
+      });
+      return z.NEVER;
+    }
+    return { ...ingredient, massKg, volumeMeasure };
+  });
 
   return {
     schema,
     initialValues: {
       amount: createAmountField(storedItem?.volumeMeasure).initialText,
-      measure: storedItem?.volumeMeasure ?? 'mass',
+      volumeMeasure: storedItem?.volumeMeasure ?? null,
     },
   };
 }

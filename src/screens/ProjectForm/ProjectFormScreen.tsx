@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { min } from 'd3-array';
 import { observer } from 'mobx-react-lite';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { InlineMessage } from '../../components/display/InlineMessage';
 import { DecimalField } from '../../components/forms/DecimalField';
 import { FieldError } from '../../components/forms/FieldError';
@@ -14,12 +14,14 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { VOLUME_UNITS } from '../../domain/format/units';
 import { describeMethod } from '../../domain/project/describeMethod';
 import { defineProjectForm } from '../../domain/project/projectForm';
+import type { RecipeSnapshot } from '../../domain/records/recipeSchemas';
 import type { RecordBody } from '../../domain/records/recordKinds';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { LocationFields } from './components/LocationFields';
 import { MethodPicker } from './components/MethodPicker';
+import { RecipeField } from './components/RecipeField';
 import { StartDateField } from './components/StartDateField';
 
 type ProjectFormScreenProps = StaticScreenProps<{
@@ -27,12 +29,14 @@ type ProjectFormScreenProps = StaticScreenProps<{
   projectId?: string;
   /** Initial values for a new project. */
   template?: Partial<RecordBody<'project'>>;
+  /** Set by the recipe builder when it returns to this form. */
+  createdRecipe?: RecipeSnapshot;
 }>;
 
 export const ProjectFormScreen = observer(function ProjectFormScreen({
   route,
 }: ProjectFormScreenProps): ReactElement {
-  const { projectId, template } = route.params;
+  const { projectId, template, createdRecipe } = route.params;
   const { feedback, preferences, projects, time } = useAppStores();
   const { format } = preferences;
   const navigation = useAppNavigation();
@@ -67,6 +71,15 @@ export const ProjectFormScreen = observer(function ProjectFormScreen({
       }
     },
   });
+
+  const linkRecipe = useEffectEvent((recipe: RecipeSnapshot) =>
+    form.setValues({ recipe }),
+  );
+  useEffect(() => {
+    if (createdRecipe) {
+      linkRecipe(createdRecipe);
+    }
+  }, [createdRecipe]);
 
   return (
     <ScreenLayout
@@ -103,6 +116,7 @@ export const ProjectFormScreen = observer(function ProjectFormScreen({
         <LocationFields form={form} />
         <RowsCard>
           <StartDateField {...form.getFieldProps('startedAt')} />
+          <RecipeField {...form.getFieldProps('recipe')} />
         </RowsCard>
         <DecimalField
           label="Volume"

@@ -29,7 +29,12 @@ export const ProjectFacts = observer(function ProjectFacts({
         />
       )}
       {recipe && (
-        <ListRow icon="scale-balance" title="Recipe" value={recipe.name} />
+        <ListRow
+          icon="scale-balance"
+          title="Recipe"
+          value={recipe.name}
+          onPress={() => navigation.navigate('ProjectRecipe', { recipe })}
+        />
       )}
       {note !== undefined && (
         <ListRow

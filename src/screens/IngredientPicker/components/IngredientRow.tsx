@@ -1,0 +1,56 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { IconButton } from '../../../components/controls/IconButton';
+import { ListRow } from '../../../components/controls/ListRow';
+import { IngredientTile } from '../../../components/recipes/IngredientTile';
+import { formatMoisture } from '../../../domain/format/formatQuantities';
+import { describeIngredient } from '../../../domain/recipes/describeMix';
+import {
+  findPreset,
+  type Ingredient,
+} from '../../../domain/recipes/ingredient';
+import { formatAmount } from '../../../domain/recipes/itemAmounts';
+import type { RecipeItem } from '../../../domain/records/recipeSchemas';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useAppStores } from '../../../hooks/useAppStores';
+
+interface IngredientRowProps {
+  ingredient: Ingredient;
+  /** Present if the recipe already contains the ingredient. */
+  existingItem?: RecipeItem;
+  onPress: () => void;
+}
+
+export const IngredientRow = observer(function IngredientRow({
+  ingredient,
+  existingItem,
+  onPress,
+}: IngredientRowProps): ReactElement {
+  const { format } = useAppStores().preferences;
+  const navigation = useAppNavigation();
+  const { ingredientId, name, moisturePct } = ingredient;
+  const facts = [
+    describeIngredient(ingredient, format),
+    moisturePct !== undefined && formatMoisture(moisturePct, undefined, format),
+    existingItem && `${formatAmount(existingItem, format)} in this recipe`,
+  ];
+  return (
+    <ListRow
+      title={name}
+      detail={facts.filter(Boolean).join(' · ')}
+      leading={<IngredientTile ingredient={ingredient} />}
+      trailing={
+        findPreset(ingredientId) ? undefined : (
+          <IconButton
+            icon="pencil-outline"
+            label={`Edit ${name}`}
+            onPress={() =>
+              navigation.navigate('IngredientForm', { ingredientId })
+            }
+          />
+        )
+      }
+      onPress={onPress}
+    />
+  );
+});

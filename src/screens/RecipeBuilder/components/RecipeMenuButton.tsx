@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { IconButton } from '../../../components/controls/IconButton';
+import { UserFacingError } from '../../../domain/errors';
+import {
+  defineRecipeForm,
+  type RecipeFields,
+} from '../../../domain/recipes/recipeForm';
+import { useAppStores } from '../../../hooks/useAppStores';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useDialogs } from '../../../hooks/useDialogs';
+import type { SchemaForm } from '../../../hooks/useSchemaForm';
+
+interface RecipeMenuButtonProps {
+  recipeId: string;
+  form: SchemaForm<RecipeFields>;
+  onRename: () => void;
+}
+
+export function RecipeMenuButton({
+  recipeId,
+  form,
+  onRename,
+}: RecipeMenuButtonProps): ReactElement {
+  const { feedback, recipes } = useAppStores();
+  const { requestConfirmation, showMenu } = useDialogs();
+  const { name } = form.values;
+
+  // The copy receives the unsaved changes, and the original stays as stored.
+  const { runAction: duplicateRecipe } = useAsyncAction(async () => {
+    const result = defineRecipeForm().schema.safeParse(form.values);
+    if (!result.success) {
+      throw new UserFacingError(result.error.issues[0]?.message);
+    }
+    const copy = await recipes.duplicateRecipe(result.data);
+    form.discardForm();
+    feedback.showConfirmation(`Saved as “${copy.name}”`);
+  });
+
+  const { runAction: deleteRecipe } = useAsyncAction(async () => {
+    await recipes.deleteRecipe(recipeId);
+    form.discardForm();
+    feedback.showConfirmation('Recipe deleted');
+  });
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete “${name}”?`,
+      message:
+        'Batches made from it keep their own copy. This can’t be undone.',
+      confirmLabel: 'Delete',
+    });
+    if (isConfirmed) {
+      deleteRecipe();
+    }
+  }
+
+  function openMenu(): void {
+    showMenu({
+      title: name,
+      items: [
+        { label: 'Rename', icon: 'pencil-outline', onPress: onRename },
+        {
+          label: 'Duplicate',
+          detail: 'Saves what you see here as a new recipe',
+          icon: 'content-copy',
+          onPress: duplicateRecipe,
+        },
+        {
+          label: 'Delete recipe',
+          icon: 'delete-outline',
+          isDestructive: true,
+          onPress: () => void confirmDeletion(),
+        },
+      ],
+    });
+  }
+
+  return (
+    <IconButton
+      icon="dots-horizontal"
+      label="More actions"
+      onPress={openMenu}
+    />
+  );
+}
