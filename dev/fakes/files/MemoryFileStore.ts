@@ -1,5 +1,4 @@
 import { sum } from 'd3-array';
-import { strToU8 } from 'fflate';
 import type {
   DirectoryEntry,
   FileStore,
@@ -70,7 +69,7 @@ export class MemoryFileStore implements FileStore {
 
   async appendText(path: string, text: string): Promise<void> {
     const chunks = this.chunksByPath.get(path) ?? [];
-    this.writeChunks(path, [...chunks, strToU8(text)]);
+    this.writeChunks(path, [...chunks, new TextEncoder().encode(text)]);
   }
 
   async copyFile(sourcePath: string, targetPath: string): Promise<void> {

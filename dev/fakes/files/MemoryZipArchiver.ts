@@ -1,7 +1,7 @@
 import { type Zippable, zipSync } from 'fflate';
 import type {
   ZipArchiver,
-  ZipOptions,
+  ProgressOptions,
 } from '../../../src/services/files/ZipArchiver';
 import type { MemoryFileStore } from './MemoryFileStore';
 
@@ -12,7 +12,7 @@ export class MemoryZipArchiver implements ZipArchiver {
   async zipDirectory(
     directory: string,
     targetPath: string,
-    { signal, onProgress }: ZipOptions,
+    { signal, onProgress }: ProgressOptions,
   ): Promise<void> {
     const entries: Zippable = {};
     for (const path of this.fileStore.listFilePaths(directory)) {

@@ -1,4 +1,4 @@
-export interface ZipOptions {
+export interface ProgressOptions {
   /** Aborting it makes the operation reject. */
   signal: AbortSignal;
   /** `fraction` is from 0 to 1. */
@@ -10,6 +10,6 @@ export interface ZipArchiver {
   zipDirectory(
     directory: string,
     targetPath: string,
-    options: ZipOptions,
+    options: ProgressOptions,
   ): Promise<void>;
 }

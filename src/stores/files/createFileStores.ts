@@ -1,4 +1,5 @@
 import type { CoreStores } from '../createCoreStores';
+import { ExportStore } from '../export/ExportStore';
 import { PhotoDirectory } from './PhotoDirectory';
 import { PhotoFileStore } from './PhotoFileStore';
 import { PhotoStore } from './PhotoStore';
@@ -10,6 +11,7 @@ export interface FileStores {
   photos: PhotoStore;
   photoFiles: PhotoFileStore;
   sharing: SharingStore;
+  dataExport: ExportStore;
 }
 
 export function createFileStores(core: CoreStores): FileStores {
@@ -26,5 +28,6 @@ export function createFileStores(core: CoreStores): FileStores {
     photos: new PhotoStore(core, photoDirectory, temporaryFiles),
     photoFiles,
     sharing: new SharingStore(core.services, temporaryFiles),
+    dataExport: new ExportStore(core, photoFiles, temporaryFiles),
   };
 }
