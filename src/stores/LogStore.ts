@@ -1,5 +1,9 @@
 import { UserFacingError } from '../domain/errors';
 import type { LogEntry } from '../domain/log/logEntry';
+import {
+  findPhotoReading,
+  isPhotoOnlyReading,
+} from '../domain/photos/photoEntries';
 import { canLogTurn } from '../domain/project/project';
 import type { LogKind, RecordBody } from '../domain/records/recordKinds';
 import type { Clock } from '../services/Clock';
@@ -76,17 +80,12 @@ export class LogStore {
     await this.writer.saveEdits([buildUpsert(entry, fields), ...relatedEdits]);
   }
 
-  /** Deleting a reading also deletes its photo. */
   async deleteEntry(entry: LogEntry): Promise<void> {
-    const { projectId } = entry;
-    this.projects.getUnfinishedProject(projectId);
-    const deletions = [buildDeletion(entry)];
-    if (entry.kind === 'reading' && entry.photoId !== undefined) {
-      deletions.push(
-        buildDeletion({ kind: 'photo', id: entry.photoId, projectId }),
-      );
-    }
-    await this.writer.saveEdits(deletions);
+    this.projects.getUnfinishedProject(entry.projectId);
+    await this.writer.saveEdits([
+      buildDeletion(entry),
+      ...(await this.buildDependentDeletions(entry)),
+    ]);
   }
 
   buildReadingInserts(
@@ -101,6 +100,30 @@ export class LogStore {
       );
     }
     return inserts;
+  }
+
+  /**
+   * A photo is deleted with its reading, and a reading with the photo that was
+   * its only content. Any other reading keeps its `photoId`, because writing it
+   * could overwrite an edit from another device.
+   */
+  private async buildDependentDeletions(
+    entry: LogEntry,
+  ): Promise<RecordEdit[]> {
+    const { projectId } = entry;
+    if (entry.kind === 'reading' && entry.photoId !== undefined) {
+      return [buildDeletion({ kind: 'photo', id: entry.photoId, projectId })];
+    }
+    if (entry.kind === 'photo') {
+      const reading = findPhotoReading(
+        await this.repository.loadLog(projectId),
+        entry,
+      );
+      return reading && isPhotoOnlyReading(reading)
+        ? [buildDeletion(reading)]
+        : [];
+    }
+    return [];
   }
 
   private buildTurnInsert(

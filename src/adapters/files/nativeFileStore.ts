@@ -1,3 +1,4 @@
+import { fromByteArray } from 'base64-js';
 import RNFS from 'react-native-fs';
 import type { FileStore } from '../../services/files/FileStore';
 import { convertPathToUri } from './fileUris';
@@ -9,7 +10,13 @@ export const nativeFileStore: FileStore = {
   getFreeByteCount: async () => (await RNFS.getFSInfo()).freeSpace,
   hasPath: (path) => RNFS.exists(path),
   createDirectory: (path) => RNFS.mkdir(path),
-  appendText: (path, text) => RNFS.appendFile(path, text, 'utf8'),
+  // The library's own UTF-8 mode is slow, and throws on a truncated emoji.
+  appendText: (path, text) =>
+    RNFS.appendFile(
+      path,
+      fromByteArray(new TextEncoder().encode(text)),
+      'base64',
+    ),
   copyFile: (sourcePath, targetPath) => RNFS.copyFile(sourcePath, targetPath),
   moveFile: (sourcePath, targetPath) => RNFS.moveFile(sourcePath, targetPath),
 

@@ -1,5 +1,4 @@
 import { Platform } from 'react-native';
-import RNFS from 'react-native-fs';
 import {
   type Asset,
   launchCamera,
@@ -17,6 +16,7 @@ import type {
   PhotoSelection,
 } from '../../services/files/PhotoPicker';
 import { convertUriToPath } from './fileUris';
+import { nativeFileStore } from './nativeFileStore';
 
 // A quality below 1 forces re-encoding, which drops the location metadata.
 const PICKER_OPTIONS: OptionsCommon = {
@@ -24,31 +24,54 @@ const PICKER_OPTIONS: OptionsCommon = {
   maxWidth: MAX_PHOTO_DIMENSION,
   maxHeight: MAX_PHOTO_DIMENSION,
   quality: PHOTO_JPEG_QUALITY,
+  includeBase64: true,
 };
 
-const SIGNATURE_BYTE_COUNT = 3;
-const EXTENSIONS_BY_BASE64_SIGNATURE: Record<
-  string,
-  PhotoDraft['fileExtension']
-> = { '/9j/': 'jpg', iVBO: 'png' };
+const JPEG_SIGNATURE = '\xff\xd8\xff';
+const PNG_SIGNATURE = '\x89PNG';
+/** The Exif entry that points to the GPS data, in both byte orders. */
+const EXIF_GPS_ENTRIES = [
+  '\x88\x25\0\x04\0\0\0\x01',
+  '\x25\x88\x04\0\x01\0\0\0',
+];
+const ANDROID_TEMPORARY_PREFIX = 'rn_image_picker_lib_temp_';
 
-async function inspectAsset(asset: Asset | undefined): Promise<PhotoSelection> {
-  if (!asset?.uri) {
-    return { status: 'unsupported' };
+/** Reads the bytes, because `asset.type` can name the format before encoding. */
+function convertToDraft({ uri, base64 = '' }: Asset): PhotoDraft | undefined {
+  const bytes = atob(base64);
+  const isJpeg = bytes.startsWith(JPEG_SIGNATURE);
+  const isSupported = isJpeg || bytes.startsWith(PNG_SIGNATURE);
+  // Android returns the original, with its metadata, if re-encoding fails.
+  const hasLocation = EXIF_GPS_ENTRIES.some((entry) => bytes.includes(entry));
+  if (!uri || !isSupported || hasLocation) {
+    return undefined;
   }
-  const path = convertUriToPath(asset.uri);
-  // `asset.type` and the file name can describe the format before re-encoding.
-  const signature = await RNFS.read(path, SIGNATURE_BYTE_COUNT, 0, 'base64');
-  const fileExtension = EXTENSIONS_BY_BASE64_SIGNATURE[signature];
-  if (!fileExtension) {
-    await RNFS.unlink(path);
-    return { status: 'unsupported' };
-  }
-  const { size } = await RNFS.stat(path);
   return {
-    status: 'selected',
-    draft: { kind: 'draft', path, fileExtension, byteCount: size },
+    kind: 'draft',
+    path: convertUriToPath(uri),
+    fileExtension: isJpeg ? 'jpg' : 'png',
+    byteCount: bytes.length,
   };
+}
+
+/** On Android, the library leaves a copy of each original in the cache. */
+async function removeOriginals(draft: PhotoDraft | undefined): Promise<void> {
+  const { cacheDirectory } = nativeFileStore;
+  for (const { name } of await nativeFileStore.listDirectory(cacheDirectory)) {
+    const path = `${cacheDirectory}/${name}`;
+    if (
+      name.startsWith(ANDROID_TEMPORARY_PREFIX) &&
+      !draft?.path.endsWith(name)
+    ) {
+      await nativeFileStore.removePath(path);
+    }
+  }
+}
+
+async function acceptAsset(asset: Asset = {}): Promise<PhotoSelection> {
+  const draft = convertToDraft(asset);
+  await removeOriginals(draft);
+  return draft ? { status: 'selected', draft } : { status: 'unsupported' };
 }
 
 export const nativePhotoPicker: PhotoPicker = {
@@ -71,7 +94,7 @@ export const nativePhotoPicker: PhotoPicker = {
     }
     switch (response.errorCode) {
       case undefined:
-        return inspectAsset(response.assets?.[0]);
+        return acceptAsset(response.assets?.[0]);
       case 'permission':
         return { status: 'denied' };
       case 'camera_unavailable':

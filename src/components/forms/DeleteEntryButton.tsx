@@ -9,12 +9,14 @@ interface DeleteEntryButtonProps {
   entry: LogEntry;
   /** What the user calls the entry, such as "reading". */
   noun: string;
+  emphasis?: 'plain' | 'tonal';
   onDeleted: () => void;
 }
 
 export function DeleteEntryButton({
   entry,
   noun,
+  emphasis = 'tonal',
   onDeleted,
 }: DeleteEntryButtonProps): ReactElement {
   const { feedback, logs } = useAppStores();
@@ -40,7 +42,7 @@ export function DeleteEntryButton({
     <IconButton
       icon="delete-outline"
       label={`Delete ${noun}`}
-      emphasis="tonal"
+      emphasis={emphasis}
       onPress={() => void confirmDeletion()}
     />
   );

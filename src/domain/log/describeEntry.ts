@@ -1,6 +1,7 @@
 import type { IconName } from '../../types/icon';
 import type { DisplayFormat } from '../format/displayFormat';
 import { formatMoisture, formatTemperature } from '../format/formatQuantities';
+import { isPhotoOnlyReading } from '../photos/photoEntries';
 import type { LogEntry, Reading } from './logEntry';
 
 interface EntryDescription {
@@ -8,6 +9,11 @@ interface EntryDescription {
   title: string;
   note?: string;
 }
+
+const PHOTO_DESCRIPTION: EntryDescription = {
+  icon: 'camera-outline',
+  title: 'Photo',
+};
 
 function describeReading(
   reading: Reading,
@@ -35,10 +41,12 @@ export function describeEntry(
 ): EntryDescription {
   switch (entry.kind) {
     case 'reading':
-      return describeReading(entry, format);
+      return isPhotoOnlyReading(entry)
+        ? PHOTO_DESCRIPTION
+        : describeReading(entry, format);
     case 'turn':
       return { icon: 'shovel', title: 'Turned', note: entry.note };
     case 'photo':
-      return { icon: 'camera-outline', title: 'Photo' };
+      return PHOTO_DESCRIPTION;
   }
 }

@@ -1,4 +1,4 @@
-import type { LogEntry, Photo } from '../log/logEntry';
+import type { LogEntry, Photo, Reading } from '../log/logEntry';
 
 export const MAX_PHOTO_DIMENSION = 2048;
 export const PHOTO_JPEG_QUALITY = 0.8;
@@ -19,6 +19,24 @@ export interface TimelineItem {
 
 export function listPhotos(entries: readonly LogEntry[]): Photo[] {
   return entries.filter((entry) => entry.kind === 'photo');
+}
+
+export function findPhotoReading(
+  entries: readonly LogEntry[],
+  photo: Photo,
+): Reading | undefined {
+  return entries.find(
+    (entry): entry is Reading =>
+      entry.kind === 'reading' && entry.photoId === photo.id,
+  );
+}
+
+export function isPhotoOnlyReading({
+  tempC,
+  moisturePct,
+  note,
+}: Reading): boolean {
+  return (tempC ?? moisturePct ?? note) === undefined;
 }
 
 /** Keeps the order of `entries`. A reading's photo gets no item of its own. */

@@ -6,7 +6,7 @@ import { SubmitButton } from '../../components/forms/SubmitButton';
 import { ProjectGate } from '../../components/states/ProjectGate';
 import type { Assessment } from '../../domain/assessment/assessProject';
 import { defineReadingForm } from '../../domain/log/entryForms';
-import type { Reading } from '../../domain/log/logEntry';
+import type { Photo, Reading } from '../../domain/log/logEntry';
 import { canLogTurn } from '../../domain/project/project';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
@@ -17,27 +17,30 @@ import { ReadingSheet } from './components/ReadingSheet';
 interface ReadingEditorProps {
   assessment: Assessment;
   storedReading?: Reading;
+  storedPhoto?: Photo;
 }
 
 const ReadingEditor = observer(function ReadingEditor({
   assessment,
   storedReading,
+  storedPhoto,
 }: ReadingEditorProps): ReactElement {
-  const { feedback, logs } = useAppStores();
+  const { feedback, photos } = useAppStores();
   const navigation = useAppNavigation();
   const { project } = assessment;
   const definition = defineReadingForm(
     useEntryFormContext(project),
     storedReading,
+    storedPhoto,
   );
 
   const form = useSchemaForm({
     definition,
-    async onSave({ reading, isTurned }) {
+    async onSave(input) {
       if (!storedReading) {
-        return logs.addReading(project.id, reading, isTurned);
+        return photos.addReading(project.id, input);
       }
-      await logs.updateEntry(storedReading, reading);
+      await photos.updateReading(storedReading, storedPhoto, input);
       return undefined;
     },
     onSaved(undoAction) {
@@ -59,7 +62,7 @@ const ReadingEditor = observer(function ReadingEditor({
           {storedReading && (
             <DeleteEntryButton
               entry={storedReading}
-              noun="reading"
+              noun={storedPhoto ? 'reading and its photo' : 'reading'}
               onDeleted={form.discardForm}
             />
           )}
@@ -69,15 +72,23 @@ const ReadingEditor = observer(function ReadingEditor({
   );
 });
 
-/** Edits `reading`, or logs a new one if it is absent. */
+/** Edits `reading` and its `photo`, or logs a new one if it is absent. */
 export function LogReadingScreen({
   route,
-}: StaticScreenProps<{ projectId: string; reading?: Reading }>): ReactElement {
-  const { projectId, reading } = route.params;
+}: StaticScreenProps<{
+  projectId: string;
+  reading?: Reading;
+  photo?: Photo;
+}>): ReactElement {
+  const { projectId, reading, photo } = route.params;
   return (
     <ProjectGate projectId={projectId}>
       {(assessment) => (
-        <ReadingEditor assessment={assessment} storedReading={reading} />
+        <ReadingEditor
+          assessment={assessment}
+          storedReading={reading}
+          storedPhoto={photo}
+        />
       )}
     </ProjectGate>
   );

@@ -21,7 +21,7 @@ import type { UndoAction } from '../FeedbackStore';
 import type { PhotoDirectory } from './PhotoDirectory';
 import type { TemporaryFiles } from './TemporaryFiles';
 
-/** Adds and deletes photos, alone or as part of a reading. */
+/** Selects and saves photos, alone or as part of a reading. */
 export class PhotoStore {
   constructor(
     private readonly core: CoreStores,
@@ -116,23 +116,6 @@ export class PhotoStore {
           [...photoEdits, photoInsert],
         ),
     );
-  }
-
-  /**
-   * Also deletes a reading that held nothing but `photo`. Any other reading is
-   * not written, so that an edit to it on another device is not overwritten.
-   */
-  async deletePhoto(photo: Photo): Promise<void> {
-    const entries = await this.core.database.repository.loadLog(
-      photo.projectId,
-    );
-    const emptyReading = entries.find(
-      (entry) =>
-        entry.kind === 'reading' &&
-        entry.photoId === photo.id &&
-        (entry.tempC ?? entry.moisturePct ?? entry.note) === undefined,
-    );
-    await this.core.logs.deleteEntry(emptyReading ?? photo);
   }
 
   private saveDraft<Result>(

@@ -21,6 +21,7 @@ import { useAppStores } from '../../../hooks/useAppStores';
 import type { SchemaForm } from '../../../hooks/useSchemaForm';
 import { Keypad } from './Keypad';
 import { MeasurementTiles } from './MeasurementTiles';
+import { PhotoField } from './PhotoField';
 import { SqueezeTestPicker } from './SqueezeTestPicker';
 
 const VALIDATED_FIELDS = ['takenAt', 'tempC', 'moisturePct', 'note'] as const;
@@ -128,6 +129,10 @@ export const ReadingSheet = observer(function ReadingSheet({
           onPress={() =>
             setActiveField(activeField === 'note' ? 'tempC' : 'note')
           }
+        />
+        <PhotoField
+          value={values.photo}
+          onChange={(photo) => form.setValues({ photo })}
         />
         {offersTurn && (
           <Chip

@@ -8,6 +8,7 @@ import { useAppStores } from '../../../hooks/useAppStores';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
 import { spacingScale } from '../../../theme/metrics';
+import { AddPhotoButton } from './AddPhotoButton';
 
 export function LogActions({ project }: { project: Project }): ReactElement {
   const { feedback, logs } = useAppStores();
@@ -37,6 +38,7 @@ export function LogActions({ project }: { project: Project }): ReactElement {
           style={layoutStyles.shrink}
         />
       )}
+      <AddPhotoButton projectId={project.id} />
     </View>
   );
 }

@@ -2,19 +2,21 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { ListRow } from '../../../../components/controls/ListRow';
 import { IconTile } from '../../../../components/display/IconTile';
+import { PhotoThumbnail } from '../../../../components/photos/PhotoThumbnail';
 import { formatTimestamp } from '../../../../domain/format/formatDates';
 import { describeEntry } from '../../../../domain/log/describeEntry';
-import { getEntryTime, type LogEntry } from '../../../../domain/log/logEntry';
+import { getEntryTime } from '../../../../domain/log/logEntry';
+import type { TimelineItem } from '../../../../domain/photos/photoEntries';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useAppStores } from '../../../../hooks/useAppStores';
 
-interface LogEntryRowProps {
-  entry: LogEntry;
+interface LogEntryRowProps extends TimelineItem {
   isProjectFinished: boolean;
 }
 
 export const LogEntryRow = observer(function LogEntryRow({
   entry,
+  photo,
   isProjectFinished,
 }: LogEntryRowProps): ReactElement {
   const { preferences, time } = useAppStores();
@@ -26,15 +28,14 @@ export const LogEntryRow = observer(function LogEntryRow({
     preferences.format,
   );
 
-  function openEditor(): void {
+  function openEntry(): void {
     const { projectId } = entry;
     if (entry.kind === 'photo') {
-      return;
-    }
-    if (isProjectFinished) {
+      navigation.navigate('PhotoViewer', { projectId, photoId: entry.id });
+    } else if (isProjectFinished) {
       navigation.navigate('EditNote', { projectId, entry });
     } else if (entry.kind === 'reading') {
-      navigation.navigate('LogReading', { projectId, reading: entry });
+      navigation.navigate('LogReading', { projectId, reading: entry, photo });
     } else {
       navigation.navigate('LogTurn', { projectId, turn: entry });
     }
@@ -46,7 +47,8 @@ export const LogEntryRow = observer(function LogEntryRow({
       title={title}
       detail={note ? `${timeText} · ${note}` : timeText}
       maxDetailLineCount={3}
-      onPress={openEditor}
+      trailing={photo && <PhotoThumbnail photo={photo} />}
+      onPress={openEntry}
     />
   );
 });

@@ -8,6 +8,7 @@ import { CardSegment } from '../../../../components/layout/CardSegment';
 import { layoutStyles } from '../../../../components/layout/layoutStyles';
 import { LogLoadState } from '../../../../components/states/LogLoadState';
 import { formatRelativeDate } from '../../../../domain/format/formatDates';
+import { buildTimelineItems } from '../../../../domain/photos/photoEntries';
 import type { Project } from '../../../../domain/project/project';
 import { useAppStores } from '../../../../hooks/useAppStores';
 import { spacingScale } from '../../../../theme/metrics';
@@ -27,16 +28,20 @@ export const LogTimeline = observer(function LogTimeline({
   const { logs, preferences, time } = useAppStores();
   const log = logs.getLog(project.id);
   const { entries } = log;
-  const newestFirst = useMemo(() => [...entries].reverse(), [entries]);
+  const newestFirst = useMemo(
+    () => buildTimelineItems(entries).reverse(),
+    [entries],
+  );
 
   return (
     <FlatList
       data={newestFirst}
-      keyExtractor={(entry) => entry.id}
+      keyExtractor={({ entry }) => entry.id}
       renderItem={({ item, index }) => (
         <CardSegment isFirst={index === 0}>
           <LogEntryRow
-            entry={item}
+            entry={item.entry}
+            photo={item.photo}
             isProjectFinished={project.phase === 'finished'}
           />
         </CardSegment>

@@ -1,0 +1,59 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { ListRow } from '../../../components/controls/ListRow';
+import { GroupHeading } from '../../../components/display/GroupHeading';
+import { IconTile } from '../../../components/display/IconTile';
+import { InlineMessage } from '../../../components/display/InlineMessage';
+import { Typography } from '../../../components/display/Typography';
+import { RowsCard } from '../../../components/layout/Card';
+import { ScrollContent } from '../../../components/layout/ScrollContent';
+import { LARGE_EXPORT_BYTE_COUNT } from '../../../domain/export/exportEstimate';
+import { EXPORT_FILE_NAMES } from '../../../domain/export/exportFormat';
+import { formatFileSize } from '../../../domain/format/formatFileSize';
+import { useAppStores } from '../../../hooks/useAppStores';
+import { ExportBanner } from './ExportBanner';
+
+export const ExportOverview = observer(function ExportOverview(): ReactElement {
+  const { dataExport, preferences } = useAppStores();
+  const { estimate } = dataExport;
+  return (
+    <ScrollContent>
+      {estimate.isLarge && (
+        <InlineMessage
+          status="attention"
+          text={`This export is larger than ${formatFileSize(LARGE_EXPORT_BYTE_COUNT, preferences.format)}. It may take a few minutes and is too big for email, so save it to your files or a cloud drive.`}
+        />
+      )}
+      <ExportBanner estimate={estimate} format={preferences.format} />
+      <GroupHeading title="What’s inside" />
+      <RowsCard>
+        <ListRow
+          leading={<IconTile icon="table-large" color="statusOk" />}
+          title="Readings"
+          detail={`${EXPORT_FILE_NAMES.readings} opens in any spreadsheet`}
+        />
+        <ListRow
+          leading={<IconTile icon="sprout-outline" color="primaryAction" />}
+          title="Batches"
+          detail={`${EXPORT_FILE_NAMES.projects} has dates, notes and harvests`}
+        />
+        <ListRow
+          leading={
+            <IconTile icon="image-multiple-outline" color="moistureSeries" />
+          }
+          title="Photos"
+          detail="One folder for each batch"
+        />
+        <ListRow
+          leading={<IconTile icon="archive-outline" color="statusAttention" />}
+          title="Everything else"
+          detail="Turns, recipes, ingredients and settings"
+        />
+      </RowsCard>
+      <Typography variant="caption" color="mutedText">
+        The zip is built on this phone and goes only where you send it. It
+        includes the locations of your outdoor batches.
+      </Typography>
+    </ScrollContent>
+  );
+});
