@@ -2,6 +2,10 @@ import type { z } from 'zod';
 import { SerialQueue } from '../utils/SerialQueue';
 import type { JsonStorage } from './JsonStorage';
 
+export function getDeviceValueKey(name: string): string {
+  return `device/${name}`;
+}
+
 /** One stored value that belongs to this device and is never synced. */
 export class DeviceValue<Value> {
   private readonly key: string;
@@ -13,7 +17,7 @@ export class DeviceValue<Value> {
     name: string,
     private readonly schema: z.ZodType<Value>,
   ) {
-    this.key = `device/${name}`;
+    this.key = getDeviceValueKey(name);
   }
 
   readValue(): Promise<Value | undefined> {

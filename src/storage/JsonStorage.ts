@@ -1,10 +1,12 @@
 import { v7 as createUuid } from 'uuid';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
+import { parseJson } from '../utils/parseJson';
 import { splitIntoChunks } from '../utils/splitIntoChunks';
 
 /** Android's SQLite allows 999 variables in one statement. */
 export const MAX_KEYS_PER_CALL = 800;
 export const QUARANTINE_PREFIX = 'quarantine/';
+export const DATA_LOSS_KEY = 'dataLossId';
 
 export type ReadResult<Value> =
   { status: 'found'; value: Value } | { status: 'missing' | 'unreadable' };
@@ -71,18 +73,26 @@ export class JsonStorage {
     return texts;
   }
 
+  /** Returns an id that changes each time that a stored value is lost. */
+  async readDataLossId(): Promise<string | undefined> {
+    const texts = await this.storage.getMany([DATA_LOSS_KEY]);
+    return texts[DATA_LOSS_KEY] ?? undefined;
+  }
+
+  /** Call before replacing a value that should exist but is missing. */
+  recordDataLoss(): Promise<void> {
+    return this.writeTexts([createDataLossEntry()]);
+  }
+
   private async quarantineText(key: string, text: string): Promise<void> {
     await this.writeTexts([
       [`${QUARANTINE_PREFIX}${key}/${createUuid()}`, text],
+      createDataLossEntry(),
     ]);
     this.onQuarantine(key);
   }
 }
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
+function createDataLossEntry(): [string, string] {
+  return [DATA_LOSS_KEY, JSON.stringify(createUuid())];
 }

@@ -1,6 +1,7 @@
 import { UserFacingError } from '../domain/errors';
 import type { LogEntry } from '../domain/log/logEntry';
 import { SerialQueue } from '../utils/SerialQueue';
+import { DeviceValue } from './DeviceValue';
 import { checkFormatVersion } from './formatVersion';
 import type { JsonStorage } from './JsonStorage';
 import { convertToLog } from './partitions/convertToLog';
@@ -8,6 +9,11 @@ import { PartitionCache } from './partitions/PartitionCache';
 import type { PartitionHeader } from './partitions/partitionHeader';
 import { PartitionStorage } from './partitions/PartitionStorage';
 import { CATALOG_PARTITION_ID, type StoredRecord } from './storedRecord';
+import {
+  SYNC_CHECKPOINT_NAME,
+  type SyncCheckpoint,
+  syncCheckpointSchema,
+} from './syncCheckpoint';
 import {
   type DeletedProject,
   type RecordWrite,
@@ -34,10 +40,16 @@ export class RecordRepository {
   private readonly queue = new SerialQueue();
   private readonly listeners = new Set<ChangeListener>();
   private readonly partitionStorage: PartitionStorage;
+  private readonly syncCheckpoint: DeviceValue<SyncCheckpoint>;
   private cache: PartitionCache;
 
   constructor(private readonly storage: JsonStorage) {
     this.partitionStorage = new PartitionStorage(storage);
+    this.syncCheckpoint = new DeviceValue(
+      storage,
+      SYNC_CHECKPOINT_NAME,
+      syncCheckpointSchema,
+    );
     this.cache = new PartitionCache(this.partitionStorage);
   }
 
@@ -73,6 +85,11 @@ export class RecordRepository {
   /** Returns every record of a partition, including tombstones. */
   loadRecords(partitionId: string): Promise<StoredRecord[]> {
     return this.runOperation(async () => {
+      const catalog = await this.cache.loadPartition(CATALOG_PARTITION_ID);
+      // A deleted project's log is still stored if its removal failed.
+      if (catalog.findRecord({ kind: 'project', id: partitionId })?.deleted) {
+        return [];
+      }
       const partition = await this.cache.loadPartition(partitionId);
       // Loading a damaged page changes the header.
       this.emitChange('load');
@@ -113,6 +130,19 @@ export class RecordRepository {
       );
       this.emitChange(origin, writtenRecords, deletedProjects);
     });
+  }
+
+  readSyncCheckpoint(): Promise<SyncCheckpoint | undefined> {
+    return this.queue.runTask(() => this.syncCheckpoint.readValue());
+  }
+
+  writeSyncCheckpoint(checkpoint: SyncCheckpoint): Promise<void> {
+    return this.queue.runTask(() => this.syncCheckpoint.writeValue(checkpoint));
+  }
+
+  /** Returns an id that changes each time that a stored value is lost. */
+  readDataLossId(): Promise<string | undefined> {
+    return this.queue.runTask(() => this.storage.readDataLossId());
   }
 
   /** Removes every record and quarantined value, leaving no tombstones. */

@@ -1,11 +1,14 @@
 import { range } from 'd3-array';
 import { splitIntoChunks } from '../../utils/splitIntoChunks';
+import { getDeviceValueKey } from '../DeviceValue';
 import {
+  DATA_LOSS_KEY,
   type JsonStorage,
   MAX_KEYS_PER_CALL,
   QUARANTINE_PREFIX,
 } from '../JsonStorage';
 import { CATALOG_PARTITION_ID, type StoredRecord } from '../storedRecord';
+import { SYNC_CHECKPOINT_NAME } from '../syncCheckpoint';
 import { createEmptyHeader, type PartitionHeader } from './partitionHeader';
 
 const HEADER_PREFIX = 'header/';
@@ -86,6 +89,9 @@ export class PartitionStorage {
   ): Promise<(StoredRecord[] | undefined)[]> {
     const keys = pageIndexes.map((index) => getPageKey(partitionId, index));
     const results = await this.storage.readValues(keys, isPage);
+    if (results.some((result) => result.status === 'missing')) {
+      await this.storage.recordDataLoss();
+    }
     return results.map((result) =>
       result.status === 'found' ? result.value : undefined,
     );
@@ -124,9 +130,16 @@ export class PartitionStorage {
     return this.storage.removeKeys([...pageKeys, HEADER_PREFIX + partitionId]);
   }
 
-  /** Hides every project in one step, because logs are found by the catalog. */
+  /**
+   * Hides every project in one step, because logs are found by the catalog.
+   * The sync checkpoint describes those records, so it is removed with them.
+   */
   removeCatalogHeader(): Promise<void> {
-    return this.storage.removeKeys([HEADER_PREFIX + CATALOG_PARTITION_ID]);
+    return this.storage.removeKeys([
+      getDeviceValueKey(SYNC_CHECKPOINT_NAME),
+      DATA_LOSS_KEY,
+      HEADER_PREFIX + CATALOG_PARTITION_ID,
+    ]);
   }
 
   async removeAllPartitions(): Promise<void> {
