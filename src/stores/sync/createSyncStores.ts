@@ -1,0 +1,28 @@
+import type { CoreStores } from '../createCoreStores';
+import type { PhotoFileStore } from '../files/PhotoFileStore';
+import { connectPhotoDownloads } from './connectPhotoDownloads';
+import { ErasureStore } from './ErasureStore';
+import { SessionStore } from './SessionStore';
+import { SignInStore } from './SignInStore';
+import { SyncStore } from './SyncStore';
+
+export interface SyncStores {
+  session: SessionStore;
+  signIn: SignInStore;
+  erasure: ErasureStore;
+  sync: SyncStore;
+}
+
+export function createSyncStores(
+  core: CoreStores,
+  photoFiles: PhotoFileStore,
+): SyncStores {
+  const { services, database, catalog } = core;
+  const { repository } = database;
+  const session = new SessionStore(services, database);
+  const sync = new SyncStore(services, database, catalog, session);
+  const erasure = new ErasureStore(services, repository, session);
+  const signIn = new SignInStore(services.api, repository, session, erasure);
+  connectPhotoDownloads(photoFiles, services.api, session, sync);
+  return { session, signIn, erasure, sync };
+}

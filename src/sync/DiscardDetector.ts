@@ -1,0 +1,58 @@
+import type { RecordEnvelope } from '../services/sync/ApiClient';
+import type { RepositoryChange } from '../storage/RecordRepository';
+import type { StoredRecord } from '../storage/storedRecord';
+
+/** A record whose deletion elsewhere discarded changes made on this device. */
+export interface DiscardedChange {
+  kind: string;
+  id: string;
+  name?: string;
+}
+
+/**
+ * Finds the local changes that pulled deletions discard. The server also
+ * acknowledges a change to a deleted record, so a pushed change counts as
+ * unconfirmed until a complete pull has followed it.
+ */
+export class DiscardDetector {
+  /** The ids of the unconfirmed records and of their projects. */
+  private readonly unconfirmedIds = new Set<string>();
+  /** Changes that the merge in progress discards, if its write succeeds. */
+  private readonly candidatesById = new Map<string, DiscardedChange>();
+
+  trackPush(envelopes: RecordEnvelope[]): void {
+    for (const { id, projectId, deleted } of envelopes) {
+      if (!deleted) {
+        this.unconfirmedIds.add(id).add(projectId ?? id);
+      }
+    }
+  }
+
+  /** Call when a pulled tombstone is about to replace `local`. */
+  trackDeletion(local: StoredRecord): void {
+    const { kind, id, body, syncState } = local;
+    if (body && (syncState !== 'synced' || this.unconfirmedIds.has(id))) {
+      const name = 'name' in body ? String(body.name) : undefined;
+      this.candidatesById.set(id, { kind, id, name });
+    }
+  }
+
+  /** Call after a complete pull. */
+  confirmPushes(): void {
+    this.unconfirmedIds.clear();
+    this.candidatesById.clear();
+  }
+
+  findDiscardedChanges(change: RepositoryChange): DiscardedChange[] {
+    const projects = change.deletedProjects
+      .filter(
+        ({ projectId, unsyncedRecordCount }) =>
+          unsyncedRecordCount > 0 || this.unconfirmedIds.has(projectId),
+      )
+      .map(({ projectId, name }) => ({ kind: 'project', id: projectId, name }));
+    const otherRecords = change.records
+      .filter((record) => record.deleted && record.kind !== 'project')
+      .flatMap((record) => this.candidatesById.get(record.id) ?? []);
+    return [...projects, ...otherRecords];
+  }
+}

@@ -1,0 +1,17 @@
+import type { Clock } from '../services/Clock';
+import type { FileStore } from '../services/files/FileStore';
+import type { ApiClient, Credentials } from '../services/sync/ApiClient';
+import type { RecordRepository } from '../storage/RecordRepository';
+
+/** What the steps of one session's sync share. */
+export interface SyncContext extends Credentials {
+  api: ApiClient;
+  clock: Clock;
+  fileStore: FileStore;
+  repository: RecordRepository;
+  /**
+   * Throws if the session has ended. Call it before each request and write,
+   * so that no data moves after a sign-out or an erasure.
+   */
+  assertActive(): void;
+}

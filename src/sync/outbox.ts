@@ -1,0 +1,93 @@
+import type { OutboxCounts } from '../storage/partitions/partitionHeader';
+import type { RecordRepository } from '../storage/RecordRepository';
+import {
+  CATALOG_PARTITION_ID,
+  type RecordReference,
+  type StoredRecord,
+} from '../storage/storedRecord';
+import type { SyncContext } from './SyncContext';
+
+/** Lists the catalog first, so that a project is pushed before its log. */
+export function listPartitionIds(
+  repository: RecordRepository,
+  isIncluded: (outbox: OutboxCounts) => boolean,
+): string[] {
+  const partitionIds: string[] = [];
+  repository.headers.forEach((header, partitionId) => {
+    if (!isIncluded(header.outbox)) {
+      return;
+    }
+    if (partitionId === CATALOG_PARTITION_ID) {
+      partitionIds.unshift(partitionId);
+    } else {
+      partitionIds.push(partitionId);
+    }
+  });
+  return partitionIds;
+}
+
+/** Queues every record and photo for a server that may have none of them. */
+export async function markAllPending(context: SyncContext): Promise<void> {
+  const { repository } = context;
+  for (const partitionId of listPartitionIds(repository, () => true)) {
+    const records = await repository.loadRecords(partitionId);
+    context.assertActive();
+    await repository.writeRecords(
+      'sync',
+      records.filter(
+        (record) => record.syncState !== 'pending' || isLivePhoto(record),
+      ),
+      (_, local) =>
+        local && {
+          ...local,
+          syncState: 'pending',
+          syncError: undefined,
+          uploadState: isLivePhoto(local) ? 'pending' : undefined,
+          cloudRef: undefined,
+        },
+    );
+  }
+}
+
+/** Returns the records whose push or upload was refused. */
+export async function loadFailedRecords(
+  repository: RecordRepository,
+): Promise<StoredRecord[]> {
+  const partitionIds = listPartitionIds(
+    repository,
+    (outbox) => outbox.failedCount + outbox.failedUploadCount > 0,
+  );
+  const failedRecords: StoredRecord[][] = [];
+  for (const partitionId of partitionIds) {
+    const records = await repository.loadRecords(partitionId);
+    failedRecords.push(records.filter(hasFailed));
+  }
+  return failedRecords.flat();
+}
+
+/** Makes the refused pushes and uploads among `references` pending again. */
+export function requeueRecords(
+  repository: RecordRepository,
+  references: RecordReference[],
+): Promise<void> {
+  return repository.writeRecords('sync', references, (_, local) => {
+    if (!local || !hasFailed(local)) {
+      return undefined;
+    }
+    const { syncState, uploadState } = local;
+    return {
+      ...local,
+      syncState: syncState === 'failed' ? 'pending' : syncState,
+      syncError: undefined,
+      uploadState: uploadState === 'failed' ? 'pending' : uploadState,
+    };
+  });
+}
+
+function hasFailed(record: StoredRecord): boolean {
+  return record.syncState === 'failed' || record.uploadState === 'failed';
+}
+
+function isLivePhoto(record: StoredRecord): boolean {
+  return record.kind === 'photo' && record.body !== null;
+}

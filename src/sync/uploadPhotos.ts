@@ -1,0 +1,67 @@
+import type { Photo } from '../domain/log/logEntry';
+import { listPhotos } from '../domain/photos/photoEntries';
+import { getPhotoPath, PHOTO_MIME_TYPES } from '../domain/photos/photoPaths';
+import type { OutboxState } from '../domain/records/recordKinds';
+import { hasStatus } from '../services/sync/ApiError';
+import { listPartitionIds } from './outbox';
+import { getRefusalMessage } from './refusals';
+import type { SyncContext } from './SyncContext';
+
+type UploadResult = Omit<OutboxState, 'syncState'>;
+
+/**
+ * Uploads the pending photos whose records the server has accepted. Returns
+ * early once `shouldYield` is true, so that records wait for one photo at most.
+ */
+export async function uploadPhotos(
+  context: SyncContext,
+  shouldYield: () => boolean,
+): Promise<void> {
+  const { repository } = context;
+  const projectIds = listPartitionIds(
+    repository,
+    (outbox) => outbox.pendingUploadCount > 0,
+  );
+  for (const projectId of projectIds) {
+    const photos = listPhotos(await repository.loadLog(projectId)).filter(
+      (photo) =>
+        photo.uploadState === 'pending' && photo.syncState === 'synced',
+    );
+    for (const photo of photos) {
+      if (shouldYield()) {
+        return;
+      }
+      const result = await uploadPhoto(context, photo);
+      context.assertActive();
+      await repository.writeRecords('sync', [photo], (_, local) =>
+        local?.uploadState === 'pending' ? { ...local, ...result } : undefined,
+      );
+    }
+  }
+}
+
+/** Rejects if the upload should be retried. */
+async function uploadPhoto(
+  context: SyncContext,
+  photo: Photo,
+): Promise<UploadResult> {
+  const { api, fileStore, token } = context;
+  const path = getPhotoPath(fileStore.documentDirectory, photo);
+  if (!(await fileStore.hasPath(path))) {
+    // Another device took the photo, and this one has not downloaded it.
+    return { uploadState: undefined };
+  }
+  context.assertActive();
+  try {
+    const mimeType = PHOTO_MIME_TYPES[photo.fileExtension];
+    const cloudRef = await api.uploadPhoto(token, photo.id, { path, mimeType });
+    return { uploadState: 'done', cloudRef };
+  } catch (error) {
+    const syncError = getRefusalMessage(error);
+    // 404: the record was deleted or lost in a restore. The next pull tells.
+    if (syncError === undefined || hasStatus(error, 404)) {
+      throw error;
+    }
+    return { uploadState: 'failed', syncError };
+  }
+}
