@@ -13,6 +13,10 @@ import {
   createFakeReminderServices,
   type FakeReminderServices,
 } from './reminders/createFakeReminderServices';
+import {
+  createFakeSyncServices,
+  type FakeSyncServices,
+} from './sync/createFakeSyncServices';
 
 /** Saturday 15 May 2027 at 09:41, in the process's time zone. */
 export const FAKE_START_TIME = new Date(2027, 4, 15, 9, 41).getTime();
@@ -36,13 +40,19 @@ interface FakeDeviceServices {
 export type FakeServices = AppServices &
   FakeDeviceServices &
   FakeReminderServices &
-  FakeFileServices;
+  FakeFileServices &
+  FakeSyncServices;
 
 /** Imports nothing from React Native, so benchmarks can run it in plain Node. */
 export function createFakeServices(
   overrides: Partial<FakeServices> = {},
 ): FakeServices {
   const clock = overrides.clock ?? new FakeClock(FAKE_START_TIME);
+  const fileServices = createFakeFileServices(overrides.fileStore);
+  const syncServices = createFakeSyncServices(
+    fileServices.fileStore,
+    overrides,
+  );
   return {
     storage: new MemoryStorage(),
     clock,
@@ -55,8 +65,12 @@ export function createFakeServices(
         createElement('DatePicker', { testID: 'date-picker', ...props }),
     },
     getLocaleFormat: () => METRIC_FORMAT,
-    ...createFakeFileServices(overrides.fileStore),
-    ...createFakeReminderServices(clock),
+    ...fileServices,
+    ...syncServices,
+    ...createFakeReminderServices(
+      clock,
+      syncServices.api.subscribeToChangeHints,
+    ),
     ...overrides,
   };
 }

@@ -7,12 +7,14 @@ import { FakeLifecycle } from '../fakes/FakeLifecycle';
 import { FakeLocationProvider } from '../fakes/FakeLocationProvider';
 import { createFakeReminderServices } from '../fakes/reminders/createFakeReminderServices';
 import { createPreviewFileServices } from './files/createPreviewFileServices';
+import { createPreviewSyncServices } from './sync/createPreviewSyncServices';
 import { BrowserDatePicker } from './views/BrowserDatePicker';
 import { BrowserGradient } from './views/BrowserGradient';
 
 export function createPreviewServices(): AppServices {
   const lifecycle = new FakeLifecycle();
   subscribeToForeground(() => lifecycle.emitForeground());
+  const syncServices = createPreviewSyncServices();
   return {
     storage: createAsyncStorage('tilth'),
     clock: systemClock,
@@ -21,7 +23,11 @@ export function createPreviewServices(): AppServices {
     location: new FakeLocationProvider(),
     views: { Gradient: BrowserGradient, DatePicker: BrowserDatePicker },
     getLocaleFormat,
-    ...createFakeReminderServices(systemClock),
+    ...syncServices,
+    ...createFakeReminderServices(
+      systemClock,
+      syncServices.api.subscribeToChangeHints,
+    ),
     ...createPreviewFileServices(),
   };
 }

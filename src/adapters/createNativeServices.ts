@@ -9,8 +9,10 @@ import { nativeLocationProvider } from './device/nativeLocationProvider';
 import { systemClock } from './device/systemClock';
 import { createNativeFileServices } from './files/createNativeFileServices';
 import { createNativeReminderServices } from './reminders/createNativeReminderServices';
+import { createNativeSyncServices } from './sync/createNativeSyncServices';
 
 export function createNativeServices(): AppServices {
+  const syncServices = createNativeSyncServices();
   return {
     // Unlike the default export's, a named store's `setMany` is atomic on iOS.
     storage: createAsyncStorage('tilth'),
@@ -20,7 +22,8 @@ export function createNativeServices(): AppServices {
     location: nativeLocationProvider,
     views: { Gradient: LinearGradient, DatePicker: NativeDatePicker },
     getLocaleFormat,
-    ...createNativeReminderServices(),
+    ...syncServices,
+    ...createNativeReminderServices(syncServices.api.subscribeToChangeHints),
     ...createNativeFileServices(),
   };
 }

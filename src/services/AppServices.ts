@@ -7,9 +7,11 @@ import type { KeyValueStorage } from './KeyValueStorage';
 import type { LocationProvider } from './LocationProvider';
 import type { NativeViews } from './NativeViews';
 import type { ReminderServices } from './reminders/ReminderServices';
+import type { SyncServices } from './sync/SyncServices';
 
 /** Everything that the app needs from its host. The entry point supplies it. */
-export interface AppServices extends ReminderServices, FileServices {
+export interface AppServices
+  extends ReminderServices, FileServices, SyncServices {
   storage: KeyValueStorage;
   clock: Clock;
   lifecycle: AppLifecycle;

@@ -7,6 +7,11 @@ export type PullResponse = ApiSchemas['PullResponse'];
 export type RecordEnvelope = ApiSchemas['RecordEnvelope'];
 export type RejectedRecord = ApiSchemas['RejectedRecord'];
 
+export interface UploadFile {
+  path: string;
+  mimeType: string;
+}
+
 /**
  * Calls `onChangeHint` whenever a pull is due: on each connection, on each
  * change to the account, and when `token` is refused. Returns an unsubscriber.
@@ -29,7 +34,11 @@ export interface ApiClient {
   ): Promise<RejectedRecord[]>;
   pullRecords(token: string, since?: string): Promise<PullResponse>;
   /** Returns the photo's `cloudRef`. */
-  uploadPhoto(token: string, photoId: string, path: string): Promise<string>;
+  uploadPhoto(
+    token: string,
+    photoId: string,
+    file: UploadFile,
+  ): Promise<string>;
   /** A failed download may leave a partial file at `path`. */
   downloadPhoto(token: string, photoId: string, path: string): Promise<void>;
   /** The caller rounds `lat` and `lon`. */

@@ -1,0 +1,19 @@
+import type { Connectivity } from '../../../src/services/sync/Connectivity';
+
+/** While it is offline, its `MemoryApiClient` fails every request. */
+export class FakeConnectivity implements Connectivity {
+  private readonly listeners = new Set<(isOnline: boolean) => void>();
+
+  constructor(public isOnline = true) {}
+
+  subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void {
+    this.listeners.add(listener);
+    listener(this.isOnline);
+    return () => this.listeners.delete(listener);
+  }
+
+  setOnline(isOnline: boolean): void {
+    this.isOnline = isOnline;
+    this.listeners.forEach((listener) => listener(isOnline));
+  }
+}
