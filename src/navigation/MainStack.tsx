@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { DialogHost } from '../components/overlays/DialogHost';
 import { harvestRoutes } from './routes/harvestRoutes';
 import { projectRoutes } from './routes/projectRoutes';
+import { recipeRoutes } from './routes/recipeRoutes';
 import { settingsRoutes } from './routes/settingsRoutes';
 
 export const MainStack = createNativeStackNavigator({
@@ -14,6 +15,7 @@ export const MainStack = createNativeStackNavigator({
   screens: {
     ...projectRoutes,
     ...harvestRoutes,
+    ...recipeRoutes,
     ...settingsRoutes,
   },
 });

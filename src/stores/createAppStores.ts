@@ -6,11 +6,19 @@ import {
   type PhaseStores,
 } from './phases/createPhaseStores';
 import {
+  createRecipeStores,
+  type RecipeStores,
+} from './recipes/createRecipeStores';
+import {
   createReminderStores,
   type ReminderStores,
 } from './reminders/createReminderStores';
 
-export type AppStores = CoreStores & FileStores & PhaseStores & ReminderStores;
+export type AppStores = CoreStores &
+  FileStores &
+  RecipeStores &
+  PhaseStores &
+  ReminderStores;
 
 /** Performs no I/O. The entry point then calls `database.openDatabase`. */
 export function createAppStores(services: AppServices): AppStores {
@@ -19,6 +27,7 @@ export function createAppStores(services: AppServices): AppStores {
   return {
     ...core,
     ...files,
+    ...createRecipeStores(core),
     ...createPhaseStores(core),
     ...createReminderStores(core),
   };

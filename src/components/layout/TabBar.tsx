@@ -8,6 +8,7 @@ import { Typography } from '../display/Typography';
 
 const TABS = [
   { routeName: 'ProjectList', label: 'Batches', icon: 'sprout-outline' },
+  { routeName: 'RecipeList', label: 'Recipes', icon: 'scale-balance' },
   { routeName: 'Analytics', label: 'Analytics', icon: 'chart-line' },
 ] as const;
 
