@@ -1,0 +1,108 @@
+import { METRIC_FORMAT } from '../../../dev/fakes/createFakeServices';
+import { defineAmountForm } from '../../../src/domain/recipes/amountForm';
+import {
+  formatAmount,
+  stepAmount,
+} from '../../../src/domain/recipes/itemAmounts';
+import { createItem, US_UNITS_FORMAT } from '../../helpers/recipeFixtures';
+
+describe('defineAmountForm', () => {
+  const ingredient = createItem({ densityKgM3: 500 });
+
+  it.each([
+    ['bucket', 10],
+    ['usBucket', 18.93],
+    ['wheelbarrow', 85],
+    ['litre', 1],
+    ['usGallon', 3.785],
+    ['cubicMetre', 1000],
+    ['cubicYard', 764.555],
+  ])(
+    'converts 2 × %s at 500 kg/m³ to %d kg',
+    (volumeMeasure, expectedMassKg) => {
+      const { schema } = defineAmountForm(ingredient, METRIC_FORMAT);
+      expect(schema.parse({ amount: '2', volumeMeasure }).massKg).toBeCloseTo(
+        expectedMassKg,
+      );
+    },
+  );
+
+  it('keeps the stored mass if the text is unchanged', () => {
+    const item = createItem({ massKg: 1.23456 });
+    const { schema, initialValues } = defineAmountForm(
+      item,
+      US_UNITS_FORMAT,
+      item,
+    );
+    expect(schema.parse(initialValues).massKg).toBe(1.23456);
+  });
+
+  it('reads unchanged text in a changed measure', () => {
+    const item = { ...ingredient, massKg: 2 };
+    const { schema, initialValues } = defineAmountForm(
+      item,
+      METRIC_FORMAT,
+      item,
+    );
+    expect(
+      schema.parse({ ...initialValues, volumeMeasure: 'bucket' }).massKg,
+    ).toBe(10);
+  });
+
+  it.each([
+    ['', /^Enter an amount\.$/],
+    ['lots', /^Enter a number/],
+    ['-1', /^Enter an amount that weighs/],
+    ['1000001', /to 1,000,000 kg/],
+    ['1,200', /two numbers/],
+  ])('refuses "%s"', (amount, expectedMessage) => {
+    const { schema } = defineAmountForm(ingredient, METRIC_FORMAT);
+    expect(
+      schema.safeParse({ amount, volumeMeasure: null }).error.issues[0].message,
+    ).toMatch(expectedMessage);
+  });
+});
+
+describe('formatAmount', () => {
+  it.each([
+    [5, 'bucket', '1 bucket'],
+    [7.5, 'bucket', '1.5 buckets'],
+    [20, 'cubicMetre', '0.04 m³'],
+    [0.004, undefined, '0.004 kg'],
+  ])(
+    'shows %d kg in the measure %s as "%s"',
+    (massKg, volumeMeasure, expectedText) => {
+      expect(
+        formatAmount(
+          createItem({ massKg, volumeMeasure, densityKgM3: 500 }),
+          METRIC_FORMAT,
+        ),
+      ).toBe(expectedText);
+    },
+  );
+});
+
+describe('stepAmount', () => {
+  it.each([
+    [18, 1, 19],
+    [4.2, 1, 5],
+    [4.2, -1, 4],
+    [1, -1, 0.75],
+    [100, -1, 99],
+    [100, 1, 110],
+    [0.25, -1, undefined],
+    [1_000_000, 1, undefined],
+  ])(
+    'moves %d kg in direction %d to %s',
+    (massKg, direction, expectedMassKg) => {
+      expect(
+        stepAmount(createItem({ massKg }), direction, METRIC_FORMAT)?.massKg,
+      ).toBe(expectedMassKg);
+    },
+  );
+
+  it('steps in the displayed unit', () => {
+    const item = stepAmount(createItem({ massKg: 10 }), 1, US_UNITS_FORMAT);
+    expect(formatAmount(item, US_UNITS_FORMAT)).toBe('23 lb');
+  });
+});
