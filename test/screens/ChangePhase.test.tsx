@@ -1,0 +1,37 @@
+import { screen } from '@testing-library/react-native';
+import { submitCuringForm } from '../helpers/harvestActions';
+import { renderProjectDetail } from '../helpers/renderApp';
+import { advanceDays, pressButton } from '../helpers/userActions';
+
+it('counts down the planned length', async () => {
+  await renderProjectDetail();
+  await submitCuringForm('21');
+
+  expect(screen.getByText('Ready in 21 days')).toBeOnTheScreen();
+});
+
+it('suggests the harvest when the planned length has passed', async () => {
+  const { services } = await renderProjectDetail();
+  await submitCuringForm('2');
+  await advanceDays(services, 2);
+
+  expect(screen.getByText('Curing time is up')).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', { name: 'Harvest' })).toHaveLength(1);
+});
+
+it.each(['0', '2.5', '731'])('refuses a planned length of %s', async (text) => {
+  await renderProjectDetail();
+  await submitCuringForm(text);
+
+  expect(
+    screen.getByText('Enter a whole number of days from 1 to 730.'),
+  ).toBeOnTheScreen();
+});
+
+it('returns to the active phase on Undo', async () => {
+  await renderProjectDetail();
+  await submitCuringForm('21');
+  await pressButton('Undo');
+
+  expect(screen.getByText('Turn in 3 days')).toBeOnTheScreen();
+});
