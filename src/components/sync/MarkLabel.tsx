@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
+import { spacingScale } from '../../theme/metrics';
+import type { ColorToken } from '../../theme/palettes';
+import type { IconName } from '../../types/icon';
+import { Icon } from '../display/Icon';
+import { Typography } from '../display/Typography';
+
+interface MarkLabelProps {
+  icon: IconName;
+  label: string;
+  color: ColorToken;
+}
+
+/** On a narrow screen, only the icon is drawn and `label` is only spoken. */
+export function MarkLabel({
+  icon,
+  label,
+  color,
+}: MarkLabelProps): ReactElement {
+  const isCompactWidth = useIsCompactWidth();
+  return (
+    <View accessible role="img" aria-label={label} style={styles.mark}>
+      <Icon name={icon} size={isCompactWidth ? 20 : 16} color={color} />
+      {!isCompactWidth && (
+        <Typography variant="caption" color={color}>
+          {label}
+        </Typography>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.xs },
+});

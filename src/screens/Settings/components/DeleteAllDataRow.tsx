@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { ListRow } from '../../../components/controls/ListRow';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useAppStores } from '../../../hooks/useAppStores';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useDialogs } from '../../../hooks/useDialogs';
+import type { SessionStore } from '../../../stores/sync/SessionStore';
+import { usePalette } from '../../../theme/ThemeContext';
+
+function describeErasure({ status, owner }: SessionStore): string {
+  const localText =
+    'Every batch, photo, recipe and reminder is erased from this phone';
+  if (status === 'signedIn') {
+    return `${localText} and from the sync server. Your other phones keep their own copy and are signed out.`;
+  }
+  return owner
+    ? `${localText}. The sync server keeps its copy: to erase that too, sign in first.`
+    : `${localText}.`;
+}
+
+export function DeleteAllDataRow(): ReactElement {
+  const { erasure, feedback, session } = useAppStores();
+  const navigation = useAppNavigation();
+  const palette = usePalette();
+  const { requestConfirmation } = useDialogs();
+
+  const deletion = useAsyncAction(async () => {
+    const serverErasure = await erasure.deleteAllData();
+    navigation.reset({ routes: [{ name: 'ProjectList' }] });
+    feedback.showConfirmation(
+      serverErasure === 'erased'
+        ? 'Deleted from this phone and the server'
+        : 'Deleted from this phone',
+    );
+  }, 'Tilth couldn’t delete everything. Try again.');
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete all data?',
+      message: `${describeErasure(session)} This can’t be undone.`,
+      confirmLabel: 'Delete everything',
+    });
+    if (isConfirmed) {
+      deletion.runAction();
+    }
+  }
+
+  return (
+    <ListRow
+      icon="delete-outline"
+      title="Delete all data"
+      color="statusProblem"
+      trailing={
+        deletion.isRunning && (
+          <ActivityIndicator aria-label="Deleting" color={palette.mutedText} />
+        )
+      }
+      onPress={() => void confirmDeletion()}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { ListRow } from '../../../components/controls/ListRow';
+import { IconTile } from '../../../components/display/IconTile';
+import { RowsCard } from '../../../components/layout/Card';
+import { LoadingIndicator } from '../../../components/states/LoadingIndicator';
+import { useAppStores } from '../../../hooks/useAppStores';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useDialogs } from '../../../hooks/useDialogs';
+import type { AccountSwitch } from '../../../stores/sync/SignInStore';
+import { StepLayout } from './StepLayout';
+
+interface AccountSwitchStepProps {
+  accountSwitch: AccountSwitch;
+  onSignedIn: () => void;
+}
+
+export function AccountSwitchStep({
+  accountSwitch: { email, previousEmail },
+  onSignedIn,
+}: AccountSwitchStepProps): ReactElement {
+  const { signIn } = useAppStores();
+  const { requestConfirmation } = useDialogs();
+  const isPreviousAccountDeleted = previousEmail === email;
+
+  const { runAction: switchAccount, isRunning } = useAsyncAction(
+    async (localData: 'copy' | 'remove') => {
+      await signIn.confirmAccountSwitch(localData);
+      onSignedIn();
+    },
+  );
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Remove the batches?',
+      message: isPreviousAccountDeleted
+        ? 'The sync server no longer has them, so this may be the last copy. This can’t be undone.'
+        : `Anything that hasn’t synced to ${previousEmail} is lost. This can’t be undone.`,
+      confirmLabel: 'Remove',
+    });
+    if (isConfirmed) {
+      switchAccount('remove');
+    }
+  }
+
+  const previousOwner = isPreviousAccountDeleted
+    ? 'an account that has since been deleted'
+    : previousEmail;
+  return (
+    <StepLayout
+      icon="account-switch-outline"
+      title="Keep these batches?"
+      message={`The batches on this phone belong to ${previousOwner}. Nothing moves until you choose.`}
+    >
+      {isRunning ? (
+        <LoadingIndicator label="Signing in" />
+      ) : (
+        <RowsCard>
+          <ListRow
+            leading={<IconTile icon="content-copy" color="statusOk" />}
+            title="Copy them to this account"
+            detail={`They stay here and sync to ${email}.`}
+            onPress={() => switchAccount('copy')}
+          />
+          <ListRow
+            leading={<IconTile icon="cellphone-remove" color="statusProblem" />}
+            title="Remove them from this phone"
+            detail={`You’ll see only the batches of ${email}.`}
+            onPress={() => void confirmRemoval()}
+          />
+        </RowsCard>
+      )}
+    </StepLayout>
+  );
+}
