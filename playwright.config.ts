@@ -1,7 +1,8 @@
 import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
+import { PREVIEW_PORT, SERVER_PORT } from './test/helpers/browserPorts';
 
-const { PREVIEW_PORT = '4173', CHROMIUM_PATH } = process.env;
+const { CHROMIUM_PATH } = process.env;
 const baseURL = `http://127.0.0.1:${PREVIEW_PORT}`;
 
 export default defineConfig({
@@ -14,6 +15,7 @@ export default defineConfig({
     { name: 'e2e', testDir: 'test/e2e' },
     { name: 'screenshots', testDir: 'test/screenshots' },
   ],
+  globalSetup: './test/helpers/setUpBrowserServer.ts',
   testMatch: '*.spec.ts',
   use: {
     baseURL,
@@ -28,6 +30,7 @@ export default defineConfig({
   },
   webServer: {
     command: `vite build --logLevel error && vite preview --port ${PREVIEW_PORT} --strictPort`,
+    env: { VITE_SERVER_URL: `http://127.0.0.1:${SERVER_PORT}` },
     url: baseURL,
     timeout: 180_000,
   },
