@@ -2,6 +2,7 @@ import type { AppStores } from '../../src/stores/createAppStores';
 import { createFarmSample } from '../samples/farmSample';
 import { GARDEN_SAMPLE } from '../samples/gardenSample';
 import { loadSample } from '../samples/loadSample';
+import { addSamplePhotos } from './files/addSamplePhotos';
 
 export type SampleName = 'garden' | 'farm';
 
@@ -20,10 +21,12 @@ declare global {
 export function createPreviewControls(stores: AppStores): PreviewControls {
   return {
     stores,
-    loadSample: (name) =>
-      loadSample(
+    async loadSample(name) {
+      await loadSample(
         stores,
         name === 'garden' ? GARDEN_SAMPLE : createFarmSample(),
-      ),
+      );
+      await addSamplePhotos(stores);
+    },
   };
 }

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { DialogHost } from '../components/overlays/DialogHost';
+import { accountRoutes } from './routes/accountRoutes';
+import { fileRoutes } from './routes/fileRoutes';
 import { harvestRoutes } from './routes/harvestRoutes';
 import { projectRoutes } from './routes/projectRoutes';
 import { recipeRoutes } from './routes/recipeRoutes';
@@ -16,6 +18,8 @@ export const MainStack = createNativeStackNavigator({
     ...projectRoutes,
     ...harvestRoutes,
     ...recipeRoutes,
+    ...fileRoutes,
+    ...accountRoutes,
     ...settingsRoutes,
   },
 });

@@ -13,12 +13,19 @@ import {
   createReminderStores,
   type ReminderStores,
 } from './reminders/createReminderStores';
+import { createSyncStores, type SyncStores } from './sync/createSyncStores';
+import {
+  createWeatherStores,
+  type WeatherStores,
+} from './weather/createWeatherStores';
 
 export type AppStores = CoreStores &
   FileStores &
   RecipeStores &
   PhaseStores &
-  ReminderStores;
+  ReminderStores &
+  SyncStores &
+  WeatherStores;
 
 /** Performs no I/O. The entry point then calls `database.openDatabase`. */
 export function createAppStores(services: AppServices): AppStores {
@@ -30,5 +37,7 @@ export function createAppStores(services: AppServices): AppStores {
     ...createRecipeStores(core),
     ...createPhaseStores(core),
     ...createReminderStores(core),
+    ...createSyncStores(core, files.photoFiles),
+    ...createWeatherStores(core),
   };
 }

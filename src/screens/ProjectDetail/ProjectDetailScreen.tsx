@@ -4,6 +4,7 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ProjectGate } from '../../components/states/ProjectGate';
 import { UnreadableDataNotice } from '../../components/states/UnreadableDataNotice';
+import { ProjectSyncMark } from '../../components/sync/SyncMark';
 import { PhaseBanner } from './components/banner/PhaseBanner';
 import { GuidanceList } from './components/GuidanceList';
 import { LogActions } from './components/LogActions';
@@ -14,6 +15,7 @@ import { ProjectFacts } from './components/ProjectFacts';
 import { ProjectMenuButton } from './components/ProjectMenuButton';
 import { ReminderPrompt } from './components/ReminderPrompt';
 import { LogTimeline } from './components/timeline/LogTimeline';
+import { WeatherCard } from './components/weather/WeatherCard';
 
 export function ProjectDetailScreen({
   route,
@@ -29,6 +31,7 @@ export function ProjectDetailScreen({
                 title={project.name}
                 actions={
                   <>
+                    <ProjectSyncMark project={project} />
                     <PinButton project={project} />
                     <ProjectMenuButton project={project} />
                   </>
@@ -43,6 +46,7 @@ export function ProjectDetailScreen({
               <UnreadableDataNotice />
               <PhaseBanner assessment={assessment} />
               <GuidanceList assessment={assessment} />
+              <WeatherCard assessment={assessment} />
               <ReminderPrompt project={project} />
               <LogCharts assessment={assessment} />
               <PhaseActions assessment={assessment} />

@@ -6,16 +6,25 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { DeleteAllDataRow } from './components/DeleteAllDataRow';
 import { DisplaySection } from './components/DisplaySection';
+import { ExportRow } from './components/ExportRow';
 import { RemindersSection } from './components/RemindersSection';
+import { SyncSection } from './components/sync/SyncSection';
 
 export function SettingsScreen(): ReactElement {
   const navigation = useAppNavigation();
   return (
     <ScreenLayout header={<ScreenHeader title="Settings" />}>
       <ScrollContent>
+        <SyncSection />
         <DisplaySection />
         <RemindersSection />
+        <GroupHeading title="Your data" />
+        <RowsCard>
+          <ExportRow />
+          <DeleteAllDataRow />
+        </RowsCard>
         <GroupHeading title="About" />
         <RowsCard>
           <ListRow
