@@ -1,0 +1,10 @@
+/** The part of react-native-fs that the adapters use, for `jest.mock`. */
+export default {
+  DocumentDirectoryPath: '/data/files',
+  CachesDirectoryPath: '/data/cache',
+  appendFile: jest.fn(),
+  copyFile: jest.fn(),
+  exists: jest.fn(),
+  readDir: jest.fn(),
+  unlink: jest.fn(),
+};
