@@ -1,3 +1,5 @@
+@import './panel/surfaces/surfaces.css';
+
 body {
   display: flex;
   align-items: center;
@@ -18,13 +20,24 @@ iframe {
   border-radius: 28px;
 }
 aside {
-  width: 320px;
-  max-height: calc(100dvh - 32px);
+  display: flex;
+  gap: 40px;
+  max-height: min(854px, 100dvh - 22px);
+}
+aside > * {
+  flex: none;
   overflow-y: auto;
+}
+.controls {
+  width: 340px;
+}
+h1 {
+  margin: 0;
+  font: 30px/36px Bitter-Bold;
 }
 h2 {
   margin: 20px 0 8px;
-  font-size: 16px;
+  font: 17px/22px Bitter-Bold;
 }
 button {
   margin: 0 8px 8px 0;
@@ -36,7 +49,18 @@ button {
   cursor: pointer;
 }
 
-@media (max-width: 780px) {
+@media (max-width: 1220px) {
+  aside {
+    flex-direction: column;
+    gap: 20px;
+    overflow-y: auto;
+  }
+  .lock-screen {
+    order: 1;
+  }
+}
+
+@media (max-width: 840px) {
   iframe {
     width: 100%;
     height: 100%;

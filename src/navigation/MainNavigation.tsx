@@ -6,11 +6,13 @@ import {
 import { type ReactElement, useMemo } from 'react';
 import { usePalette } from '../theme/ThemeContext';
 import { MainStack } from './MainStack';
+import { useDeepLinks } from './useDeepLinks';
 
 const StaticNavigation = createStaticNavigation(MainStack);
 
 export function MainNavigation(): ReactElement {
   const palette = usePalette();
+  const { navigationContainerRef, onReady } = useDeepLinks();
   const theme = useMemo<Theme>(
     () => ({
       ...DefaultTheme,
@@ -19,5 +21,12 @@ export function MainNavigation(): ReactElement {
     }),
     [palette],
   );
-  return <StaticNavigation theme={theme} documentTitle={{ enabled: false }} />;
+  return (
+    <StaticNavigation
+      ref={navigationContainerRef}
+      onReady={onReady}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    />
+  );
 }
