@@ -1,0 +1,43 @@
+import { act, screen } from '@testing-library/react-native';
+import { waitForReconcilers } from '../helpers/reminders';
+import { renderApp } from '../helpers/renderApp';
+import {
+  advanceDays,
+  submitProjectForm,
+  submitReading,
+} from '../helpers/userActions';
+
+describe('a vermi project', () => {
+  let services;
+
+  beforeEach(async () => {
+    ({ services } = await renderApp());
+    jest.spyOn(services.notifier, 'schedule');
+    await submitProjectForm({ name: 'Shed worms', method: 'Worms' });
+    await act(waitForReconcilers);
+  });
+
+  it('has no Log Turn button', () => {
+    expect(
+      screen.getByRole('button', { name: 'Log Reading' }),
+    ).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Log Turn' })).toBeNull();
+  });
+
+  it('shows a day count in the widget snapshot', () => {
+    expect(services.widgets.snapshot.projects[0].days[3].countdownText).toBe(
+      'Day 3',
+    );
+  });
+
+  it('never has a turn reminder', async () => {
+    await advanceDays(services, 45);
+    await submitReading({ temperature: '20' });
+    await act(waitForReconcilers);
+
+    const scheduledKinds = services.notifier.schedule.mock.calls.map(
+      ([notification]) => notification.kind,
+    );
+    expect(scheduledKinds).toEqual(['reading', 'reading']);
+  });
+});

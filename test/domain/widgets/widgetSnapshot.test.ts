@@ -1,0 +1,129 @@
+import { METRIC_FORMAT } from '../../../dev/fakes/createFakeServices';
+import {
+  buildProjectTimeline,
+  buildWidgetSnapshot,
+} from '../../../src/domain/widgets/buildWidgetSnapshot';
+import { buildWidgetChart } from '../../../src/domain/widgets/widgetChart';
+import {
+  assessOnDay,
+  createReading,
+  getDayTime,
+} from '../../helpers/assessment';
+
+function buildProjects(...assessments) {
+  return buildWidgetSnapshot(
+    assessments.map((assessment) =>
+      buildProjectTimeline(assessment, METRIC_FORMAT),
+    ),
+  ).projects;
+}
+
+function listDefaultIds(projects, dayIndex: number) {
+  return projects
+    .filter(({ days }) => days[dayIndex].isDefault)
+    .map(({ id }) => id);
+}
+
+describe('buildWidgetSnapshot', () => {
+  it('advances the countdown on each coming day', () => {
+    const [{ days }] = buildProjects(assessOnDay(1));
+    expect(
+      days.slice(0, 4).map((day) => [day.date, day.countdownText]),
+    ).toEqual([
+      ['2027-03-02', 'Turn in 2 days'],
+      ['2027-03-03', 'Turn in 1 day'],
+      ['2027-03-04', 'Turn today'],
+      ['2027-03-05', 'Turn today'],
+    ]);
+  });
+
+  it('becomes Attention on the seventh day without a reading', () => {
+    const [{ days }] = buildProjects(
+      assessOnDay(2, { entries: [createReading(2, { tempC: 60 })] }),
+    );
+    expect([days[6].statusText, days[7].statusText]).toEqual([
+      'OK',
+      'Attention',
+    ]);
+  });
+
+  it.each([
+    ['hot', 1, 'Turn in 2 days', '2d', null],
+    ['bokashi', 5, 'Ferment day 6 of 14', '6/14', 6 / 14],
+    ['johnsonSu', 41, 'Day 41', '41', null],
+  ])(
+    'has the countdown of %s',
+    (method, day, countdownText, shortCountdownValue, progress) => {
+      const [{ days }] = buildProjects(assessOnDay(day, { method }));
+      expect(days[0]).toMatchObject({
+        countdownText,
+        shortCountdownValue,
+        progress,
+      });
+    },
+  );
+
+  it('shows the progress of a curing phase with a planned length', () => {
+    const [{ days }] = buildProjects(
+      assessOnDay(37, { phaseChangedAt: getDayTime(30), plannedDays: 28 }),
+    );
+    expect(days[0]).toMatchObject({
+      shortCountdownValue: '21d',
+      progress: 0.25,
+    });
+  });
+
+  it('uses null for absent values, because Kotlin rejects missing keys', () => {
+    expect(buildProjects(assessOnDay(0))).toMatchObject([
+      { temperatureText: null, chart: null },
+    ]);
+  });
+
+  describe('with two projects', () => {
+    const hot = assessOnDay(5, {
+      id: 'hot',
+      entries: [createReading(5, { tempC: 60 })],
+    });
+    const vermi = assessOnDay(5, { id: 'vermi', method: 'vermi' });
+
+    it('defaults to the most urgent project of each day', () => {
+      const projects = buildProjects(hot, vermi);
+      expect(listDefaultIds(projects, 0)).toEqual(['hot']);
+      expect(listDefaultIds(projects, 2)).toEqual(['vermi']);
+    });
+
+    it('defaults to the pinned project even if it is less urgent', () => {
+      const projects = buildProjects(hot, {
+        ...vermi,
+        project: { ...vermi.project, pinned: true },
+      });
+      expect(listDefaultIds(projects, 0)).toEqual(['vermi']);
+    });
+  });
+});
+
+describe('buildWidgetChart', () => {
+  it('normalizes the readings and the target range', () => {
+    const temperatures = [
+      { takenAt: 0, value: 19 },
+      { takenAt: 100, value: 42 },
+      { takenAt: 400, value: 60 },
+    ];
+    expect(buildWidgetChart(temperatures, { min: 55, max: 65 })).toEqual({
+      points: [
+        { x: 0, y: 0.04 },
+        { x: 0.25, y: 0.5 },
+        { x: 1, y: 0.86 },
+      ],
+      targetRange: { lower: 0.76, upper: 0.96 },
+    });
+  });
+
+  it('keeps one point of simultaneous readings', () => {
+    const temperatures = [
+      { takenAt: 100, value: 50 },
+      { takenAt: 100, value: 56 },
+    ];
+    expect(buildWidgetChart(temperatures).points).toEqual([{ x: 0.5, y: 0.8 }]);
+  });
+});
