@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+import { createPresetItem } from '../../../dev/samples/recipeSample';
+import { renderSavedRecipe } from '../../helpers/recipeActions';
+import { renderApp } from '../../helpers/renderApp';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../helpers/userActions';
+
+const ITEMS = [createPresetItem('straw', 2)];
+
+it('leads from the empty list to the builder', async () => {
+  await renderApp();
+  await pressControl('tab', 'Recipes');
+  await pressButton('Build your first recipe');
+  expect(screen.getByText('No ingredients yet')).toBeOnTheScreen();
+});
+
+it('shows the new name of a renamed recipe', async () => {
+  await renderSavedRecipe(ITEMS);
+  await pressButton('More actions');
+  await pressButton('Rename');
+  await fillField('Recipe name', 'Winter mix');
+  await pressButton('Save recipe');
+  expect(screen.getByRole('button', { name: 'Winter mix' })).toBeOnTheScreen();
+});
+
+it('gives unsaved changes to a duplicate and not to the original', async () => {
+  await renderSavedRecipe(ITEMS);
+  await pressButton('More Straw');
+  await pressButton('More actions');
+  await pressButton('Duplicate');
+  expect(
+    screen.getByRole('button', { name: 'Autumn mix copy' }),
+  ).toHaveTextContent(/3 kg/);
+  expect(screen.getByRole('button', { name: 'Autumn mix' })).toHaveTextContent(
+    /2 kg/,
+  );
+});
+
+it('removes a recipe after its deletion is confirmed', async () => {
+  await renderSavedRecipe(ITEMS);
+  await pressButton('More actions');
+  await pressButton('Delete recipe');
+  await pressButton('Delete');
+  expect(screen.getByText('Build your first recipe')).toBeOnTheScreen();
+});
