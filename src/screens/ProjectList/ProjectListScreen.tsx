@@ -19,6 +19,7 @@ import { useAppStores } from '../../hooks/useAppStores';
 import { EmptyFilterMessage } from './components/EmptyFilterMessage';
 import { FirstUseMessage } from './components/FirstUseMessage';
 import { ProjectCard } from './components/ProjectCard';
+import { SyncNotices } from './components/SyncNotices';
 
 const INITIAL_CARD_COUNT = 6;
 
@@ -70,6 +71,7 @@ export const ProjectListScreen = observer(
           ListHeaderComponent={
             <View style={layoutStyles.stack}>
               <UnreadableDataNotice />
+              <SyncNotices />
               {hasProjects && (
                 <ChipGroup
                   label="Phase"

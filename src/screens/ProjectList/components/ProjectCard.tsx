@@ -9,6 +9,7 @@ import { ProjectStatusBadge } from '../../../components/display/StatusBadge';
 import { Typography } from '../../../components/display/Typography';
 import { Card } from '../../../components/layout/Card';
 import { layoutStyles } from '../../../components/layout/layoutStyles';
+import { ProjectSyncMark } from '../../../components/sync/SyncMark';
 import { METHOD_LABELS, PHASE_LABELS } from '../../../data/labels';
 import type { Assessment } from '../../../domain/assessment/assessProject';
 import { getTargets } from '../../../domain/assessment/conditions';
@@ -88,6 +89,7 @@ export const ProjectCard = observer(function ProjectCard({
             )}
           </View>
         </PressableArea>
+        <ProjectSyncMark project={project} />
         {project.phase !== 'finished' && (
           <ActionButton
             label="Log"
