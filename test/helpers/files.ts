@@ -14,7 +14,7 @@ export async function loadPhotos(stores: AppStores, projectId: string) {
   return listPhotos(await stores.database.repository.loadLog(projectId));
 }
 
-/** With `reading`, attaches the photo to a new reading. Returns the photo. */
+/** With `reading`, attaches the photo to a new reading. Returns the newest photo. */
 export async function insertPhoto(
   stores: AppStores,
   projectId: string,

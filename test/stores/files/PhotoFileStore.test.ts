@@ -24,6 +24,7 @@ beforeEach(async () => {
 });
 
 it('uses a local file without a download', async () => {
+  services.clock.advanceTime(1000);
   const photo = await insertPhoto(stores, projectId);
   expect(await stores.photoFiles.requestFile(photo)).toBe('present');
   expect(downloadPhoto).not.toHaveBeenCalled();

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { MetricRow } from '../../../components/display/MetricRow';
 import { Typography } from '../../../components/display/Typography';
 import { BannerCard } from '../../../components/layout/BannerCard';
 import { Divider } from '../../../components/layout/Card';
 import { layoutStyles } from '../../../components/layout/layoutStyles';
-import { WrappingRow } from '../../../components/layout/WrappingRow';
 import type { ExportEstimate } from '../../../domain/export/exportEstimate';
 import type { DisplayFormat } from '../../../domain/format/displayFormat';
 import { formatFileSize } from '../../../domain/format/formatFileSize';
@@ -35,16 +35,7 @@ export function ExportBanner({
         </Typography>
       </View>
       <Divider />
-      <WrappingRow isJustified>
-        {metrics.map(({ label, value }) => (
-          <View key={label} accessible>
-            <Typography variant="metric">{value}</Typography>
-            <Typography variant="caption" color="mutedText">
-              {label}
-            </Typography>
-          </View>
-        ))}
-      </WrappingRow>
+      <MetricRow metrics={metrics} />
     </BannerCard>
   );
 }

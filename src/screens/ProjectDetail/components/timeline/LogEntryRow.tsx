@@ -1,14 +1,17 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../../../components/controls/ListRow';
 import { IconTile } from '../../../../components/display/IconTile';
 import { PhotoThumbnail } from '../../../../components/photos/PhotoThumbnail';
+import { SyncMark } from '../../../../components/sync/SyncMark';
 import { formatTimestamp } from '../../../../domain/format/formatDates';
 import { describeEntry } from '../../../../domain/log/describeEntry';
 import { getEntryTime } from '../../../../domain/log/logEntry';
 import type { TimelineItem } from '../../../../domain/photos/photoEntries';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useAppStores } from '../../../../hooks/useAppStores';
+import { spacingScale } from '../../../../theme/metrics';
 
 interface LogEntryRowProps extends TimelineItem {
   isProjectFinished: boolean;
@@ -47,8 +50,23 @@ export const LogEntryRow = observer(function LogEntryRow({
       title={title}
       detail={note ? `${timeText} · ${note}` : timeText}
       maxDetailLineCount={3}
-      trailing={photo && <PhotoThumbnail photo={photo} />}
+      trailing={
+        <View style={styles.trailing}>
+          {photo && <PhotoThumbnail photo={photo} />}
+          <SyncMark
+            records={photo && photo !== entry ? [entry, photo] : [entry]}
+          />
+        </View>
+      }
       onPress={openEntry}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  trailing: {
+    alignItems: 'flex-end',
+    gap: spacingScale.xs,
+    paddingVertical: spacingScale.sm,
+  },
 });
