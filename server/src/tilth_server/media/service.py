@@ -22,6 +22,7 @@ from tilth_server.errors import (
 from tilth_server.media import files
 from tilth_server.media.cleanup import HAS_LIVE_PHOTO_RECORD
 from tilth_server.models import MediaFile
+from tilth_server.sync.changes import publish_change
 
 MAX_PHOTO_BYTES = 10 * 1024 * 1024
 SIGNATURE_BYTES = 8192
@@ -81,6 +82,8 @@ async def store_photo(
             raise NotFoundError(MISSING_RECORD_MESSAGE)
         photo_path = files.get_photo_path(media_directory, account_id, photo_id)
         await asyncio.to_thread(files.rename_if_absent, temporary_path, photo_path)
+        # Devices that already have the record are waiting to download the file.
+        await publish_change(connection, account_id)
 
 
 async def _register_file(
