@@ -7,7 +7,7 @@ const CODE_LINE_PATTERN = /^Sign-in code for (\S+): (\d{6})$/;
 const MAX_ERROR_OUTPUT_LENGTH = 4000;
 
 interface DevServerOptions {
-  /** Defaults to a free port. */
+  /** Defaults to `TEST_SERVER_PORT`, or else to a free port. */
   port?: number;
   workerCount?: number;
   onCode?: (email: string, code: string) => void;
@@ -27,7 +27,7 @@ export async function startDevServer({
   workerCount = 1,
   onCode,
 }: DevServerOptions = {}): Promise<DevServer> {
-  port ??= await findFreePort();
+  port ??= Number(process.env.TEST_SERVER_PORT ?? (await findFreePort()));
   const url = `http://127.0.0.1:${port}`;
   const serverProcess = spawn(
     'poetry',

@@ -4,8 +4,12 @@ import { FakeClock } from '../../dev/fakes/FakeClock';
 import { MemoryStorage } from '../../dev/fakes/MemoryStorage';
 import { FakeConnectivity } from '../../dev/fakes/sync/FakeConnectivity';
 import { MemoryTokenStore } from '../../dev/fakes/sync/MemoryTokenStore';
+import { listPhotos } from '../../src/domain/photos/photoEntries';
 import type { RecordBody } from '../../src/domain/records/recordKinds';
+import type { RecordEnvelope } from '../../src/services/sync/ApiClient';
 import { buildInsert } from '../../src/storage/RecordWriter';
+import { getRecordKey } from '../../src/storage/storedRecord';
+import { convertToEnvelope } from '../../src/sync/envelopes';
 import { insertProject, openStores } from './openStores';
 
 export const EMAIL = 'grower@example.com';
@@ -49,7 +53,10 @@ export async function openDevicePair() {
 }
 
 /** Launches a new app on a copy of the stored state, and isolates the old one. */
-export async function restartDevice({ services }: Device) {
+export async function restartDevice(
+  { services }: Device,
+  beforeSync?: (device: Device) => void,
+) {
   const { server, fileStore, storage, tokenStore, connectivity, clock } =
     services;
   const overrides = {
@@ -63,6 +70,7 @@ export async function restartDevice({ services }: Device) {
   connectivity.setOnline(false);
   storage.remainingWriteCount = 0;
   const device = await openStores(overrides);
+  beforeSync?.(device);
   await waitForIdle();
   return device;
 }
@@ -103,4 +111,27 @@ export function loadLog({ stores }: Device, projectId: string) {
 
 export function listProjectNames({ stores }: Device) {
   return stores.catalog.listEntities('project').map((project) => project.name);
+}
+
+/** Returns every stored record, tombstones included, by record key. */
+export async function loadEnvelopes({ stores }: Device) {
+  const { repository } = stores.database;
+  const envelopes: Record<string, RecordEnvelope> = {};
+  for (const partitionId of Array.from(repository.headers.keys())) {
+    for (const record of await repository.loadRecords(partitionId)) {
+      envelopes[getRecordKey(record)] = convertToEnvelope(record);
+    }
+  }
+  return envelopes;
+}
+
+/** Saves a photo, waits for the sync that it starts, and returns its entry. */
+export async function insertPhoto(device: Device, projectId: string) {
+  const selection = await device.stores.photos.selectPhoto('camera');
+  if (selection.status !== 'selected') {
+    throw new Error(`selectPhoto returned status ${selection.status}`);
+  }
+  await device.stores.photos.addPhoto(projectId, selection.draft);
+  await waitForIdle();
+  return listPhotos(await loadLog(device, projectId)).at(-1)!;
 }

@@ -1,4 +1,4 @@
-import { action, makeObservable, observable, reaction } from 'mobx';
+import { action, makeObservable, observable, reaction, when } from 'mobx';
 import type { AppServices } from '../../services/AppServices';
 import { hasStatus } from '../../services/sync/ApiError';
 import type { RecordRepository } from '../../storage/RecordRepository';
@@ -30,7 +30,7 @@ export class ErasureStore {
       services.clock,
     );
     const retryDeletion = (): void => void this.deletionTask.requestRun();
-    reaction(() => session.accountDeletionToken, retryDeletion);
+    when(() => session.status !== 'loading', retryDeletion);
     reaction(
       () => session.credentials,
       () => this.dismissResult(),
