@@ -2,11 +2,11 @@ import { range } from 'd3-array';
 import fc from 'fast-check';
 import { METRIC_FORMAT } from '../../../dev/fakes/createFakeServices';
 import { assessProject } from '../../../src/domain/assessment/assessProject';
+import { DEFAULT_SETTINGS } from '../../../src/domain/records/settingSchemas';
 import {
   getNextReadingDate,
   listDueTasks,
 } from '../../../src/domain/reminders/dueTasks';
-import { DEFAULT_SETTINGS } from '../../../src/domain/records/settingSchemas';
 import { listExpectedReminders } from '../../../src/domain/reminders/expectedReminders';
 import { buildProjectTimeline } from '../../../src/domain/widgets/buildWidgetSnapshot';
 import { METHODS } from '../../../src/types/compost';
