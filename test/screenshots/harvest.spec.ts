@@ -113,6 +113,11 @@ defineScene('run-summary-no-temperatures', undefined, async (page) => {
   await openRunSummary(page, LONG_NAME);
 });
 
-defineScene('run-summary-farm', 'farm', (page) =>
-  openRunSummary(page, 'Windrow 21'),
-);
+defineScene('run-summary-farm-us-units', 'farm', async (page) => {
+  await page.evaluate(async () => {
+    const { preferences } = window.tilthPreview.stores;
+    await preferences.saveSetting('unitSystem', 'us');
+    await preferences.saveSetting('temperatureUnit', 'F');
+  });
+  await openRunSummary(page, 'Windrow 21');
+});

@@ -31,11 +31,16 @@ export function ChartAxes({
   const [low = 0, high = 0] = valueScale
     .domain()
     .map((value) => unit.convertToDisplay(value));
-  const valueTicks = ticks(
-    low,
-    high,
-    Math.max(2, (area.bottom - area.top) / VALUE_TICK_SPACING),
-  ).filter(Number.isInteger);
+  const hasValueDomain =
+    targetRange !== undefined ||
+    geometry.series.some(({ points }) => points.length > 0);
+  const valueTickCount = Math.max(
+    2,
+    (area.bottom - area.top) / VALUE_TICK_SPACING,
+  );
+  const valueTicks = hasValueDomain
+    ? ticks(low, high, valueTickCount).filter(Number.isInteger)
+    : [];
   const dayTicks = dayScale
     .ticks((area.right - area.left) / DAY_TICK_SPACING)
     .filter(Number.isInteger);

@@ -13,6 +13,8 @@ import type {
 
 const MIN_VALUE_PADDING = 2;
 const VALUE_PADDING_RATIO = 0.08;
+/** Overlaid curves use fewer points, so that their dash patterns stay legible. */
+const OVERLAY_BUCKET_COUNT = 30;
 
 export interface ChartSeries {
   /** Oldest first. */
@@ -84,9 +86,10 @@ export function buildChartGeometry(
   targetRange: ValueRange | undefined,
   minDayCount: number,
 ): ChartGeometry {
+  const bucketCount = series.length > 1 ? OVERLAY_BUCKET_COUNT : undefined;
   const sampledSeries = series.map((item) => ({
     ...item,
-    samples: downsampleMeasurements(item.measurements),
+    samples: downsampleMeasurements(item.measurements, bucketCount),
   }));
   const lastDay = max(sampledSeries, ({ startedAt, samples }) =>
     getFractionalDay(startedAt, samples.at(-1)?.takenAt ?? 0),

@@ -14,12 +14,15 @@ export interface Metric {
 interface MetricRowProps {
   metrics: Metric[];
   align?: 'left' | 'center';
+  /** Wraps the figures into two columns of equal width. */
+  isGrid?: boolean;
 }
 
 /** Several figures side by side, each above its label. */
 export function MetricRow({
   metrics,
   align = 'left',
+  isGrid = false,
 }: MetricRowProps): ReactElement {
   return (
     <WrappingRow isJustified style={styles.row}>
@@ -29,7 +32,10 @@ export function MetricRow({
           accessible
           role="group"
           aria-label={`${label}: ${value ?? 'none'}`}
-          style={align === 'center' && layoutStyles.grow}
+          style={[
+            align === 'center' && layoutStyles.grow,
+            isGrid && styles.cell,
+          ]}
         >
           <Typography variant="metric" align={align}>
             {value ?? '–'}
@@ -45,4 +51,5 @@ export function MetricRow({
 
 const styles = StyleSheet.create({
   row: { alignSelf: 'stretch', columnGap: spacingScale.md },
+  cell: { flexBasis: '45%' },
 });

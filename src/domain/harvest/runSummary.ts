@@ -27,8 +27,9 @@ export function describeRun(
   harvest: Harvest,
   format: DisplayFormat,
 ): string {
+  // No-break spaces keep each date on one line.
   const dates = [project.startedAt, getLocalDate(harvest.harvestedAt)].map(
-    (date) => formatCalendarDate(date, today, format),
+    (date) => formatCalendarDate(date, today, format).replaceAll(' ', '\u00A0'),
   );
   return `${PRODUCT_NAMES[project.method]} · ${dates.join(' to ')}`;
 }

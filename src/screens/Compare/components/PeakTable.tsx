@@ -61,14 +61,14 @@ export const PeakTable = observer(function PeakTable({
           aria-label={describeRow(row, format)}
           style={styles.row}
         >
+          <Svg width={26} height={8}>
+            <ChartCurve
+              path="M2 4H24"
+              markedPoints={[]}
+              {...getSeriesStyle(index)}
+            />
+          </Svg>
           <WrappingRow style={styles.name}>
-            <Svg width={26} height={8}>
-              <ChartCurve
-                path="M2 4H24"
-                markedPoints={[]}
-                {...getSeriesStyle(index)}
-              />
-            </Svg>
             <Typography
               variant="label"
               numberOfLines={3}
@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacingScale.sm,
-    paddingVertical: spacingScale.sm + 2,
+    paddingVertical: spacingScale.md,
   },
   name: { flex: 1, rowGap: spacingScale.xs },
   peak: { textAlign: 'right' },

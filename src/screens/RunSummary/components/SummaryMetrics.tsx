@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { type Metric, MetricRow } from '../../../components/display/MetricRow';
@@ -9,14 +10,16 @@ import {
 import { formatYield } from '../../../domain/harvest/formatYield';
 import { useAppStores } from '../../../hooks/useAppStores';
 import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
-import { splitIntoChunks } from '../../../utils/splitIntoChunks';
+
+/** How many characters of the figures fit on one line of the card. */
+const MAX_LINE_LENGTH = 18;
 
 export const SummaryMetrics = observer(function SummaryMetrics({
   assessment,
   harvest,
 }: FinishedProjectProps): ReactElement {
   const { format } = useAppStores().preferences;
-  const columnCount = useIsCompactWidth() ? 2 : 4;
+  const isCompactWidth = useIsCompactWidth();
   const { summary, dayCount } = assessment;
   const metrics: Metric[] = [
     { label: 'Yield', value: formatYield(harvest, format) },
@@ -29,11 +32,12 @@ export const SummaryMetrics = observer(function SummaryMetrics({
       value: formatTemperature(summary.peakTemperature.value, format),
     });
   }
+  const lineLength = sum(metrics, ({ value }) => value?.length);
   return (
-    <>
-      {splitIntoChunks(metrics, columnCount).map((row, index) => (
-        <MetricRow key={index} metrics={row} align="center" />
-      ))}
-    </>
+    <MetricRow
+      metrics={metrics}
+      align="center"
+      isGrid={isCompactWidth || lineLength > MAX_LINE_LENGTH}
+    />
   );
 });
