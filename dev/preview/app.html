@@ -21,6 +21,10 @@
         font-family:
           -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
       }
+      /* react-native-web ignores a Switch's thumbColor while it is on. */
+      div:has(+ input[role='switch']) {
+        background-color: #fffcf6 !important;
+      }
     </style>
   </head>
   <body>

@@ -6,6 +6,7 @@ import { fileRoutes } from './routes/fileRoutes';
 import { harvestRoutes } from './routes/harvestRoutes';
 import { projectRoutes } from './routes/projectRoutes';
 import { recipeRoutes } from './routes/recipeRoutes';
+import { reminderRoutes } from './routes/reminderRoutes';
 import { settingsRoutes } from './routes/settingsRoutes';
 
 export const MainStack = createNativeStackNavigator({
@@ -20,6 +21,7 @@ export const MainStack = createNativeStackNavigator({
     ...recipeRoutes,
     ...fileRoutes,
     ...accountRoutes,
+    ...reminderRoutes,
     ...settingsRoutes,
   },
 });
