@@ -130,9 +130,9 @@ export const PRESET_GROUPS: PresetGroup[] = [
       },
       {
         id: 'dampLeaves',
-        name: 'Damp, packed leaves',
+        name: 'Damp leaves',
         icon: 'leaf-maple',
-        keywords: 'leaf autumn fallen wet moist compacted',
+        keywords: 'leaf autumn fallen wet moist packed compacted',
         dryNitrogenPct: 0.9,
         carbonNitrogenRatio: 54,
         moisturePct: 38,

@@ -142,6 +142,12 @@ defineBuilderScene(
   },
 );
 
+defineBuilderScene('recipe-balance-drying', 'Mowing day', async (page) => {
+  await clickButton(page, 'Balance it for me');
+  await clickOption(page, '50%');
+  await page.getByRole('switch').click();
+});
+
 defineScene('recipe-link-menu', undefined, async (page) => {
   await openRecipeList(page);
   await clickButton(page, 'Start a batch from Autumn mix');

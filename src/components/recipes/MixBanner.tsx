@@ -90,6 +90,6 @@ export const MixBanner = observer(function MixBanner({
 const styles = StyleSheet.create({
   headline: { alignItems: 'flex-end' },
   message: { flexGrow: 1, flexBasis: 120 },
-  figures: { columnGap: spacingScale.lg, maxWidth: '100%' },
+  figures: { columnGap: spacingScale.lg, maxWidth: '100%', marginLeft: 'auto' },
   figure: { alignItems: 'flex-end' },
 });

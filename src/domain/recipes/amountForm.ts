@@ -10,7 +10,9 @@ import type { FormDefinition } from '../forms/formDefinition';
 import type { RecipeItem } from '../records/recipeSchemas';
 import type { Ingredient } from './ingredient';
 import {
+  getAmountDecimalCount,
   getAmountUnit,
+  getDisplayedAmount,
   ITEM_MASS_LIMITS_KG,
   MEASURES_BY_UNIT_SYSTEM,
 } from './itemAmounts';
@@ -67,6 +69,8 @@ export function defineAmountForm(
   format: DisplayFormat,
   storedItem?: RecipeItem,
 ): FormDefinition<AmountFormValues, RecipeItem> {
+  const storedAmount = storedItem ? getDisplayedAmount(storedItem, format) : 1;
+
   function createAmountField(volumeMeasure?: VolumeMeasureId): NumberField {
     return createNumberField({
       format,
@@ -79,7 +83,7 @@ export function defineAmountForm(
         volumeMeasure === storedItem?.volumeMeasure
           ? storedItem?.massKg
           : undefined,
-      maxDecimalCount: 2,
+      maxDecimalCount: Math.max(2, getAmountDecimalCount(storedAmount)),
     });
   }
 

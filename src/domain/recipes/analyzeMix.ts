@@ -2,6 +2,7 @@ import { sum } from 'd3-array';
 import type { ValueRange } from '../../types/compost';
 import { roundNumber } from '../format/formatQuantities';
 import type { RecipeItem } from '../records/recipeSchemas';
+import { isMassEstimated } from './recipeItems';
 
 export const BALANCED_RATIO_RANGE: ValueRange = { min: 20, max: 35 };
 export const TARGET_RATIO = 30;
@@ -55,6 +56,6 @@ export function analyzeMix(items: readonly RecipeItem[]): MixAnalysis {
     ratio,
     verdict: ratio === undefined ? 'noNitrogen' : classifyRatio(ratio),
     moisturePct: isMoistureKnown ? moistureSum / massKg : undefined,
-    isEstimate: items.some((item) => item.volumeMeasure !== undefined),
+    isEstimate: items.some(isMassEstimated),
   };
 }

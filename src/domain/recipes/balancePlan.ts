@@ -1,8 +1,8 @@
 import type { UnitSystem } from '../format/displayFormat';
 import type { RecipeItem } from '../records/recipeSchemas';
-import { getPresetIngredient, type Ingredient } from './ingredient';
+import { type Ingredient, WATER } from './ingredient';
 import { MEASURES_BY_UNIT_SYSTEM } from './itemAmounts';
-import { applyAddition } from './recipeItems';
+import { applyAddition, isMassEstimated } from './recipeItems';
 import {
   type MoistureSolution,
   type Solution,
@@ -12,8 +12,6 @@ import {
 
 export const MOISTURE_TARGETS_PCT = [50, 55, 60, 70];
 export const DEFAULT_MOISTURE_TARGET_PCT = 55;
-
-const WATER = getPresetIngredient('water');
 
 export interface BalanceStep<StepSolution = MoistureSolution> {
   solution: StepSolution;
@@ -51,7 +49,15 @@ export function planBalance(
   items: RecipeItem[],
   { candidate, moistureTargetPct, unitSystem }: BalanceOptions,
 ): BalancePlan {
-  const ratioStep = createStep(items, solveForRatio(items, candidate));
+  // A recipe that is measured by volume receives its suggestion by volume.
+  const volumeMeasure =
+    candidate.densityKgM3 === undefined
+      ? undefined
+      : items.find(isMassEstimated)?.volumeMeasure;
+  const ratioStep = createStep(
+    items,
+    solveForRatio(items, { ...candidate, volumeMeasure }),
+  );
   const balancedItems = ratioStep.itemsAfter;
   const water = {
     ...WATER,

@@ -9,7 +9,7 @@ import {
   formatMixMoisture,
 } from './describeMix';
 import { formatAmount, ITEM_MASS_LIMITS_KG } from './itemAmounts';
-import { findItem, ITEM_LIMIT_MESSAGE } from './recipeItems';
+import { findItem, isMassEstimated, ITEM_LIMIT_MESSAGE } from './recipeItems';
 import type { Solution } from './solver';
 
 export interface StepDescription {
@@ -35,7 +35,7 @@ function formatAddition(
   itemsBefore: RecipeItem[],
   format: DisplayFormat,
 ): string {
-  const prefix = addition.volumeMeasure ? 'about ' : '';
+  const prefix = isMassEstimated(addition) ? 'about ' : '';
   const suffix = findItem(itemsBefore, addition) ? ' more' : '';
   return prefix + formatAmount(addition, format) + suffix;
 }
@@ -122,6 +122,6 @@ export function describeDryingStep(
   const mix = analyzeMix(itemsAfter);
   return {
     title: `Dry it with ${formatAddition(solution.addition, itemsBefore, format)}`,
-    body: `${solution.addition.name} would bring the moisture to ${formatMixMoisture(mix, format)} and the ratio to ${describeVerdict(mix, format)}.`,
+    body: `${solution.addition.name} would bring the moisture to ${formatMixMoisture(mix, format)}.\n${describeVerdict(mix, format)}`,
   };
 }

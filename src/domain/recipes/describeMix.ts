@@ -9,10 +9,11 @@ import { isAbove } from '../ranges';
 import type { IngredientValues, RecipeItem } from '../records/recipeSchemas';
 import {
   analyzeMix,
+  BALANCED_RATIO_RANGE,
   type MixAnalysis,
-  TARGET_RATIO,
   type Verdict,
 } from './analyzeMix';
+import { isMassEstimated } from './recipeItems';
 
 export const VERDICT_LABELS: Record<Verdict, string> = {
   empty: 'No ingredients yet',
@@ -31,7 +32,9 @@ export function classifyIngredient({
   if (carbonPct === 0 && nitrogenPct === 0) {
     return 'inert';
   }
-  return isAbove(carbonPct, TARGET_RATIO * nitrogenPct) ? 'brown' : 'green';
+  return isAbove(carbonPct, BALANCED_RATIO_RANGE.max * nitrogenPct)
+    ? 'brown'
+    : 'green';
 }
 
 /** Returns "31:1". `ratio` must already be rounded for display. */
@@ -75,7 +78,7 @@ export function describeIngredient(
 /** Appends the estimated mass of an item that was entered by volume. */
 export function describeItem(item: RecipeItem, format: DisplayFormat): string {
   const description = describeIngredient(item, format);
-  return item.volumeMeasure
+  return isMassEstimated(item)
     ? `${description}\nAbout ${formatMass(item.massKg, format)}`
     : description;
 }
@@ -85,7 +88,8 @@ export function describeRecipeSize(
   items: readonly RecipeItem[],
   format: DisplayFormat,
 ): string {
-  return `${formatCount(items.length, 'ingredient')} · ${formatMixMass(analyzeMix(items), format)}`;
+  const massText = formatMixMass(analyzeMix(items), format);
+  return `${formatCount(items.length, 'ingredient')} · ${massText.replace(' ', '\u00A0')}`;
 }
 
 /** Returns "31:1 · Balanced", or the verdict alone if there is no ratio. */

@@ -47,6 +47,8 @@ export function getPresetIngredient(presetId: string): Ingredient {
   return convertPreset(preset);
 }
 
+export const WATER = getPresetIngredient('water');
+
 export function convertCustomIngredient(
   record: Entity<'ingredient'>,
 ): Ingredient {

@@ -55,14 +55,17 @@ export function getAmountUnit(
 }
 
 /** Keeps two significant digits below 1, so that 0.04 is not shown as 0. */
-function getAmountDecimalCount(amount: number): number {
+export function getAmountDecimalCount(amount: number): number {
   if (amount < 1) {
     return Math.min(1 - Math.floor(Math.log10(amount)), 6);
   }
   return amount < 100 ? 1 : 0;
 }
 
-function getDisplayedAmount(item: RecipeItem, format: DisplayFormat): number {
+export function getDisplayedAmount(
+  item: RecipeItem,
+  format: DisplayFormat,
+): number {
   const amount = getAmountUnit(item, format).convertToDisplay(item.massKg);
   return roundNumber(amount, getAmountDecimalCount(amount));
 }

@@ -2,9 +2,16 @@ import {
   MAX_RECIPE_ITEM_COUNT,
   type RecipeItem,
 } from '../records/recipeSchemas';
-import type { Ingredient } from './ingredient';
+import { type Ingredient, WATER } from './ingredient';
 
 export const ITEM_LIMIT_MESSAGE = `A recipe holds up to ${MAX_RECIPE_ITEM_COUNT} ingredients. Remove one to add another.`;
+
+/** True if `massKg` relies on a bulk density. That of water does not vary. */
+export function isMassEstimated(item: RecipeItem): boolean {
+  return (
+    item.volumeMeasure !== undefined && item.ingredientId !== WATER.ingredientId
+  );
+}
 
 /** A recipe has at most one item per ingredient. */
 export function findItem(

@@ -112,9 +112,11 @@ export const IngredientPickerScreen = observer(function IngredientPickerScreen({
           </CardSegment>
         )}
         ListHeaderComponent={
-          <Typography variant="caption" color="mutedText">
-            Figures are typical values. Real materials vary.
-          </Typography>
+          sections.length === 0 ? null : (
+            <Typography variant="caption" color="mutedText">
+              Figures are typical values. Real materials vary.
+            </Typography>
+          )
         }
         ListEmptyComponent={
           <EmptyListMessage

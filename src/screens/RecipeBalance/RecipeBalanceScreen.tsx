@@ -52,8 +52,11 @@ export const RecipeBalanceScreen = observer(function RecipeBalanceScreen({
   );
   const [includesDrying, setIncludesDrying] = useState(false);
 
+  // A custom ingredient can be edited in the picker that this screen opens.
   const items = recipes.refreshItems(route.params.items);
-  const candidate = route.params.candidate ?? selectDefaultCandidate(items);
+  const selection = route.params.candidate ?? selectDefaultCandidate(items);
+  const candidate =
+    recipes.findCustomIngredient(selection.ingredientId) ?? selection;
   const { ratioStep, waterStep, dryingStep } = planBalance(items, {
     candidate,
     moistureTargetPct,
@@ -62,13 +65,14 @@ export const RecipeBalanceScreen = observer(function RecipeBalanceScreen({
   const dryingDescription =
     dryingStep && describeDryingStep(dryingStep, format);
   const { itemsAfter } = includesDrying && dryingStep ? dryingStep : waterStep;
+  const hasAdditions = itemsAfter !== items;
 
   return (
     <ScreenLayout
       header={<ScreenHeader isModal title="Balance it for me" />}
       footer={
         <ActionButton
-          label={itemsAfter === items ? 'Back to recipe' : 'Add to recipe'}
+          label={hasAdditions ? 'Add to recipe' : 'Back to recipe'}
           onPress={() =>
             navigation.popTo(
               'RecipeBuilder',
@@ -79,7 +83,10 @@ export const RecipeBalanceScreen = observer(function RecipeBalanceScreen({
         />
       }
     >
-      <MixScrollContent items={itemsAfter} caption="Your mix will be">
+      <MixScrollContent
+        items={itemsAfter}
+        caption={hasAdditions ? 'After adding' : undefined}
+      >
         <GroupHeading title="Balance with" />
         <RowsCard>
           <ListRow

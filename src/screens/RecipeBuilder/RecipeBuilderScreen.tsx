@@ -9,6 +9,7 @@ import { layoutStyles } from '../../components/layout/layoutStyles';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { MixScrollContent } from '../../components/recipes/MixScrollContent';
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { RecipeItemsField } from './components/RecipeItemsField';
 import { RecipeMenuButton } from './components/RecipeMenuButton';
 import { type RecipeBuilderParams, useRecipeForm } from './useRecipeForm';
@@ -18,6 +19,7 @@ export const RecipeBuilderScreen = observer(function RecipeBuilderScreen({
 }: StaticScreenProps<RecipeBuilderParams>): ReactElement {
   const { recipeId, isForProjectForm } = route.params;
   const { form, saveAndStartProject } = useRecipeForm(route.params);
+  const isCompactWidth = useIsCompactWidth();
   const isNew = recipeId === undefined;
   const [isRenaming, setIsRenaming] = useState(false);
   const { name, items } = form.values;
@@ -44,12 +46,12 @@ export const RecipeBuilderScreen = observer(function RecipeBuilderScreen({
             <FieldError error="Check the fields marked in red." />
           )}
           <SubmitButton form={form} label="Save recipe">
-            {!isForProjectForm && (
+            {!isForProjectForm && items.length > 0 && (
               <ActionButton
                 label="Start a batch"
                 emphasis="tonal"
                 onPress={saveAndStartProject}
-                style={layoutStyles.grow}
+                style={isCompactWidth && layoutStyles.grow}
               />
             )}
           </SubmitButton>

@@ -1,4 +1,4 @@
-import { computed, makeObservable } from 'mobx';
+import { compareStructural, computed, makeObservable } from 'mobx';
 import { createCopyName } from '../../domain/recipes/createCopyName';
 import {
   convertCustomIngredient,
@@ -84,6 +84,10 @@ export class RecipeStore {
     recipeId?: string,
   ): Promise<RecipeSnapshot> {
     const existing = this.findRecipe(recipeId);
+    // Rewriting an unchanged recipe would supersede another device's edit.
+    if (existing?.name === name && compareStructural(existing.items, items)) {
+      return existing;
+    }
     const edit = existing
       ? buildUpsert({ kind: 'recipe', id: existing.recipeId }, { name, items })
       : buildInsert('recipe', {

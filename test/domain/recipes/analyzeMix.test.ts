@@ -1,3 +1,4 @@
+import { createPresetItem } from '../../../dev/samples/recipeSample';
 import { analyzeMix } from '../../../src/domain/recipes/analyzeMix';
 import { createItem } from '../../helpers/recipeFixtures';
 
@@ -24,6 +25,12 @@ it('has no ratio without nitrogen', () => {
     ratio: undefined,
     verdict: 'noNitrogen',
   });
+});
+
+it('does not count litres of water as an estimate', () => {
+  expect(analyzeMix([createPresetItem('water', 5, 'litre')]).isEstimate).toBe(
+    false,
+  );
 });
 
 it('weights the moisture by mass', () => {

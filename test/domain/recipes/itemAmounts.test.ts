@@ -37,6 +37,13 @@ describe('defineAmountForm', () => {
     expect(schema.parse(initialValues).massKg).toBe(1.23456);
   });
 
+  it('does not round a small stored amount to 0', () => {
+    const item = createItem({ massKg: 0.004 });
+    expect(
+      defineAmountForm(item, METRIC_FORMAT, item).initialValues.amount,
+    ).toBe('0.004');
+  });
+
   it('reads unchanged text in a changed measure', () => {
     const item = { ...ingredient, massKg: 2 };
     const { schema, initialValues } = defineAmountForm(

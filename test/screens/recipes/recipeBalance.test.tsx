@@ -15,7 +15,7 @@ async function renderBalance(items) {
 it('says how much of an ingredient and how much water to add', async () => {
   await renderBalance([createPresetItem('chickenLitter', 10)]);
   expect(screen.getByText('Add 14.8 kg')).toBeOnTheScreen();
-  expect(screen.getByText('Water it with about 17.2 L')).toBeOnTheScreen();
+  expect(screen.getByText('Water it with 17.2 L')).toBeOnTheScreen();
 });
 
 it('brings the recipe to 30:1 and the chosen moisture', async () => {
@@ -25,6 +25,11 @@ it('brings the recipe to 30:1 and the chosen moisture', async () => {
   expect(screen.getByText('Save recipe')).toBeOnTheScreen();
   expect(screen.getByText('30')).toBeOnTheScreen();
   expect(screen.getByText('60%')).toBeOnTheScreen();
+});
+
+it('answers in buckets for a recipe that is measured in buckets', async () => {
+  await renderBalance([createPresetItem('chickenLitter', 10, 'bucket')]);
+  expect(screen.getByText('Add about 12.5 buckets')).toBeOnTheScreen();
 });
 
 it('says why a chosen ingredient cannot reach 30:1', async () => {

@@ -1,3 +1,4 @@
+import { defineRecipeForm } from '../../../src/domain/recipes/recipeForm';
 import { openStores } from '../../helpers/openStores';
 import { createItem } from '../../helpers/recipeFixtures';
 
@@ -54,6 +55,16 @@ it('keeps the last values of a deleted ingredient across a restart', async () =>
   expect(stores.recipes.savedRecipes[0].items).toMatchObject([
     { name: 'Spent hops', nitrogenPct: 1, massKg: 8 },
   ]);
+});
+
+it('does not rewrite a recipe that is saved unchanged', async () => {
+  const { services } = await openStoresWithRecipe();
+  const { recipes, catalog } = (await openStores({ storage: services.storage }))
+    .stores;
+  const [{ id, updatedAt }] = catalog.listEntities('recipe');
+  const { schema, initialValues } = defineRecipeForm(recipes.findRecipe(id));
+  await recipes.saveRecipe(schema.parse(initialValues), id);
+  expect(catalog.findEntity('recipe', id).updatedAt).toBe(updatedAt);
 });
 
 it('saves the draft of a deleted recipe as a new recipe', async () => {

@@ -3,12 +3,10 @@ import type { ReactElement } from 'react';
 import { IconButton } from '../../../components/controls/IconButton';
 import { ListRow } from '../../../components/controls/ListRow';
 import { IngredientTile } from '../../../components/recipes/IngredientTile';
+import { SyncMark } from '../../../components/sync/SyncMark';
 import { formatMoisture } from '../../../domain/format/formatQuantities';
 import { describeIngredient } from '../../../domain/recipes/describeMix';
-import {
-  findPreset,
-  type Ingredient,
-} from '../../../domain/recipes/ingredient';
+import type { Ingredient } from '../../../domain/recipes/ingredient';
 import { formatAmount } from '../../../domain/recipes/itemAmounts';
 import type { RecipeItem } from '../../../domain/records/recipeSchemas';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -26,28 +24,35 @@ export const IngredientRow = observer(function IngredientRow({
   existingItem,
   onPress,
 }: IngredientRowProps): ReactElement {
-  const { format } = useAppStores().preferences;
+  const { catalog, preferences } = useAppStores();
+  const { format } = preferences;
   const navigation = useAppNavigation();
   const { ingredientId, name, moisturePct } = ingredient;
   const facts = [
     describeIngredient(ingredient, format),
     moisturePct !== undefined && formatMoisture(moisturePct, undefined, format),
-    existingItem && `${formatAmount(existingItem, format)} in this recipe`,
   ];
+  const amountLine = existingItem
+    ? `\n${formatAmount(existingItem, format)} in this recipe`
+    : '';
+  const customRecord = catalog.findEntity('ingredient', ingredientId);
   return (
     <ListRow
       title={name}
-      detail={facts.filter(Boolean).join(' · ')}
+      detail={facts.filter(Boolean).join(' · ') + amountLine}
       leading={<IngredientTile ingredient={ingredient} />}
       trailing={
-        findPreset(ingredientId) ? undefined : (
-          <IconButton
-            icon="pencil-outline"
-            label={`Edit ${name}`}
-            onPress={() =>
-              navigation.navigate('IngredientForm', { ingredientId })
-            }
-          />
+        customRecord && (
+          <>
+            <SyncMark records={[customRecord]} />
+            <IconButton
+              icon="pencil-outline"
+              label={`Edit ${name}`}
+              onPress={() =>
+                navigation.navigate('IngredientForm', { ingredientId })
+              }
+            />
+          </>
         )
       }
       onPress={onPress}

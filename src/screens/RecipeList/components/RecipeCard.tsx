@@ -10,6 +10,7 @@ import { layoutStyles } from '../../../components/layout/layoutStyles';
 import { WrappingRow } from '../../../components/layout/WrappingRow';
 import { IngredientTile } from '../../../components/recipes/IngredientTile';
 import { VerdictBadge } from '../../../components/recipes/VerdictBadge';
+import { SyncMark } from '../../../components/sync/SyncMark';
 import { analyzeMix } from '../../../domain/recipes/analyzeMix';
 import {
   describeRecipeSize,
@@ -26,9 +27,11 @@ export const RecipeCard = observer(function RecipeCard({
 }: {
   recipe: RecipeSnapshot;
 }): ReactElement {
-  const { format } = useAppStores().preferences;
+  const { catalog, preferences } = useAppStores();
+  const { format } = preferences;
   const navigation = useAppNavigation();
   const { recipeId, name, items } = recipe;
+  const record = catalog.findEntity('recipe', recipeId);
   const { ratio, verdict } = analyzeMix(items);
   const heaviestItem = greatest(items, (item) => item.massKg);
   return (
@@ -57,6 +60,7 @@ export const RecipeCard = observer(function RecipeCard({
       </PressableArea>
       <WrappingRow isJustified>
         <VerdictBadge verdict={verdict} />
+        {record && <SyncMark records={[record]} />}
         <ActionButton
           label="Start a batch"
           accessibilityLabel={`Start a batch from ${name}`}
