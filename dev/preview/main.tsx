@@ -1,14 +1,10 @@
-import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf?url';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
-import headingFontUrl from '../../src/assets/fonts/Bitter-Bold.ttf?url';
 import { createAppStores } from '../../src/stores/createAppStores';
 import { createPreviewServices } from './createPreviewServices';
 import { PreviewPanel } from './panel/PreviewPanel';
 import { createPreviewControls } from './previewControls';
-
-document.fonts.add(new FontFace('MaterialDesignIcons', `url(${iconFontUrl})`));
-document.fonts.add(new FontFace('Bitter-Bold', `url(${headingFontUrl})`));
+import './fonts.css';
 
 const stores = createAppStores(createPreviewServices());
 await stores.database.openDatabase();

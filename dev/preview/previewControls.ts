@@ -2,6 +2,7 @@ import type { AppStores } from '../../src/stores/createAppStores';
 import { createFarmSample } from '../samples/farmSample';
 import { GARDEN_SAMPLE } from '../samples/gardenSample';
 import { loadSample } from '../samples/loadSample';
+import { loadRecipeSample } from '../samples/recipeSample';
 import { addSamplePhotos } from './files/addSamplePhotos';
 
 export type SampleName = 'garden' | 'farm';
@@ -27,6 +28,7 @@ export function createPreviewControls(stores: AppStores): PreviewControls {
         name === 'garden' ? GARDEN_SAMPLE : createFarmSample(),
       );
       await addSamplePhotos(stores);
+      await loadRecipeSample(stores);
     },
   };
 }
