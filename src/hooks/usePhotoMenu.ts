@@ -4,6 +4,7 @@ import type { PhotoSource } from '../services/files/PhotoPicker';
 import { useAppStores } from './useAppStores';
 import { useAsyncAction } from './useAsyncAction';
 import { type MenuItem, useDialogs } from './useDialogs';
+import { useOpenSystemSettings } from './useOpenSystemSettings';
 
 interface PhotoMenu {
   /** Offers the camera, the library and `extraItems`. */
@@ -14,12 +15,9 @@ interface PhotoMenu {
 export function usePhotoMenu(
   onSelected: (draft: PhotoDraft) => Promise<void> | void,
 ): PhotoMenu {
-  const { feedback, photos, services } = useAppStores();
+  const { feedback, photos } = useAppStores();
   const { showMenu } = useDialogs();
-  const { runAction: openSettings } = useAsyncAction(
-    () => services.lifecycle.openSystemSettings(),
-    'Open your phone’s Settings and look for Tilth.',
-  );
+  const openSettings = useOpenSystemSettings();
   const { runAction: openPicker } = useAsyncAction(
     selectPhoto,
     'Tilth couldn’t add that photo. Check that your phone has free space, then try again.',

@@ -80,12 +80,9 @@ export class ExportWriter {
       formatCsvHeader(this.decimalSeparator),
     );
     for (const [index, projectId] of projectIds.entries()) {
-      const entries = convertToLog(await this.writeRecords(projectId));
-      await this.writeReadings(projectId, entries);
-      for (const photo of listPhotos(entries)) {
-        await this.writePhoto(photo);
-      }
-      this.options.onProgress((index + 1) / projectIds.length);
+      await this.writeLog(projectId, (fraction) =>
+        this.options.onProgress((index + fraction) / projectIds.length),
+      );
     }
     await this.writeQuarantine();
     await this.appendText(
@@ -93,6 +90,20 @@ export class ExportWriter {
       JSON.stringify(this.manifest, null, 2),
     );
     return this.manifest;
+  }
+
+  private async writeLog(
+    projectId: string,
+    onProgress: (fraction: number) => void,
+  ): Promise<void> {
+    const entries = convertToLog(await this.writeRecords(projectId));
+    await this.writeReadings(projectId, entries);
+    const photos = listPhotos(entries);
+    for (const [index, photo] of photos.entries()) {
+      onProgress(index / photos.length);
+      await this.writePhoto(photo);
+    }
+    onProgress(1);
   }
 
   /** Writes and returns the partition's live records, whatever their kind. */
@@ -132,6 +143,7 @@ export class ExportWriter {
   }
 
   private async writePhoto(photo: Photo): Promise<void> {
+    this.throwIfAborted();
     const fileName = getPhotoFileName(photo);
     // One failed download ends them all, so that each does not await a timeout.
     if (this.canDownloadPhotos) {
@@ -192,13 +204,16 @@ export class ExportWriter {
     await this.fileStore.appendText(await this.preparePath(fileName), text);
   }
 
-  /** Every write passes through here, so it is also where cancelling stops. */
   private async preparePath(fileName: string): Promise<string> {
-    if (this.options.signal.aborted) {
-      throw new Error(`The export was aborted before writing ${fileName}`);
-    }
+    this.throwIfAborted();
     const path = `${this.directory}/${fileName}`;
     await this.fileStore.createDirectory(getParentDirectory(path));
     return path;
+  }
+
+  private throwIfAborted(): void {
+    if (this.options.signal.aborted) {
+      throw new Error(`The export to ${this.directory} was aborted`);
+    }
   }
 }
