@@ -48,6 +48,9 @@ export const WeatherCard = observer(function WeatherCard({
   }
   const summary = describeForecast(snapshot, preferences.format);
   const advice = selectWeatherAdvice(assessment, snapshot);
+  // The summary starts with the rainfall, so it reads best under that advice.
+  const adviceWithSummary =
+    advice.find(({ id }) => id === 'coverPile') ?? advice[0];
   return (
     <RowsCard>
       {advice.length === 0 && (
@@ -59,7 +62,7 @@ export const WeatherCard = observer(function WeatherCard({
           detail={summary}
         />
       )}
-      {advice.map(({ id, severity }, index) => {
+      {advice.map(({ id, severity }) => {
         const { icon, title, body } = WEATHER_ADVICE_TEXT[id];
         const instruction = localizeTemperatures(body, preferences.format);
         const color =
@@ -69,7 +72,11 @@ export const WeatherCard = observer(function WeatherCard({
             key={id}
             leading={<IconTile icon={icon} color={color} />}
             title={title}
-            detail={index === 0 ? `${summary}\n${instruction}` : instruction}
+            detail={
+              id === adviceWithSummary?.id
+                ? `${summary}\n${instruction}`
+                : instruction
+            }
           />
         );
       })}
