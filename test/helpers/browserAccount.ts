@@ -42,5 +42,26 @@ export async function completeSignIn(page: Page, email = createUniqueEmail()) {
   await submitEmail(page, email);
   await submitCode(page, await waitForCode(email));
   await page.getByText('Up to date').waitFor();
+  await page.evaluate(() =>
+    window.tilthPreview.stores.feedback.dismissMessage(),
+  );
   await clickButton(page, 'Back');
+}
+
+/** Answers each request to `path` with one of the server's error responses. */
+export function failRequests(
+  page: Page,
+  path: string,
+  { status, code, message = '' },
+) {
+  const headers =
+    status === 429
+      ? {
+          'Retry-After': '2520',
+          'Access-Control-Expose-Headers': 'Retry-After',
+        }
+      : {};
+  return page.route(`**${path}*`, (route) =>
+    route.fulfill({ status, headers, json: { code, message } }),
+  );
 }

@@ -1,0 +1,102 @@
+import { screen } from '@testing-library/react-native';
+import {
+  runUntilIdle,
+  setOnline,
+  startSession,
+} from '../../helpers/accountActions';
+import { insertProject } from '../../helpers/openStores';
+import { renderApp } from '../../helpers/renderApp';
+import { EMAIL } from '../../helpers/syncDevices';
+import { pressButton } from '../../helpers/userActions';
+
+const PENDING_NOTICE = /still to be erased/;
+
+let stores;
+let services;
+
+async function deleteAllData() {
+  await pressButton('Delete all data');
+  await pressButton('Delete everything');
+}
+
+beforeEach(async () => {
+  ({ stores, services } = await renderApp({ seedData: insertProject }));
+  await pressButton('Settings');
+});
+
+describe('for someone who never signed in', () => {
+  it('returns to the first-use state without a request', async () => {
+    await deleteAllData();
+
+    expect(screen.getByText('Start your first batch')).toBeOnTheScreen();
+    expect(services.api.requestNames).toEqual([]);
+  });
+
+  it('does not mention the server', async () => {
+    await pressButton('Delete all data');
+
+    expect(screen.getByText(/erased from this phone/)).not.toHaveTextContent(
+      /server/,
+    );
+  });
+
+  it('keeps the data after Cancel', async () => {
+    await pressButton('Delete all data');
+    await pressButton('Cancel');
+
+    expect(stores.projects.assessments).toHaveLength(1);
+  });
+
+  it('reports a storage failure', async () => {
+    services.storage.remainingWriteCount = 0;
+
+    await deleteAllData();
+
+    expect(screen.getByText(/couldn’t delete everything/)).toBeOnTheScreen();
+  });
+});
+
+describe('for someone who is signed in', () => {
+  beforeEach(() => startSession({ stores, services }));
+
+  it('explains what happens to other phones', async () => {
+    await pressButton('Delete all data');
+
+    expect(
+      screen.getByText(/other phones keep their own copy and are signed out/),
+    ).toBeOnTheScreen();
+  });
+
+  it('deletes the account from the server', async () => {
+    await deleteAllData();
+
+    expect(services.server.findAccount(EMAIL)).toBeUndefined();
+  });
+
+  it('says that the server copy remains while offline', async () => {
+    await setOnline(services, false);
+
+    await deleteAllData();
+
+    expect(screen.getByText(PENDING_NOTICE)).toBeOnTheScreen();
+  });
+
+  it('erases the server copy after reconnecting', async () => {
+    await setOnline(services, false);
+    await deleteAllData();
+
+    await setOnline(services, true);
+
+    expect(services.server.findAccount(EMAIL)).toBeUndefined();
+    expect(screen.queryByText(PENDING_NOTICE)).toBeNull();
+  });
+});
+
+it('tells someone who signed out how to erase the server copy', async () => {
+  await startSession({ stores, services });
+  await runUntilIdle(() => stores.session.signOut());
+
+  await deleteAllData();
+
+  expect(screen.getByText(/To erase it, sign in/)).toBeOnTheScreen();
+});
