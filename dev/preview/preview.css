@@ -10,7 +10,9 @@ body {
   background: #cfc4b2;
   color: #2b2118;
   font:
-    14px/1.45 system-ui,
+    14px/1.45 -apple-system,
+    'Segoe UI',
+    Roboto,
     sans-serif;
 }
 iframe {

@@ -6,7 +6,11 @@ import {
   waitForReconcilers,
 } from '../helpers/reminders';
 import { renderApp, renderProjectDetail } from '../helpers/renderApp';
-import { pressButton, submitProjectForm } from '../helpers/userActions';
+import {
+  pressButton,
+  selectOption,
+  submitProjectForm,
+} from '../helpers/userActions';
 
 const PROMPT_TITLE = 'Get a reminder when it’s time';
 const DENIED_MESSAGE = /^Notifications are off for Tilth/;
@@ -115,7 +119,8 @@ describe('the Reminders section', () => {
 
   it('changes the hour', async () => {
     await pressButton('Remind me at, 9:00');
-    await pressAndReconcile('18:00');
+    await selectOption('18:00');
+    await act(waitForReconcilers);
 
     expect(listFireTimes(services, 'turn')).toEqual(['2027-05-18 18:00']);
   });
@@ -125,7 +130,8 @@ describe('the Reminders section', () => {
       .spyOn(services.notifier, 'schedule')
       .mockRejectedValueOnce(new Error('Simulated failure'));
     await pressButton('Remind me at, 9:00');
-    await pressAndReconcile('18:00');
+    await selectOption('18:00');
+    await act(waitForReconcilers);
     await pressAndReconcile('Try again');
 
     expect(listFireTimes(services, 'turn')).toEqual(['2027-05-18 18:00']);

@@ -57,5 +57,8 @@ test('reminders-preview-panel', async ({ page }) => {
   await app.getByRole('button', { name: 'Pin to lock screen' }).click();
 
   await expect(page.locator('.live-activity')).toContainText('North bay');
+  await expect(
+    page.getByRole('button', { name: 'Load a garden' }),
+  ).toBeEnabled();
   await page.screenshot({ path: 'screenshots/preview-panel.png' });
 });

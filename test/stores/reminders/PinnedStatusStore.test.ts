@@ -144,13 +144,13 @@ it.each([
   ['iOS', {}],
   ['Android', ANDROID_SERVICES],
 ])(
-  'leaves nothing on any %s surface after an erase',
+  'leaves nothing on any %s surface after "Delete all data"',
   async (_platform, overrides) => {
     const { stores, services, advanceTo, logTurn } =
       await openPinnedProject(overrides);
     await advanceTo('2027-05-18 09:00');
     await logTurn();
-    await stores.database.repository.eraseAllRecords();
+    await stores.erasure.deleteAllData();
     await waitForReconcilers();
 
     expect(services.notifier.scheduled).toEqual([]);

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { ActionButton } from '../../../components/controls/ActionButton';
+import { ListRow } from '../../../components/controls/ListRow';
 import { SwitchRow } from '../../../components/controls/SwitchRow';
 import { GroupHeading } from '../../../components/display/GroupHeading';
 import { InlineMessage } from '../../../components/display/InlineMessage';
@@ -9,10 +10,11 @@ import { PermissionDeniedMessage } from '../../../components/states/PermissionDe
 import { ReminderPermissionCard } from '../../../components/states/ReminderPermissionCard';
 import { REMINDER_LABELS } from '../../../data/reminderLabels';
 import { REMINDER_SETTING_NAMES } from '../../../domain/reminders/expectedReminders';
+import { formatReminderHour } from '../../../domain/reminders/formatReminderHour';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppStores } from '../../../hooks/useAppStores';
 import { useSetting } from '../../../hooks/useSetting';
 import { REMINDER_KINDS, type ReminderKind } from '../../../types/notification';
-import { ReminderHourRow } from './ReminderHourRow';
 
 const ReminderSwitch = observer(function ReminderSwitch({
   kind,
@@ -25,7 +27,8 @@ const ReminderSwitch = observer(function ReminderSwitch({
 
 export const RemindersSection = observer(
   function RemindersSection(): ReactElement {
-    const { notificationPermission, reminders } = useAppStores();
+    const { notificationPermission, preferences, reminders } = useAppStores();
+    const navigation = useAppNavigation();
     return (
       <>
         <GroupHeading title="Reminders" />
@@ -50,7 +53,15 @@ export const RemindersSection = observer(
           {REMINDER_KINDS.map((kind) => (
             <ReminderSwitch key={kind} kind={kind} />
           ))}
-          <ReminderHourRow />
+          <ListRow
+            title="Remind me at"
+            icon="clock-outline"
+            value={formatReminderHour(
+              preferences.settings.reminderHour,
+              preferences.format,
+            )}
+            onPress={() => navigation.navigate('ReminderHour')}
+          />
         </RowsCard>
       </>
     );
