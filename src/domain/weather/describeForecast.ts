@@ -1,3 +1,4 @@
+import type { Forecast } from '../../services/sync/ApiClient';
 import type { DisplayFormat, UnitSystem } from '../format/displayFormat';
 import {
   formatDegrees,
@@ -5,7 +6,6 @@ import {
   roundNumber,
 } from '../format/formatQuantities';
 import { RAINFALL_UNITS } from '../format/units';
-import type { Forecast } from './forecast';
 
 const RAINFALL_DECIMAL_COUNTS: Record<UnitSystem, number> = {
   metric: 1,

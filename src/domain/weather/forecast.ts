@@ -18,7 +18,6 @@ export const weatherSnapshotSchema = z.object({
 });
 
 export type WeatherSnapshot = z.infer<typeof weatherSnapshotSchema>;
-export type Forecast = Omit<WeatherSnapshot, 'fetchedAt'>;
 
 /** The rounded coordinates that leave the phone. Nearby projects share them. */
 export interface ForecastCell {

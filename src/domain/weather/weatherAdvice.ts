@@ -1,9 +1,10 @@
 import type { WeatherAdviceId } from '../../data/weatherText';
+import type { Forecast } from '../../services/sync/ApiClient';
 import type { Status } from '../../types/compost';
 import type { ProjectState } from '../assessment/projectState';
 import { VERMI_OVERHEATED_C } from '../assessment/temperatureGuidance';
 import { isAbove, isAtLeast } from '../ranges';
-import { type Forecast, isExposedToWeather } from './forecast';
+import { isExposedToWeather } from './forecast';
 
 const HEAVY_RAIN_MM = 10;
 const DRYING_HEAT_C = 30;
