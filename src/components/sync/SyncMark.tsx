@@ -12,7 +12,7 @@ const PENDING_MARK = (
   <MarkLabel icon="cloud-upload-outline" label="Pending" color="mutedText" />
 );
 
-/** Without sync every record is pending, which is no news to the user. */
+/** Without a session every record stays pending, so no mark is shown. */
 function isSyncEnabled({ status }: SessionStore): boolean {
   return status === 'signedIn' || status === 'expired';
 }

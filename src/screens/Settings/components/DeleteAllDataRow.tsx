@@ -27,7 +27,10 @@ export function DeleteAllDataRow(): ReactElement {
 
   const deletion = useAsyncAction(async () => {
     const serverErasure = await erasure.deleteAllData();
-    navigation.reset({ routes: [{ name: 'ProjectList' }] });
+    // The user may have left Settings while a slow server was answering.
+    if (navigation.isFocused()) {
+      navigation.reset({ routes: [{ name: 'ProjectList' }] });
+    }
     feedback.showConfirmation(
       serverErasure === 'erased'
         ? 'Deleted from this phone and the server'

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { ListRow } from '../../../../components/controls/ListRow';
 import { GroupHeading } from '../../../../components/display/GroupHeading';
+import { IconTile } from '../../../../components/display/IconTile';
 import { RowsCard } from '../../../../components/layout/Card';
 import { ServerErasureNotice } from '../../../../components/sync/ServerErasureNotice';
 import { useAppStores } from '../../../../hooks/useAppStores';
@@ -45,9 +46,10 @@ export const SyncSection = observer(function SyncSection(): ReactElement {
         <SyncStatusRow />
         {sync.status !== 'off' && (
           <ListRow
-            icon="logout"
+            leading={<IconTile icon="logout" />}
             title="Sign out"
             detail={session.owner?.email}
+            maxDetailLineCount={1}
             trailing={null}
             onPress={() => void confirmSignOut()}
           />
