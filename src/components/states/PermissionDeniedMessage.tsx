@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { useAppStores } from '../../hooks/useAppStores';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useOpenSystemSettings } from '../../hooks/useOpenSystemSettings';
 import { ActionButton } from '../controls/ActionButton';
 import { InlineMessage } from '../display/InlineMessage';
 
@@ -9,18 +8,14 @@ export function PermissionDeniedMessage({
 }: {
   text: string;
 }): ReactElement {
-  const { lifecycle } = useAppStores().services;
-  const { runAction } = useAsyncAction(
-    () => lifecycle.openSystemSettings(),
-    'Open your phone’s Settings and look for Tilth.',
-  );
+  const openSystemSettings = useOpenSystemSettings();
   return (
     <InlineMessage status="attention" text={text}>
       <ActionButton
         label="Open Settings"
         emphasis="outlined"
         isCompact
-        onPress={runAction}
+        onPress={openSystemSettings}
       />
     </InlineMessage>
   );
