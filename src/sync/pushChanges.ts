@@ -1,5 +1,6 @@
 import type { RecordEnvelope } from '../services/sync/ApiClient';
 import { hasStatus } from '../services/sync/ApiError';
+import type { RecordRepository } from '../storage/RecordRepository';
 import { getRecordKey } from '../storage/storedRecord';
 import type { DiscardDetector } from './DiscardDetector';
 import { convertToEnvelope } from './envelopes';
@@ -11,29 +12,44 @@ import type { SyncContext } from './SyncContext';
 const MAX_BATCH_RECORD_COUNT = 1000;
 /** At 3 bytes per character, keeps a request below the server's 2 MiB. */
 const MAX_BATCH_BODY_LENGTH = 600_000;
+/** The server commits one batch while the others are prepared or parsed. */
+const CONCURRENT_BATCH_COUNT = 3;
 
 /** Pushes the pending records in batches, and stores each batch's result. */
 export async function pushChanges(
   context: SyncContext,
   discardDetector: DiscardDetector,
 ): Promise<void> {
-  const { repository } = context;
-  let batch: RecordEnvelope[] = [];
-  let batchBodyLength = 0;
+  const batches = generateBatches(context.repository);
 
-  async function flushBatch(): Promise<void> {
-    if (batch.length > 0) {
+  // The loops share one generator, so a failure in one of them ends them all.
+  async function pushRemainingBatches(): Promise<void> {
+    for await (const batch of batches) {
       discardDetector.trackPush(batch);
       await pushBatch(context, batch);
-      batch = [];
-      batchBodyLength = 0;
     }
   }
 
+  // No request may outlive this call: the next sync could detect a restore,
+  // and a late acknowledgement would then mark lost records as synced.
+  const results = await Promise.allSettled(
+    Array.from({ length: CONCURRENT_BATCH_COUNT }, pushRemainingBatches),
+  );
+  const failure = results.find((result) => result.status === 'rejected');
+  if (failure) {
+    throw failure.reason;
+  }
+}
+
+async function* generateBatches(
+  repository: RecordRepository,
+): AsyncGenerator<RecordEnvelope[]> {
   const partitionIds = listPartitionIds(
     repository,
     (outbox) => outbox.pendingCount > 0,
   );
+  let batch: RecordEnvelope[] = [];
+  let batchBodyLength = 0;
   for (const partitionId of partitionIds) {
     const envelopes = (await repository.loadRecords(partitionId))
       .filter((record) => record.syncState === 'pending')
@@ -42,15 +58,20 @@ export async function pushChanges(
       const bodyLength = envelope.body?.length ?? 0;
       if (
         batch.length === MAX_BATCH_RECORD_COUNT ||
-        batchBodyLength + bodyLength > MAX_BATCH_BODY_LENGTH
+        (batch.length > 0 &&
+          batchBodyLength + bodyLength > MAX_BATCH_BODY_LENGTH)
       ) {
-        await flushBatch();
+        yield batch;
+        batch = [];
+        batchBodyLength = 0;
       }
       batch.push(envelope);
       batchBodyLength += bodyLength;
     }
   }
-  await flushBatch();
+  if (batch.length > 0) {
+    yield batch;
+  }
 }
 
 async function pushBatch(
