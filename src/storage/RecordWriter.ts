@@ -89,7 +89,7 @@ function applyEdit(
   return kind === 'photo'
     ? {
         ...record,
-        uploadState: existing?.uploadState ?? 'pending',
+        uploadState: existing?.uploadState === 'done' ? 'done' : 'pending',
         cloudRef: existing?.cloudRef,
       }
     : record;
