@@ -63,6 +63,11 @@ for (const faultName of ['offline', 'refused']) {
   });
 }
 
+defineScene('sync-sign-in-again', 'garden', async (page) => {
+  await logReadingDuringFault(page, 'paused');
+  await clickButton(page, 'Sign in again');
+});
+
 defineScene('sync-refusal-dialog', 'garden', async (page) => {
   await logReadingDuringFault(page, 'refused');
   await clickButton(page, 'Not synced');
@@ -72,7 +77,7 @@ defineScene('sync-list-empty-account', undefined, (page) =>
   completeSignIn(page),
 );
 
-defineScene('sync-list-first-download', 'garden', async (page) => {
+async function startFirstDownload(page: Page) {
   await completeSignIn(page);
   // The first page announces another one, whose request is never answered.
   await page.route('**/sync/pull?since=*', () => {});
@@ -84,6 +89,13 @@ defineScene('sync-list-first-download', 'garden', async (page) => {
     window.tilthPreview.stores.database.repository.eraseAllRecords(),
   );
   await page.getByText(/entries so far/).waitFor();
+}
+
+defineScene('sync-list-first-download', 'garden', startFirstDownload);
+
+defineScene('sync-list-first-download-offline', 'garden', async (page) => {
+  await startFirstDownload(page);
+  await FAULTS.offline(page);
 });
 
 defineScene('sync-list-discarded', 'garden', (page) =>
