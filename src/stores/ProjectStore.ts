@@ -40,9 +40,8 @@ export class ProjectStore {
     private readonly time: TimeStore,
     private readonly writer: RecordWriter,
   ) {
-    makeObservable<this, 'pinnedProjectId'>(this, {
+    makeObservable(this, {
       assessments: computed({ keepAlive: true }),
-      pinnedProjectId: computed,
     });
   }
 
@@ -57,7 +56,10 @@ export class ProjectStore {
   findAssessment(projectId: string): Assessment | undefined {
     let assessment = this.assessmentsById.get(projectId);
     if (!assessment) {
-      assessment = computed(() => this.computeAssessment(projectId));
+      const isPinned = computed(() => this.pinnedProjectId === projectId);
+      assessment = computed(() =>
+        this.computeAssessment(projectId, isPinned.get()),
+      );
       this.assessmentsById.set(projectId, assessment);
     }
     return assessment.get();
@@ -128,7 +130,10 @@ export class ProjectStore {
     return this.preferences.settings.pinnedProjectId;
   }
 
-  private computeAssessment(projectId: string): Assessment | undefined {
+  private computeAssessment(
+    projectId: string,
+    isPinned: boolean,
+  ): Assessment | undefined {
     const record = this.catalog.findEntity('project', projectId);
     if (!record) {
       return undefined;
@@ -137,7 +142,7 @@ export class ProjectStore {
       project: record,
       phase: this.catalog.findEntity('phase', projectId),
       harvest: this.catalog.findEntity('harvest', projectId),
-      pinnedProjectId: this.pinnedProjectId,
+      isPinned,
     });
     return assessProject(
       project,

@@ -38,7 +38,7 @@ export function assessOnDay(
       changedAt: phaseChangedAt,
       plannedDays,
     },
-    pinnedProjectId: null,
+    isPinned: false,
   });
   return assessProject(
     project,

@@ -19,7 +19,7 @@ interface ProjectRecords {
   project: Entity<'project'>;
   phase?: RecordBody<'phase'>;
   harvest?: Harvest;
-  pinnedProjectId: string | null;
+  isPinned: boolean;
 }
 
 /** Returns the only phase that an active project of `method` can move to. */
@@ -48,7 +48,7 @@ export function composeProject(records: ProjectRecords): Project {
     plannedDays: records.phase?.plannedDays,
     finishedAt: harvest?.harvestedAt,
     harvest,
-    pinned: !harvest && records.pinnedProjectId === project.id,
+    pinned: !harvest && records.isPinned,
   };
 }
 
