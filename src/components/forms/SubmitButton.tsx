@@ -6,10 +6,16 @@ import { ActionButton } from '../controls/ActionButton';
 import { InlineMessage } from '../display/InlineMessage';
 import { layoutStyles } from '../layout/layoutStyles';
 import { WrappingRow } from '../layout/WrappingRow';
+import { FieldError } from './FieldError';
 
 interface SubmitButtonProps {
-  form: Pick<SchemaForm<object>, 'submitForm' | 'isSaving' | 'saveError'>;
+  form: Pick<
+    SchemaForm<object>,
+    'submitForm' | 'isSaving' | 'saveError' | 'hasFieldErrors'
+  >;
   label?: string;
+  /** For a long form, whose invalid field may be scrolled out of view. */
+  showsErrorHint?: boolean;
   /** Secondary actions, shown beside the button. */
   children?: ReactNode;
 }
@@ -18,10 +24,14 @@ interface SubmitButtonProps {
 export function SubmitButton({
   form,
   label = 'Save',
+  showsErrorHint = false,
   children,
 }: SubmitButtonProps): ReactElement {
   return (
     <View style={styles.container}>
+      {showsErrorHint && form.hasFieldErrors && (
+        <FieldError error="Check the fields marked in red." />
+      )}
       {form.saveError !== undefined && (
         <InlineMessage status="problem" text={form.saveError} />
       )}

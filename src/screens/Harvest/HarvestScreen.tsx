@@ -5,7 +5,6 @@ import { ChipGroup } from '../../components/controls/ChipGroup';
 import { AdviceCard } from '../../components/display/AdviceCard';
 import { DecimalField } from '../../components/forms/DecimalField';
 import { EntryTimeChip } from '../../components/forms/EntryTimeChip';
-import { FieldError } from '../../components/forms/FieldError';
 import { LabeledField } from '../../components/forms/LabeledField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
@@ -53,14 +52,7 @@ const HarvestForm = observer(function HarvestForm({
   return (
     <ScreenLayout
       header={<ScreenHeader isModal title="Harvest" />}
-      footer={
-        <>
-          {form.hasFieldErrors && (
-            <FieldError error="Check the fields marked in red." />
-          )}
-          <SubmitButton form={form} label="Finish batch" />
-        </>
-      }
+      footer={<SubmitButton form={form} showsErrorHint label="Finish batch" />}
     >
       <ScrollContent>
         <AdviceCard

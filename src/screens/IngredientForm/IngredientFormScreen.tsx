@@ -4,7 +4,6 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Typography } from '../../components/display/Typography';
 import { DecimalField } from '../../components/forms/DecimalField';
-import { FieldError } from '../../components/forms/FieldError';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -65,19 +64,14 @@ export const IngredientFormScreen = observer(function IngredientFormScreen({
         />
       }
       footer={
-        <>
-          {form.hasFieldErrors && (
-            <FieldError error="Check the fields marked in red." />
+        <SubmitButton form={form} showsErrorHint>
+          {ingredient && (
+            <DeleteIngredientButton
+              ingredient={ingredient}
+              onDeleted={form.discardForm}
+            />
           )}
-          <SubmitButton form={form}>
-            {ingredient && (
-              <DeleteIngredientButton
-                ingredient={ingredient}
-                onDeleted={form.discardForm}
-              />
-            )}
-          </SubmitButton>
-        </>
+        </SubmitButton>
       }
     >
       <ScrollContent>

@@ -4,7 +4,6 @@ import { observer } from 'mobx-react-lite';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { InlineMessage } from '../../components/display/InlineMessage';
 import { DecimalField } from '../../components/forms/DecimalField';
-import { FieldError } from '../../components/forms/FieldError';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
 import { RowsCard } from '../../components/layout/Card';
@@ -89,14 +88,7 @@ export const ProjectFormScreen = observer(function ProjectFormScreen({
           title={projectId === undefined ? 'New batch' : 'Edit batch'}
         />
       }
-      footer={
-        <>
-          {form.hasFieldErrors && (
-            <FieldError error="Check the fields marked in red." />
-          )}
-          <SubmitButton form={form} />
-        </>
-      }
+      footer={<SubmitButton form={form} showsErrorHint />}
     >
       <ScrollContent>
         <TextField

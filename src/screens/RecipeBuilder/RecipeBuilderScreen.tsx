@@ -2,7 +2,6 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useState } from 'react';
 import { ActionButton } from '../../components/controls/ActionButton';
-import { FieldError } from '../../components/forms/FieldError';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
 import { layoutStyles } from '../../components/layout/layoutStyles';
@@ -41,21 +40,16 @@ export const RecipeBuilderScreen = observer(function RecipeBuilderScreen({
         />
       }
       footer={
-        <>
-          {form.hasFieldErrors && (
-            <FieldError error="Check the fields marked in red." />
+        <SubmitButton form={form} showsErrorHint label="Save recipe">
+          {!isForProjectForm && items.length > 0 && (
+            <ActionButton
+              label="Start a batch"
+              emphasis="tonal"
+              onPress={saveAndStartProject}
+              style={isCompactWidth && layoutStyles.grow}
+            />
           )}
-          <SubmitButton form={form} label="Save recipe">
-            {!isForProjectForm && items.length > 0 && (
-              <ActionButton
-                label="Start a batch"
-                emphasis="tonal"
-                onPress={saveAndStartProject}
-                style={isCompactWidth && layoutStyles.grow}
-              />
-            )}
-          </SubmitButton>
-        </>
+        </SubmitButton>
       }
     >
       <MixScrollContent items={items}>

@@ -3,7 +3,7 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { canLogTurn, type Project } from '../../../domain/project/project';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppStores } from '../../../hooks/useAppStores';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { type MenuItem, useDialogs } from '../../../hooks/useDialogs';
 
 export function ProjectMenuButton({
@@ -16,23 +16,19 @@ export function ProjectMenuButton({
   const { requestConfirmation, showMenu } = useDialogs();
   const projectId = project.id;
 
-  const { runAction: deleteProject } = useAsyncAction(async () => {
-    await projects.deleteProject(projectId);
-    navigation.popToTop();
-    feedback.showConfirmation('Batch deleted');
-  });
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  const confirmDeletion = useConfirmedAction(
+    {
       title: `Delete “${project.name}”?`,
       message:
         'Its readings, turns and photos go with it. This can’t be undone.',
       confirmLabel: 'Delete',
-    });
-    if (isConfirmed) {
-      deleteProject();
-    }
-  }
+    },
+    async () => {
+      await projects.deleteProject(projectId);
+      navigation.popToTop();
+      feedback.showConfirmation('Batch deleted');
+    },
+  );
 
   function openMenu(): void {
     const items: MenuItem[] = [];
@@ -64,7 +60,7 @@ export function ProjectMenuButton({
       label: 'Delete batch',
       icon: 'delete-outline',
       isDestructive: true,
-      onPress: () => void confirmDeletion(),
+      onPress: confirmDeletion,
     });
     showMenu({ title: project.name, items });
   }

@@ -7,6 +7,7 @@ import {
 } from '../../../domain/recipes/recipeForm';
 import { useAppStores } from '../../../hooks/useAppStores';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { useDialogs } from '../../../hooks/useDialogs';
 import type { SchemaForm } from '../../../hooks/useSchemaForm';
 
@@ -36,23 +37,19 @@ export function RecipeMenuButton({
     feedback.showConfirmation(`Saved as “${copy.name}”`);
   });
 
-  const { runAction: deleteRecipe } = useAsyncAction(async () => {
-    await recipes.deleteRecipe(recipeId);
-    form.discardForm();
-    feedback.showConfirmation('Recipe deleted');
-  });
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  const confirmDeletion = useConfirmedAction(
+    {
       title: `Delete “${name}”?`,
       message:
         'Batches made from it keep their own copy. This can’t be undone.',
       confirmLabel: 'Delete',
-    });
-    if (isConfirmed) {
-      deleteRecipe();
-    }
-  }
+    },
+    async () => {
+      await recipes.deleteRecipe(recipeId);
+      form.discardForm();
+      feedback.showConfirmation('Recipe deleted');
+    },
+  );
 
   function openMenu(): void {
     showMenu({
@@ -69,7 +66,7 @@ export function RecipeMenuButton({
           label: 'Delete recipe',
           icon: 'delete-outline',
           isDestructive: true,
-          onPress: () => void confirmDeletion(),
+          onPress: confirmDeletion,
         },
       ],
     });

@@ -10,7 +10,7 @@ import {
 import type { Harvest } from '../../../../domain/project/project';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useAppStores } from '../../../../hooks/useAppStores';
-import { useAsyncAction } from '../../../../hooks/useAsyncAction';
+import { useConfirmedAction } from '../../../../hooks/useConfirmedAction';
 import { useDialogs } from '../../../../hooks/useDialogs';
 
 interface FinishedActionsProps {
@@ -25,22 +25,19 @@ export const FinishedActions = observer(function FinishedActions({
   const { feedback, phases, preferences, time } = useAppStores();
   const navigation = useAppNavigation();
   const { requestConfirmation } = useDialogs();
-  const { runAction: undoHarvest } = useAsyncAction(async () => {
-    await phases.undoHarvest(projectId);
-    feedback.showConfirmation('Harvest undone');
-  });
 
-  async function confirmUndo(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  const confirmUndo = useConfirmedAction(
+    {
       title: 'Undo this harvest?',
       message:
         'The batch carries on where it left off. The yield, rating and harvest note are removed.',
       confirmLabel: 'Undo harvest',
-    });
-    if (isConfirmed) {
-      undoHarvest();
-    }
-  }
+    },
+    async () => {
+      await phases.undoHarvest(projectId);
+      feedback.showConfirmation('Harvest undone');
+    },
+  );
 
   return (
     <RowsCard>
@@ -64,7 +61,7 @@ export const FinishedActions = observer(function FinishedActions({
           title="Undo harvest"
           detail={`Last chance: ${formatTimestamp(getUndoDeadline(harvest), time.today, preferences.format)}`}
           trailing={null}
-          onPress={() => void confirmUndo()}
+          onPress={confirmUndo}
         />
       )}
     </RowsCard>
