@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { SchemaForm } from '../../hooks/useSchemaForm';
 import { spacingScale } from '../../theme/metrics';
 import { ActionButton } from '../controls/ActionButton';
 import { InlineMessage } from '../display/InlineMessage';
@@ -9,10 +8,12 @@ import { WrappingRow } from '../layout/WrappingRow';
 import { FieldError } from './FieldError';
 
 interface SubmitButtonProps {
-  form: Pick<
-    SchemaForm<object>,
-    'submitForm' | 'isSaving' | 'saveError' | 'hasFieldErrors'
-  >;
+  form: {
+    submitForm: () => void;
+    isSaving: boolean;
+    saveError?: string;
+    hasFieldErrors?: boolean;
+  };
   label?: string;
   /** For a long form, whose invalid field may be scrolled out of view. */
   showsErrorHint?: boolean;

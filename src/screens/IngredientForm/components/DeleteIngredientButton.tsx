@@ -3,7 +3,6 @@ import { IconButton } from '../../../components/controls/IconButton';
 import type { Ingredient } from '../../../domain/recipes/ingredient';
 import { useAppStores } from '../../../hooks/useAppStores';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
-import { useDialogs } from '../../../hooks/useDialogs';
 
 interface DeleteIngredientButtonProps {
   ingredient: Ingredient;
@@ -15,7 +14,6 @@ export function DeleteIngredientButton({
   onDeleted,
 }: DeleteIngredientButtonProps): ReactElement {
   const { feedback, recipes } = useAppStores();
-  const { requestConfirmation } = useDialogs();
 
   const confirmDeletion = useConfirmedAction(
     {

@@ -13,7 +13,7 @@ export function ProjectMenuButton({
 }): ReactElement {
   const { feedback, projects } = useAppStores();
   const navigation = useAppNavigation();
-  const { requestConfirmation, showMenu } = useDialogs();
+  const { showMenu } = useDialogs();
   const projectId = project.id;
 
   const confirmDeletion = useConfirmedAction(

@@ -23,7 +23,7 @@ export function RecipeMenuButton({
   onRename,
 }: RecipeMenuButtonProps): ReactElement {
   const { feedback, recipes } = useAppStores();
-  const { requestConfirmation, showMenu } = useDialogs();
+  const { showMenu } = useDialogs();
   const { name } = form.values;
 
   // The copy receives the unsaved changes, and the original stays as stored.

@@ -11,7 +11,6 @@ import type { Harvest } from '../../../../domain/project/project';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useAppStores } from '../../../../hooks/useAppStores';
 import { useConfirmedAction } from '../../../../hooks/useConfirmedAction';
-import { useDialogs } from '../../../../hooks/useDialogs';
 
 interface FinishedActionsProps {
   projectId: string;
@@ -24,7 +23,6 @@ export const FinishedActions = observer(function FinishedActions({
 }: FinishedActionsProps): ReactElement {
   const { feedback, phases, preferences, time } = useAppStores();
   const navigation = useAppNavigation();
-  const { requestConfirmation } = useDialogs();
 
   const confirmUndo = useConfirmedAction(
     {
