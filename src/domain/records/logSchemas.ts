@@ -6,6 +6,11 @@ import { createRangeSchema, timestampSchema } from './valueSchemas';
 export const readingBodySchema = z.object({
   takenAt: timestampSchema,
   tempC: createRangeSchema(TEMPERATURE_LIMITS_C).optional(),
+  /** Present if several points were probed. `tempC` is their mean. */
+  probeTempsC: z
+    .array(createRangeSchema(TEMPERATURE_LIMITS_C))
+    .min(2)
+    .optional(),
   moisturePct: createRangeSchema(PERCENTAGE_LIMITS).optional(),
   /** Present if `moisturePct` was derived from a squeeze test. */
   squeezeLevel: z.enum(SQUEEZE_LEVELS).optional(),
