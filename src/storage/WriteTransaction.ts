@@ -1,6 +1,7 @@
 import { group } from 'd3-array';
 import { getEntryTime } from '../domain/log/logEntry';
 import { extendSummary, summarizeLog } from '../domain/log/logSummary';
+import type { Timestamp } from '../types/compost';
 import { convertToLog } from './partitions/convertToLog';
 import type { Partition } from './partitions/Partition';
 import type { PartitionCache } from './partitions/PartitionCache';
@@ -143,16 +144,18 @@ export class WriteTransaction<Write extends RecordWrite> {
       }
     }
 
-    // Entries that follow the whole log extend its summary. Any other change
-    // of content requires the summary to be computed from every page.
+    // Entries and a phase change that follow the whole log extend its summary.
+    // Any other change requires the summary to be computed from every page.
     const { summary } = log.header;
     const phaseChangedAt = await this.cache.getPhaseChangeTime(projectId);
+    const hasNewPhase = phaseChangedAt !== summary.phaseChangedAt;
     const newEntries = convertToLog(insertedRecords);
-    const isBackdated =
-      newEntries[0] !== undefined &&
-      getEntryTime(newEntries[0]) <= (summary.lastEntryAt ?? -1);
+    const isBackdated = (time: Timestamp | undefined): boolean =>
+      time !== undefined && time <= (summary.lastEntryAt ?? -1);
     const needsFullSummary =
-      hasEditedBody || isBackdated || phaseChangedAt !== summary.phaseChangedAt;
+      hasEditedBody ||
+      isBackdated(newEntries[0] && getEntryTime(newEntries[0])) ||
+      (hasNewPhase && isBackdated(phaseChangedAt));
     if (needsFullSummary) {
       await this.cache.loadPages(log, 'all');
     }
@@ -165,10 +168,20 @@ export class WriteTransaction<Write extends RecordWrite> {
         convertToLog(log.listRecords()),
         phaseChangedAt,
       );
+    } else if (hasNewPhase) {
+      log.header.summary = extendSummary(
+        {
+          ...summary,
+          phaseChangedAt,
+          phaseBaseline: undefined,
+          reheatStartedAt: undefined,
+        },
+        newEntries,
+      );
     } else if (newEntries.length > 0) {
       log.header.summary = extendSummary(summary, newEntries);
     }
-    if (needsFullSummary || log.isDirty) {
+    if (hasNewPhase || log.isDirty) {
       this.changedLogs.push(log);
     }
   }
