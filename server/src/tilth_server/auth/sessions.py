@@ -52,6 +52,8 @@ async def authenticate_token(context: AppContext, token: str) -> AuthenticatedSe
 
     session_id = UUID(claims["jti"])
     async with context.engine.connect() as connection:
+        # Saves the round trips of BEGIN and ROLLBACK on every request.
+        await connection.execution_options(isolation_level="AUTOCOMMIT")
         account_id = await connection.scalar(
             select(DeviceSession.account_id).where(DeviceSession.id == session_id)
         )

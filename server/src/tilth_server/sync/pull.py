@@ -64,7 +64,8 @@ async def read_page_json(
 ) -> str:
     """Return a serialized `PullResponse` with the changes after the cursor `since`."""
     epoch, sequence = _parse_cursor(since) if since else (None, 0)
-    async with context.engine.connect() as connection:
+    # Commits, because psycopg discards its prepared statements on a rollback.
+    async with context.engine.begin() as connection:
         await connection.execute(PREFER_INDEX_ORDER)
         result = await connection.execute(
             SELECT_PAGE,
