@@ -161,6 +161,19 @@ describe('backoff', () => {
     expect(await loadLog(tablet, projectId)).toHaveLength(2);
   });
 
+  test('only the failed one of concurrent batches stays pending', async () => {
+    const { phone, projectId } = await openDevicePair();
+    const { api } = phone.services;
+    api.beforeRequest = async () => {
+      api.beforeRequest = undefined;
+      throw createNetworkError();
+    };
+
+    await insertNotes(phone, projectId, range(1500).map(String));
+
+    expect(phone.stores.sync.outbox.pendingCount).toBe(1000);
+  });
+
   test('a return to the foreground skips the delay', async () => {
     const { phone, tablet, projectId } = await openDevicePair();
     jest
