@@ -9,13 +9,16 @@ import { formatIsoTimestamp } from './exportFormat';
 /** Without it, Excel does not read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_TERMINATOR = '\r\n';
-const FORMULA_PATTERN = /^\s*[=+\-@]/;
+/** Includes text that looks guarded already, so that guards are reversible. */
+const FORMULA_PATTERN = /^'*\s*[=+\-@]/;
+export const PROBE_SEPARATOR = '|';
 
 const COLUMN_NAMES = [
   'projectName',
   'localTime',
   'tempC',
   'tempF',
+  'probeTempsC',
   'moisturePct',
   'squeezeLevel',
   'note',
@@ -30,6 +33,12 @@ type Cell = string | undefined;
 /** Papa's `escapeFormulae` would also escape a number such as "-5,5". */
 function formatText(text: string | undefined): Cell {
   return text && FORMULA_PATTERN.test(text) ? `'${text}` : text;
+}
+
+export function removeFormulaGuard(text: string): string {
+  return text.startsWith("'") && FORMULA_PATTERN.test(text)
+    ? text.slice(1)
+    : text;
 }
 
 /** Returns "2027-05-15 09:41:00", which spreadsheets read as a date and time. */
@@ -70,6 +79,7 @@ export function formatCsvRows(
       : formatDecimal(
           roundNumber(TEMPERATURE_UNITS.F.convertToDisplay(reading.tempC), 2),
         ),
+    formatText(reading.probeTempsC?.map(formatDecimal).join(PROBE_SEPARATOR)),
     formatDecimal(reading.moisturePct),
     reading.squeezeLevel,
     formatText(reading.note),
