@@ -56,6 +56,10 @@ export class MemoryFileStore implements FileStore {
     return this.getBytes(path);
   }
 
+  async readText(path: string): Promise<string> {
+    return new TextDecoder().decode(this.getBytes(path));
+  }
+
   async createDirectory(path: string): Promise<void> {
     this.consumeWrite();
     for (let parent = path; parent; parent = getParentDirectory(parent)) {

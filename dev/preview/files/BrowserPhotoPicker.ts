@@ -11,17 +11,7 @@ import type {
 } from '../../../src/services/files/PhotoPicker';
 import { browserFileStore } from './browserFileStore';
 import { drawCompostPhoto } from './drawCompostPhoto';
-
-function selectImageFile(): Promise<File | undefined> {
-  return new Promise((resolve) => {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.accept = 'image/*';
-    input.onchange = () => resolve(input.files?.[0]);
-    input.oncancel = () => resolve(undefined);
-    input.click();
-  });
-}
+import { openFileChooser } from './openFileChooser';
 
 function resizeImage(image: ImageBitmap): OffscreenCanvas {
   const { width, height } = image;
@@ -54,7 +44,7 @@ export class BrowserPhotoPicker implements PhotoPicker {
       const canvas = drawCompostPhoto(Math.random() / 2);
       return { status, draft: await writeDraft(canvas) };
     }
-    const file = await selectImageFile();
+    const file = await openFileChooser('image/*');
     if (!file) {
       return { status: 'cancelled' };
     }

@@ -4,6 +4,7 @@ import type { ShareResult } from '../../../src/services/files/Sharer';
 import type { CaptureTarget } from '../../../src/services/files/ViewCapturer';
 import { getBaseName } from '../../../src/utils/filePaths';
 import { MemoryZipArchiver } from '../../fakes/files/MemoryZipArchiver';
+import { BrowserFilePicker } from './BrowserFilePicker';
 import { browserFileStore } from './browserFileStore';
 import { BrowserPhotoPicker } from './BrowserPhotoPicker';
 
@@ -36,6 +37,7 @@ async function captureView(
 
 export function createPreviewFileServices(): FileServices {
   return {
+    filePicker: new BrowserFilePicker(browserFileStore),
     fileStore: browserFileStore,
     photoPicker: new BrowserPhotoPicker(),
     sharer: { shareFile: downloadFile },

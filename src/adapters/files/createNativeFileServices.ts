@@ -1,4 +1,5 @@
 import type { FileServices } from '../../services/files/FileServices';
+import { nativeFilePicker } from './nativeFilePicker';
 import { nativeFileStore } from './nativeFileStore';
 import { nativePhotoPicker } from './nativePhotoPicker';
 import { nativeSharer } from './nativeSharer';
@@ -7,6 +8,7 @@ import { nativeZipArchiver } from './nativeZipArchiver';
 
 export function createNativeFileServices(): FileServices {
   return {
+    filePicker: nativeFilePicker,
     fileStore: nativeFileStore,
     photoPicker: nativePhotoPicker,
     sharer: nativeSharer,

@@ -20,6 +20,17 @@ export const nativeFileStore: FileStore = {
   copyFile: (sourcePath, targetPath) => RNFS.copyFile(sourcePath, targetPath),
   moveFile: (sourcePath, targetPath) => RNFS.moveFile(sourcePath, targetPath),
 
+  // `fetch` decodes in native code. `RNFS.readFile` blocks the JavaScript thread.
+  async readText(path) {
+    const response = await fetch(convertPathToUri(path));
+    const text: unknown = await response.text();
+    // iOS returns no string for invalid UTF-8.
+    if (typeof text !== 'string') {
+      throw new Error(`${path} is not valid UTF-8`);
+    }
+    return text;
+  },
+
   async listDirectory(path) {
     const items = (await RNFS.exists(path)) ? await RNFS.readDir(path) : [];
     return items.map(({ name, size }) => ({ name, byteCount: size }));

@@ -16,6 +16,8 @@ export interface FileStore {
   hasPath(path: string): Promise<boolean>;
   /** Returns no entries if the directory does not exist. */
   listDirectory(path: string): Promise<DirectoryEntry[]>;
+  /** Reads a UTF-8 file. Invalid bytes are replaced, or cause a rejection. */
+  readText(path: string): Promise<string>;
   /** Also creates missing parents. The directory may already exist. */
   createDirectory(path: string): Promise<void>;
   /** Appends `text` as UTF-8, and creates the file if it does not exist. */
