@@ -16,6 +16,7 @@ import type { PhotoDraft } from '../photos/photoEntries';
 import { isInRange } from '../ranges';
 import type { RecordBody } from '../records/recordKinds';
 import type { Photo } from './logEntry';
+import { combineProbePoints } from './probePoints';
 
 export const SQUEEZE_MOISTURE_PCT: Record<SqueezeLevel, number> = {
   dry: 30,
@@ -71,6 +72,8 @@ export type ReadingPhoto = Photo | PhotoDraft | null;
 export interface ReadingFormValues {
   takenAt: Timestamp | null;
   tempC: string;
+  /** The probe points that precede the one being typed in `tempC`. */
+  probeTempsC: number[];
   moisturePct: string;
   squeezeLevel: SqueezeLevel | null;
   note: string;
@@ -106,7 +109,7 @@ export function defineReadingForm(
       unit: TEMPERATURE_UNITS[format.temperatureUnit],
       limits: TEMPERATURE_LIMITS_C,
       describeLimits: (value) => describeTemperatureLimits(value, format),
-      storedValue: stored?.tempC,
+      storedValue: stored?.probeTempsC ? undefined : stored?.tempC,
     }),
     moisturePct: createNumberField({
       format,
@@ -120,6 +123,7 @@ export function defineReadingForm(
     .object({
       takenAt: createEntryTimeSchema(context, stored?.takenAt),
       tempC: fields.tempC.schema,
+      probeTempsC: z.array(z.number()),
       moisturePct: fields.moisturePct.schema,
       squeezeLevel: z.enum(SQUEEZE_LEVELS).nullable(),
       note: noteFieldSchema,
@@ -127,43 +131,35 @@ export function defineReadingForm(
       isTurned: z.boolean(),
     })
     .refine(
-      ({ tempC, moisturePct, squeezeLevel, note, photo }) =>
+      ({ tempC, probeTempsC, moisturePct, squeezeLevel, note, photo }) =>
         photo !== null ||
+        probeTempsC.length > 0 ||
         (tempC ?? moisturePct ?? squeezeLevel ?? note) !== undefined,
       {
         path: ['tempC'],
         message: 'Add a temperature, moisture, note or photo.',
       },
     )
-    .transform(
-      ({
-        takenAt,
-        tempC,
-        moisturePct,
-        squeezeLevel,
-        note,
-        photo,
-        isTurned,
-      }) => ({
-        reading: {
-          takenAt,
-          tempC,
-          moisturePct: squeezeLevel
-            ? SQUEEZE_MOISTURE_PCT[squeezeLevel]
-            : moisturePct,
-          squeezeLevel: squeezeLevel ?? undefined,
-          note,
-        },
-        photo,
-        isTurned,
-      }),
-    );
+    .transform(({ squeezeLevel, photo, isTurned, ...values }) => ({
+      reading: {
+        takenAt: values.takenAt,
+        ...combineProbePoints(values.probeTempsC, values.tempC),
+        moisturePct: squeezeLevel
+          ? SQUEEZE_MOISTURE_PCT[squeezeLevel]
+          : values.moisturePct,
+        squeezeLevel: squeezeLevel ?? undefined,
+        note: values.note,
+      },
+      photo,
+      isTurned,
+    }));
 
   return {
     schema,
     initialValues: {
       takenAt: stored?.takenAt ?? null,
       tempC: fields.tempC.initialText,
+      probeTempsC: stored?.probeTempsC ?? [],
       moisturePct: fields.moisturePct.initialText,
       squeezeLevel: stored?.squeezeLevel ?? null,
       note: stored?.note ?? '',

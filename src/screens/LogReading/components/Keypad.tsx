@@ -61,6 +61,8 @@ interface KeypadProps {
   isSigned: boolean;
   onKeyPress: (key: KeypadKey) => void;
   onNext: () => void;
+  /** Adds the key that keeps the typed temperature as a probe point. */
+  probeKey?: Pick<KeyButtonProps, 'isDisabled' | 'onPress'>;
 }
 
 /** Replaces the system's decimal pad, which has no minus key on iOS. */
@@ -69,12 +71,14 @@ export function Keypad({
   isSigned,
   onKeyPress,
   onNext,
+  probeKey,
 }: KeypadProps): ReactElement {
+  const zeroColumnSpan = probeKey ? 2 : 3;
   const renderDigit = (digit: number): ReactElement => (
     <KeyButton
       key={digit}
       label={String(digit)}
-      columnSpan={digit === 0 ? 3 : 1}
+      columnSpan={digit === 0 ? zeroColumnSpan : 1}
       onPress={() => onKeyPress(digit)}
     >
       <Typography variant="heading">{digit}</Typography>
@@ -109,6 +113,12 @@ export function Keypad({
       </View>
       <View style={styles.row}>
         {renderDigit(0)}
+        {probeKey && (
+          <KeyButton label="Add another probe point" {...probeKey}>
+            <Icon name="thermometer-plus" size={18} />
+            <Typography variant="badge">Probe</Typography>
+          </KeyButton>
+        )}
         <KeyButton label="Next field" onPress={onNext}>
           <Typography variant="button">Next</Typography>
         </KeyButton>

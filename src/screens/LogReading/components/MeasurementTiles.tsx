@@ -53,7 +53,11 @@ export const MeasurementTiles = observer(function MeasurementTiles({
   return (
     <View style={styles.row}>
       <MeasurementTile
-        label="Core temperature"
+        label={
+          values.probeTempsC.length > 0
+            ? `Probe point ${values.probeTempsC.length + 1}`
+            : 'Core temperature'
+        }
         text={values.tempC}
         unit={TEMPERATURE_UNITS[format.temperatureUnit].symbol}
         hint={

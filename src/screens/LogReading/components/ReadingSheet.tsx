@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Chip } from '../../../components/controls/Chip';
 import { EntryTimeChip } from '../../../components/forms/EntryTimeChip';
@@ -17,11 +17,13 @@ import type {
   ReadingFormDefinition,
   ReadingFormValues,
 } from '../../../domain/log/entryForms';
+import { supportsProbePoints } from '../../../domain/log/probePoints';
 import { useAppStores } from '../../../hooks/useAppStores';
 import type { SchemaForm } from '../../../hooks/useSchemaForm';
 import { Keypad } from './Keypad';
 import { MeasurementTiles } from './MeasurementTiles';
 import { PhotoField } from './PhotoField';
+import { ProbePointsField } from './ProbePointsField';
 import { SqueezeTestPicker } from './SqueezeTestPicker';
 
 const VALIDATED_FIELDS = ['takenAt', 'tempC', 'moisturePct', 'note'] as const;
@@ -34,6 +36,8 @@ interface ReadingSheetProps {
   form: SchemaForm<ReadingFormValues>;
   offersTurn: boolean;
   actions: ReactNode;
+  /** Shown above the fields. */
+  children?: ReactNode;
 }
 
 /** The fields and keypad of a reading. The caller decides how it is saved. */
@@ -45,6 +49,7 @@ export const ReadingSheet = observer(function ReadingSheet({
   form,
   offersTurn,
   actions,
+  children,
 }: ReadingSheetProps): ReactElement {
   const { decimalSeparator } = useAppStores().preferences.format;
   const { project } = assessment;
@@ -52,6 +57,10 @@ export const ReadingSheet = observer(function ReadingSheet({
   const [activeField, setActiveField] = useState<MeasurementName | 'note'>(
     'tempC',
   );
+  const typedTempC = definition.parseMeasurement('tempC', values.tempC);
+
+  // Sequential logging keeps the sheet mounted from one project to the next.
+  useEffect(() => setActiveField('tempC'), [project.id]);
 
   function selectMeasurement(name: MeasurementName): void {
     Keyboard.dismiss();
@@ -66,6 +75,20 @@ export const ReadingSheet = observer(function ReadingSheet({
         : { moisturePct: text, squeezeLevel: null },
     );
   }
+
+  function addProbePoint(): void {
+    if (typedTempC !== undefined) {
+      form.setValues({
+        probeTempsC: [...values.probeTempsC, typedTempC],
+        tempC: '',
+      });
+    }
+  }
+
+  const probeKey = {
+    isDisabled: activeField !== 'tempC' || typedTempC === undefined,
+    onPress: addProbePoint,
+  };
 
   return (
     <SheetLayout
@@ -95,6 +118,9 @@ export const ReadingSheet = observer(function ReadingSheet({
             <Keypad
               decimalSeparator={decimalSeparator}
               isSigned={activeField === 'tempC'}
+              probeKey={
+                supportsProbePoints(project.method) ? probeKey : undefined
+              }
               onKeyPress={(key) => typeKey(activeField, key)}
               onNext={() =>
                 setActiveField(
@@ -107,12 +133,18 @@ export const ReadingSheet = observer(function ReadingSheet({
         </>
       }
     >
+      {children}
       <MeasurementTiles
         assessment={assessment}
         definition={definition}
         form={form}
         activeField={activeField}
         onSelect={selectMeasurement}
+      />
+      <ProbePointsField
+        value={values.probeTempsC}
+        typedTempC={typedTempC}
+        onChange={(probeTempsC) => form.setValues({ probeTempsC })}
       />
       <SqueezeTestPicker
         method={project.method}

@@ -1,0 +1,23 @@
+import { mean } from 'd3-array';
+import type { Method } from '../../types/compost';
+import type { RecordBody } from '../records/recordKinds';
+
+const SELF_HEATING_METHODS: Method[] = ['hot', 'tumbler', 'johnsonSu'];
+
+/** The temperature varies by position only in a batch that produces heat. */
+export function supportsProbePoints(method: Method): boolean {
+  return SELF_HEATING_METHODS.includes(method);
+}
+
+/** Returns the mean as `tempC`, and the points if there are two or more. */
+export function combineProbePoints(
+  previousTempsC: number[],
+  lastTempC: number | undefined,
+): Pick<RecordBody<'reading'>, 'tempC' | 'probeTempsC'> {
+  const tempsC =
+    lastTempC === undefined ? previousTempsC : [...previousTempsC, lastTempC];
+  return {
+    tempC: mean(tempsC),
+    probeTempsC: tempsC.length > 1 ? tempsC : undefined,
+  };
+}
