@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { type FormikErrors, useFormik } from 'formik';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { getUserMessage } from '../domain/errors';
 import type { FormDefinition } from '../domain/forms/formDefinition';
 import { useAppNavigation } from './useAppNavigation';
@@ -24,6 +24,10 @@ export interface SchemaForm<Values> {
   submitForm: () => void;
   /** Closes the screen without asking about unsaved changes. */
   discardForm: () => void;
+  /** Asks if there are unsaved changes. Resolves to false to keep them. */
+  confirmDiscard: () => Promise<boolean>;
+  /** Restores the initial values and allows another save. Its identity is stable. */
+  resetForm: () => void;
   isSaving: boolean;
   /** True after a submission that validation refused, until it is corrected. */
   hasFieldErrors: boolean;
@@ -35,7 +39,7 @@ interface SchemaFormOptions<Values, Output, Result> {
   definition: FormDefinition<Values, Output>;
   /** Stores the parsed values. If it rejects, the form stays as it is. */
   onSave: (output: Output) => Promise<Result>;
-  /** Runs once after a successful save, and must leave or remount the form. */
+  /** Runs once after a successful save, and must leave, remount or reset the form. */
   onSaved: (result: Result) => void;
 }
 
@@ -87,17 +91,33 @@ export function useSchemaForm<Values extends object, Output, Result>({
     onSubmit: saveValues,
   });
 
+  const { resetForm: resetFormik } = formik;
+  const resetForm = useCallback(() => {
+    saveState.current = 'idle';
+    setSaveError(undefined);
+    resetFormik();
+  }, [resetFormik]);
+
+  async function confirmDiscard(): Promise<boolean> {
+    return (
+      !formik.dirty ||
+      requestConfirmation({
+        title: 'Discard your changes?',
+        message: 'What you entered here hasn’t been saved.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+      })
+    );
+  }
+
   usePreventRemove(formik.dirty, ({ data }) => {
     if (saveState.current === 'closed') {
       navigation.dispatch(data.action);
       return;
     }
-    void requestConfirmation({
-      title: 'Discard your changes?',
-      message: 'What you entered here hasn’t been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-    }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+    void confirmDiscard().then(
+      (isConfirmed) => isConfirmed && navigation.dispatch(data.action),
+    );
   });
 
   const wasSubmitted = formik.submitCount > 0;
@@ -122,6 +142,8 @@ export function useSchemaForm<Values extends object, Output, Result>({
       saveState.current = 'closed';
       navigation.goBack();
     },
+    confirmDiscard,
+    resetForm,
     isSaving: formik.isSubmitting,
     hasFieldErrors: wasSubmitted && !formik.isValid,
     saveError,
