@@ -53,8 +53,8 @@ export function convertToEntity<Kind extends RecordKind>(
     uploadState,
     cloudRef,
   } = record;
-  const entity: object = {
-    ...record.body,
+  // In V8, a spread followed by more properties is over ten times as slow.
+  const entity: object = Object.assign({}, record.body, {
     kind,
     id,
     projectId,
@@ -63,7 +63,7 @@ export function convertToEntity<Kind extends RecordKind>(
     syncError,
     uploadState,
     cloudRef,
-  };
+  });
   // The body was validated against its kind's schema before it was stored.
   return entity as Entity<Kind>;
 }
