@@ -12,6 +12,7 @@ export interface FileStores {
   photoFiles: PhotoFileStore;
   sharing: SharingStore;
   dataExport: ExportStore;
+  temporaryFiles: TemporaryFiles;
 }
 
 export function createFileStores(core: CoreStores): FileStores {
@@ -29,5 +30,6 @@ export function createFileStores(core: CoreStores): FileStores {
     photoFiles,
     sharing: new SharingStore(core.services, temporaryFiles),
     dataExport: new ExportStore(core, photoFiles, temporaryFiles),
+    temporaryFiles,
   };
 }
