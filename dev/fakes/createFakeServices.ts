@@ -9,6 +9,7 @@ import {
   type FakeFileServices,
 } from './files/createFakeFileServices';
 import { MemoryStorage } from './MemoryStorage';
+import { FakePdfRenderer } from './pdf/FakePdfRenderer';
 import {
   createFakeReminderServices,
   type FakeReminderServices,
@@ -35,6 +36,7 @@ interface FakeDeviceServices {
   clock: FakeClock;
   lifecycle: FakeLifecycle;
   location: FakeLocationProvider;
+  pdfRenderer: FakePdfRenderer;
 }
 
 export type FakeServices = AppServices &
@@ -59,6 +61,7 @@ export function createFakeServices(
     lifecycle: new FakeLifecycle(),
     haptics: { playFeedback: () => undefined },
     location: new FakeLocationProvider(),
+    pdfRenderer: new FakePdfRenderer(fileServices.fileStore),
     views: {
       Gradient: () => null,
       DatePicker: (props) =>

@@ -7,6 +7,7 @@ import { FakeLifecycle } from '../fakes/FakeLifecycle';
 import { FakeLocationProvider } from '../fakes/FakeLocationProvider';
 import { createFakeReminderServices } from '../fakes/reminders/createFakeReminderServices';
 import { createPreviewFileServices } from './files/createPreviewFileServices';
+import { browserPdfRenderer } from './pdf/browserPdfRenderer';
 import { createPreviewSyncServices } from './sync/createPreviewSyncServices';
 import { BrowserDatePicker } from './views/BrowserDatePicker';
 import { BrowserGradient } from './views/BrowserGradient';
@@ -21,6 +22,7 @@ export function createPreviewServices(): AppServices {
     lifecycle,
     haptics: { playFeedback: () => undefined },
     location: new FakeLocationProvider(),
+    pdfRenderer: browserPdfRenderer,
     views: { Gradient: BrowserGradient, DatePicker: BrowserDatePicker },
     getLocaleFormat,
     ...syncServices,

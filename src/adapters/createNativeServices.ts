@@ -8,6 +8,7 @@ import { nativeLifecycle } from './device/nativeLifecycle';
 import { nativeLocationProvider } from './device/nativeLocationProvider';
 import { systemClock } from './device/systemClock';
 import { createNativeFileServices } from './files/createNativeFileServices';
+import { nativePdfRenderer } from './pdf/nativePdfRenderer';
 import { createNativeReminderServices } from './reminders/createNativeReminderServices';
 import { createNativeSyncServices } from './sync/createNativeSyncServices';
 
@@ -20,6 +21,7 @@ export function createNativeServices(): AppServices {
     lifecycle: nativeLifecycle,
     haptics: nativeHaptics,
     location: nativeLocationProvider,
+    pdfRenderer: nativePdfRenderer,
     views: { Gradient: LinearGradient, DatePicker: NativeDatePicker },
     getLocaleFormat,
     ...syncServices,

@@ -6,6 +6,7 @@ import type { Haptics } from './Haptics';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { LocationProvider } from './LocationProvider';
 import type { NativeViews } from './NativeViews';
+import type { PdfRenderer } from './pdf/PdfRenderer';
 import type { ReminderServices } from './reminders/ReminderServices';
 import type { SyncServices } from './sync/SyncServices';
 
@@ -17,6 +18,7 @@ export interface AppServices
   lifecycle: AppLifecycle;
   haptics: Haptics;
   location: LocationProvider;
+  pdfRenderer: PdfRenderer;
   views: NativeViews;
   getLocaleFormat: () => DisplayFormat;
 }
