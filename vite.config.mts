@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
@@ -53,7 +54,10 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,
     rolldownOptions: {
-      input: ['dev/preview/index.html', 'dev/preview/app.html'],
+      input: [
+        path.resolve('dev/preview/index.html'),
+        path.resolve('dev/preview/app.html'),
+      ],
     },
   },
   server: { host: '127.0.0.1' },
