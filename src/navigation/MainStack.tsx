@@ -11,7 +11,11 @@ import { settingsRoutes } from './routes/settingsRoutes';
 
 export const MainStack = createNativeStackNavigator({
   initialRouteName: 'ProjectList',
-  screenOptions: { headerShown: false },
+  screenOptions: {
+    headerShown: false,
+    // The full-screen back swipe of iOS 26 would compete with chart inspection.
+    fullScreenGestureEnabled: false,
+  },
   screenLayout: ({ children }): ReactElement => (
     <DialogHost>{children}</DialogHost>
   ),

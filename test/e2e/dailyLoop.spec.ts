@@ -27,6 +27,25 @@ test('a project, a reading and a turn survive a reload', async ({ page }) => {
   await expect(page.getByText('1 turn so far')).toBeVisible();
 });
 
+test('a double tap on Save does not press Log Turn below it', async ({
+  page,
+}) => {
+  await openApp(page, 'garden');
+  await openProject(page, 'North bay');
+  const { x, y } = await page
+    .getByRole('button', { name: 'Log Turn' })
+    .boundingBox();
+  await clickButton(page, 'Log Reading');
+  await clickDigits(page, '60');
+
+  await page.mouse.click(x + 20, y + 20);
+  await page.waitForTimeout(150);
+  await page.mouse.click(x + 20, y + 20);
+
+  await clickButton(page, 'Log Reading');
+  await expect(page.getByText('3 turns so far')).toBeAttached();
+});
+
 test('dragging across a chart shows the nearest reading', async ({ page }) => {
   await openApp(page, 'garden');
   await openProject(page, 'North bay');

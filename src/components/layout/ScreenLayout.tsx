@@ -5,6 +5,7 @@ import { useAppStores } from '../../hooks/useAppStores';
 import { spacingScale } from '../../theme/metrics';
 import { usePalette } from '../../theme/ThemeContext';
 import { Snackbar } from '../overlays/Snackbar';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { layoutStyles } from './layoutStyles';
 
 interface ScreenLayoutProps {
@@ -60,6 +61,7 @@ export function ScreenLayout({
           <View style={[layoutStyles.centeredColumn, styles.footerContent]}>
             {footer}
           </View>
+          <DoubleTapGuard />
         </View>
       ) : null}
     </KeyboardAvoidingView>
