@@ -1,5 +1,11 @@
 import { observer } from 'mobx-react-lite';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { Keyboard } from 'react-native';
 import { Chip } from '../../../components/controls/Chip';
 import { EntryTimeChip } from '../../../components/forms/EntryTimeChip';
@@ -57,6 +63,8 @@ export const ReadingSheet = observer(function ReadingSheet({
   const [activeField, setActiveField] = useState<MeasurementName | 'note'>(
     'tempC',
   );
+  // The first number typed in a selected field replaces its previous value.
+  const isFirstKeyPress = useRef(true);
   const typedTempC = definition.parseMeasurement('tempC', values.tempC);
 
   // Sequential logging keeps the sheet mounted from one project to the next.
@@ -64,11 +72,19 @@ export const ReadingSheet = observer(function ReadingSheet({
 
   function selectMeasurement(name: MeasurementName): void {
     Keyboard.dismiss();
+    isFirstKeyPress.current = true;
     setActiveField(name);
   }
 
   function typeKey(name: MeasurementName, key: KeypadKey): void {
-    const text = applyKeypadKey(values[name], key, decimalSeparator);
+    const replacesText =
+      isFirstKeyPress.current && key !== 'backspace' && key !== 'sign';
+    isFirstKeyPress.current = false;
+    const text = applyKeypadKey(
+      replacesText ? '' : values[name],
+      key,
+      decimalSeparator,
+    );
     form.setValues(
       name === 'tempC'
         ? { tempC: text }
@@ -123,7 +139,7 @@ export const ReadingSheet = observer(function ReadingSheet({
               }
               onKeyPress={(key) => typeKey(activeField, key)}
               onNext={() =>
-                setActiveField(
+                selectMeasurement(
                   activeField === 'tempC' ? 'moisturePct' : 'tempC',
                 )
               }
@@ -159,7 +175,9 @@ export const ReadingSheet = observer(function ReadingSheet({
           icon={values.note ? 'check' : 'note-text-outline'}
           isSelected={activeField === 'note'}
           onPress={() =>
-            setActiveField(activeField === 'note' ? 'tempC' : 'note')
+            activeField === 'note'
+              ? selectMeasurement('tempC')
+              : setActiveField('note')
           }
         />
         <PhotoField
