@@ -45,7 +45,10 @@ const ReadingEditor = observer(function ReadingEditor({
     },
     onSaved(undoAction) {
       navigation.goBack();
-      feedback.showConfirmation('Reading saved', undoAction);
+      feedback.showConfirmation(
+        `Reading saved for ${project.name}`,
+        undoAction,
+      );
     },
   });
 
