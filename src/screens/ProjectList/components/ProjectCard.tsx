@@ -10,6 +10,7 @@ import { Typography } from '../../../components/display/Typography';
 import { Card } from '../../../components/layout/Card';
 import { layoutStyles } from '../../../components/layout/layoutStyles';
 import { ProjectSyncMark } from '../../../components/sync/SyncMark';
+import { GUIDANCE_TEXT } from '../../../data/guidanceText';
 import { METHOD_LABELS, PHASE_LABELS } from '../../../data/labels';
 import type { Assessment } from '../../../domain/assessment/assessProject';
 import { getTargets } from '../../../domain/assessment/conditions';
@@ -24,6 +25,17 @@ import { useAppStores } from '../../../hooks/useAppStores';
 import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
 import { spacingScale } from '../../../theme/metrics';
 
+/** Explains the badge of a project whose countdown has no deadline to show. */
+function findStatusReason({
+  countdown,
+  status,
+  guidance: [firstGuidance],
+}: Assessment): string | undefined {
+  return countdown.kind === 'dayCount' && status !== 'ok' && firstGuidance
+    ? GUIDANCE_TEXT[firstGuidance.id].title
+    : undefined;
+}
+
 export const ProjectCard = observer(function ProjectCard({
   assessment,
 }: {
@@ -32,18 +44,22 @@ export const ProjectCard = observer(function ProjectCard({
   const { format } = useAppStores().preferences;
   const navigation = useAppNavigation();
   const isCompactWidth = useIsCompactWidth();
-  const { project, summary, countdown, dayCount } = assessment;
-  const latestTemperature = summary.recentTemperatures.at(-1);
+  const { project, summary, conditions, countdown, dayCount } = assessment;
+  const latestTemperature =
+    project.phase === 'finished'
+      ? summary.recentTemperatures.at(-1)
+      : conditions.temperature;
+  const statusReason = findStatusReason(assessment);
   const overdueText = formatOverdueDays(countdown);
 
-  const facts = [
+  const textSegments = [
     METHOD_LABELS[project.method].name,
     PHASE_LABELS[project.phase],
   ];
   const countdownShowsDayCount =
     countdown.kind === 'dayCount' || countdown.kind === 'finished';
-  if (!countdownShowsDayCount) {
-    facts.push(`Day\u00A0${dayCount}`);
+  if (!countdownShowsDayCount || statusReason !== undefined) {
+    textSegments.push(`Day\u00A0${dayCount}`);
   }
 
   const openDetail = (): void =>
@@ -58,7 +74,7 @@ export const ProjectCard = observer(function ProjectCard({
             {project.name}
           </Typography>
           <Typography variant="caption" color="mutedText">
-            {facts.join(' · ')}
+            {textSegments.join(' · ')}
           </Typography>
         </View>
         {latestTemperature && (
@@ -80,7 +96,7 @@ export const ProjectCard = observer(function ProjectCard({
           <ProjectStatusBadge assessment={assessment} />
           <View style={layoutStyles.shrink}>
             <Typography variant={isCountdownDue(countdown) ? 'label' : 'body'}>
-              {formatCountdown(countdown)}
+              {statusReason ?? formatCountdown(countdown)}
             </Typography>
             {overdueText !== undefined && (
               <Typography variant="caption" color="mutedText">
