@@ -1,0 +1,110 @@
+import {
+  MOISTURE_TASKS,
+  type TaskAction,
+  TEMPERATURE_TASKS,
+  WEATHER_TASKS,
+} from '../../data/taskText';
+import type { WeatherAdviceId } from '../../data/weatherText';
+import type { Timestamp } from '../../types/compost';
+import type { Assessment } from '../assessment/assessProject';
+import { DAY_MS, getLocalDate, getStartOfDay } from '../calendar';
+import type { LogSummary } from '../log/logSummary';
+import type { WeatherSnapshot } from '../weather/forecast';
+import { selectWeatherAdvice } from '../weather/weatherAdvice';
+import type { Dismissals, TaskCandidate, TaskCause } from './task';
+
+const MEASUREMENT_TASKS = {
+  temperature: TEMPERATURE_TASKS,
+  moisture: MOISTURE_TASKS,
+};
+
+function isDismissed(
+  dismissals: Dismissals,
+  adviceId: string,
+  evidenceAt: Timestamp,
+): boolean {
+  return evidenceAt <= (dismissals[adviceId] ?? -Infinity);
+}
+
+function isLoggedSince(
+  summary: LogSummary,
+  action: TaskAction,
+  evidenceAt: Timestamp,
+): boolean {
+  switch (action) {
+    case 'turn':
+      // By date, because a pile reads cool just after it was turned.
+      return getLocalDate(summary.lastTurnAt ?? 0) >= getLocalDate(evidenceAt);
+    default:
+      return false;
+  }
+}
+
+/** Returns the open jobs from the guidance on the latest measurement of `kind`. */
+export function listMeasurementCandidates(
+  { conditions, guidance, summary, today }: Assessment,
+  kind: 'temperature' | 'moisture',
+  dismissals: Dismissals,
+): TaskCandidate[] {
+  const measurement = conditions[kind];
+  if (!measurement) {
+    return [];
+  }
+  const { takenAt, value } = measurement;
+  return guidance.flatMap(({ id, severity }) => {
+    const text = MEASUREMENT_TASKS[kind][id];
+    if (
+      !text ||
+      isDismissed(dismissals, id, takenAt) ||
+      isLoggedSince(summary, text.action, takenAt)
+    ) {
+      return [];
+    }
+    return {
+      ...text,
+      cause: { kind, value, squeezeLevel: summary.latestSqueezeLevel },
+      severity,
+      dueDate: today,
+      dismissals: { [id]: takenAt },
+    };
+  });
+}
+
+function getWeatherCause(
+  id: WeatherAdviceId,
+  forecast: WeatherSnapshot,
+): TaskCause {
+  switch (id) {
+    case 'coverPile':
+      return { kind: 'forecastRain', value: forecast.rainNext24hMm };
+    case 'insulateBin':
+      return { kind: 'forecastTemperature', value: forecast.minTempNext24hC };
+    case 'shadeBin':
+    case 'waterToday':
+      return { kind: 'forecastTemperature', value: forecast.maxTempNext24hC };
+  }
+}
+
+export function listWeatherCandidates(
+  assessment: Assessment,
+  forecast: WeatherSnapshot,
+  dismissals: Dismissals,
+): TaskCandidate[] {
+  const { summary, today } = assessment;
+  const { fetchedAt } = forecast;
+  // Forecasts that are fetched within 24 hours of each other overlap, so the
+  // later one is not new evidence.
+  return selectWeatherAdvice(assessment, forecast)
+    .filter(
+      ({ id }) =>
+        !isDismissed(dismissals, id, fetchedAt) &&
+        !isLoggedSince(summary, WEATHER_TASKS[id].action, getStartOfDay(today)),
+    )
+    .map(({ id, severity }) => ({
+      ...WEATHER_TASKS[id],
+      cause: getWeatherCause(id, forecast),
+      severity,
+      dueDate: today,
+      dismissals: { [id]: fetchedAt + DAY_MS - 1 },
+    }));
+}

@@ -1,0 +1,66 @@
+import type { Assessment } from '../assessment/assessProject';
+import type { WeatherSnapshot } from '../weather/forecast';
+import {
+  listMeasurementCandidates,
+  listWeatherCandidates,
+} from './adviceCandidates';
+import { listScheduleCandidates } from './scheduleCandidates';
+import {
+  compareCandidates,
+  type Dismissals,
+  type Task,
+  type TaskCandidate,
+} from './task';
+
+/** Candidates with equal keys are completed by the same physical job. */
+function getJobKey({ action, title }: TaskCandidate): string {
+  return action === 'dismiss' ? title : action;
+}
+
+/** Keeps the most urgent candidate of each job, with the dismissals of all. */
+function mergeCandidates(
+  { project, today }: Assessment,
+  candidates: TaskCandidate[],
+): Task[] {
+  const tasksById = new Map<string, Task>();
+  for (const candidate of candidates.sort(compareCandidates)) {
+    const id = `${project.id}/${getJobKey(candidate)}`;
+    const task = tasksById.get(id);
+    if (task) {
+      task.dismissals = { ...task.dismissals, ...candidate.dismissals };
+    } else {
+      const isDue = !candidate.isOptional && candidate.dueDate <= today;
+      tasksById.set(id, { ...candidate, id, project, isDue });
+    }
+  }
+  return [...tasksById.values()];
+}
+
+/** A future reading is listed only if no other job precedes or shares its date. */
+function isRedundantReading(task: Task, tasks: Task[]): boolean {
+  return (
+    task.action === 'reading' &&
+    !task.isDue &&
+    tasks.some(
+      (other) =>
+        other !== task && !other.isOptional && other.dueDate <= task.dueDate,
+    )
+  );
+}
+
+/** Returns a project's due and upcoming jobs, most urgent first. */
+export function deriveTasks(
+  assessment: Assessment,
+  forecast?: WeatherSnapshot,
+  dismissals: Dismissals = {},
+): Task[] {
+  const tasks = mergeCandidates(assessment, [
+    ...listMeasurementCandidates(assessment, 'temperature', dismissals),
+    ...listMeasurementCandidates(assessment, 'moisture', dismissals),
+    ...(forecast
+      ? listWeatherCandidates(assessment, forecast, dismissals)
+      : []),
+    ...listScheduleCandidates(assessment),
+  ]);
+  return tasks.filter((task) => !isRedundantReading(task, tasks));
+}

@@ -1,0 +1,57 @@
+import type { TaskText } from '../../data/taskText';
+import type {
+  LocalDate,
+  SqueezeLevel,
+  Status,
+  Timestamp,
+} from '../../types/compost';
+import { STATUS_RANKS } from '../assessment/conditions';
+import { countDaysBetween } from '../calendar';
+import { compareByName } from '../project/compareByName';
+import type { Project } from '../project/project';
+
+/** One project's dismissed advice ids, each with the latest evidence time that it hides. */
+export type Dismissals = Record<string, Timestamp>;
+
+export type TaskCause =
+  | { kind: 'schedule' }
+  | {
+      kind: 'temperature' | 'moisture';
+      value: number;
+      squeezeLevel?: SqueezeLevel;
+    }
+  | { kind: 'forecastRain' | 'forecastTemperature'; value: number };
+
+/** The request of a single rule. Several rules can request the same job. */
+export interface TaskCandidate extends TaskText {
+  cause: TaskCause;
+  severity: Status;
+  dueDate: LocalDate;
+  /** An optional task is never due. */
+  isOptional?: boolean;
+  /** What the `dismiss` action stores. */
+  dismissals?: Dismissals;
+}
+
+/** One job for one project. */
+export interface Task extends TaskCandidate {
+  id: string;
+  project: Project;
+  isDue: boolean;
+}
+
+export function compareCandidates(
+  first: TaskCandidate,
+  second: TaskCandidate,
+): number {
+  return (
+    STATUS_RANKS[second.severity] - STATUS_RANKS[first.severity] ||
+    Number(first.isOptional ?? false) - Number(second.isOptional ?? false) ||
+    countDaysBetween(second.dueDate, first.dueDate)
+  );
+}
+
+/** Orders by worst severity, then earliest date and project name. */
+export function compareTasks(first: Task, second: Task): number {
+  return compareCandidates(first, second) || compareByName(first, second);
+}

@@ -1,0 +1,109 @@
+import { observer } from 'mobx-react-lite';
+import { type ReactElement, useLayoutEffect } from 'react';
+import { ActionButton } from '../../../components/controls/ActionButton';
+import { SubmitButton } from '../../../components/forms/SubmitButton';
+import type { Assessment } from '../../../domain/assessment/assessProject';
+import { defineReadingForm } from '../../../domain/log/entryForms';
+import { canLogTurn } from '../../../domain/project/project';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useAppStores } from '../../../hooks/useAppStores';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useEntryFormContext } from '../../../hooks/useEntryFormContext';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { formatCount } from '../../../utils/formatCount';
+import { ReadingSheet } from '../../LogReading/components/ReadingSheet';
+import type { RoundStep } from '../roundStep';
+import { RoundProgress } from './RoundProgress';
+
+interface RoundSheetProps {
+  assessment: Assessment;
+  /** The completed steps. */
+  steps: RoundStep[];
+  stepCount: number;
+  onStepsChange: (steps: RoundStep[]) => void;
+}
+
+/** Stays mounted for the whole round, so that the keypad never moves. */
+export const RoundSheet = observer(function RoundSheet({
+  assessment,
+  steps,
+  stepCount,
+  onStepsChange,
+}: RoundSheetProps): ReactElement {
+  const { feedback, photos, services } = useAppStores();
+  const { project } = assessment;
+  const position = `${steps.length + 1} of ${stepCount}`;
+  const isLastStep = steps.length + 1 === stepCount;
+  const definition = defineReadingForm(useEntryFormContext(project));
+  const form = useSchemaForm({
+    definition,
+    onSave: (input) => photos.addReading(project.id, input),
+    onSaved: (undoAction) =>
+      completeStep({ outcome: 'saved', project, undoAction }),
+  });
+
+  const { resetForm } = form;
+  useLayoutEffect(() => resetForm(), [project.id, resetForm]);
+  useAnnouncement(`${project.name}, ${position}`);
+
+  function completeStep(step: RoundStep): void {
+    const completedSteps = [...steps, step];
+    if (isLastStep) {
+      const saved = completedSteps.filter(({ outcome }) => outcome === 'saved');
+      form.discardForm();
+      feedback.showConfirmation(
+        `Round finished: ${formatCount(saved.length, 'reading')} saved`,
+      );
+    } else {
+      services.haptics.playFeedback(
+        step.outcome === 'saved' ? 'success' : 'selection',
+      );
+      onStepsChange(completedSteps);
+    }
+  }
+
+  async function confirmStepChange(): Promise<boolean> {
+    return !form.isSaving && form.confirmDiscard();
+  }
+
+  async function skipStep(): Promise<void> {
+    if (await confirmStepChange()) {
+      completeStep({ outcome: 'skipped', project });
+    }
+  }
+
+  const { runAction: undoStep } = useAsyncAction(async (step: RoundStep) => {
+    if (!(await confirmStepChange())) {
+      return;
+    }
+    if (step.outcome === 'saved') {
+      await step.undoAction();
+    }
+    onStepsChange(steps.slice(0, -1));
+  });
+
+  return (
+    <ReadingSheet
+      title={project.name}
+      subtitle={position}
+      assessment={assessment}
+      definition={definition}
+      form={form}
+      offersTurn={canLogTurn(project)}
+      actions={
+        <SubmitButton
+          form={form}
+          label={isLastStep ? 'Save and finish' : 'Save and next'}
+        >
+          <ActionButton
+            label="Skip"
+            emphasis="tonal"
+            onPress={() => void skipStep()}
+          />
+        </SubmitButton>
+      }
+    >
+      <RoundProgress steps={steps} stepCount={stepCount} onUndo={undoStep} />
+    </ReadingSheet>
+  );
+});
