@@ -8,6 +8,7 @@ import { projectRoutes } from './routes/projectRoutes';
 import { recipeRoutes } from './routes/recipeRoutes';
 import { reminderRoutes } from './routes/reminderRoutes';
 import { settingsRoutes } from './routes/settingsRoutes';
+import { taskRoutes } from './routes/taskRoutes';
 
 export const MainStack = createNativeStackNavigator({
   initialRouteName: 'ProjectList',
@@ -26,6 +27,7 @@ export const MainStack = createNativeStackNavigator({
     ...fileRoutes,
     ...accountRoutes,
     ...reminderRoutes,
+    ...taskRoutes,
     ...settingsRoutes,
   },
 });

@@ -14,6 +14,7 @@ import {
   type ReminderStores,
 } from './reminders/createReminderStores';
 import { createSyncStores, type SyncStores } from './sync/createSyncStores';
+import { createTaskStores, type TaskStores } from './tasks/createTaskStores';
 import {
   createWeatherStores,
   type WeatherStores,
@@ -25,12 +26,14 @@ export type AppStores = CoreStores &
   PhaseStores &
   ReminderStores &
   SyncStores &
-  WeatherStores;
+  WeatherStores &
+  TaskStores;
 
 /** Performs no I/O. The entry point then calls `database.openDatabase`. */
 export function createAppStores(services: AppServices): AppStores {
   const core = createCoreStores(services);
   const files = createFileStores(core);
+  const weather = createWeatherStores(core);
   return {
     ...core,
     ...files,
@@ -38,6 +41,7 @@ export function createAppStores(services: AppServices): AppStores {
     ...createPhaseStores(core),
     ...createReminderStores(core),
     ...createSyncStores(core, files.photoFiles),
-    ...createWeatherStores(core),
+    ...weather,
+    ...createTaskStores(core, weather.forecasts),
   };
 }
