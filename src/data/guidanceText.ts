@@ -1,4 +1,7 @@
+import type { CareType } from '../types/care';
 import type { IconName } from '../types/icon';
+import { DIAGNOSIS_TEXT } from './care/diagnosisText';
+import { TREND_TEXT } from './care/trendText';
 
 export type GuidanceAction = 'changePhase' | 'harvest';
 
@@ -8,9 +11,14 @@ export interface GuidanceText {
   /** Temperatures are written in °C and converted by `localizeTemperatures`. */
   body: string;
   action?: GuidanceAction;
+  /** The care event that carries out the advice. */
+  careType?: CareType;
 }
 
 export const GUIDANCE_TEXT = {
+  ...DIAGNOSIS_TEXT,
+  ...TREND_TEXT,
+
   fireRisk: {
     icon: 'fire-alert',
     title: 'Fire risk: cool it now',
@@ -72,6 +80,7 @@ export const GUIDANCE_TEXT = {
     icon: 'watering-can-outline',
     title: 'Too dry: add water',
     body: 'Water it layer by layer until a handful feels like a wrung-out sponge.',
+    careType: 'watered',
   },
   pileTooWet: {
     icon: 'water-alert-outline',
@@ -82,7 +91,12 @@ export const GUIDANCE_TEXT = {
   tumblerOnTrack: {
     icon: 'check-circle-outline',
     title: 'Keep it rolling',
-    body: 'Give the drum a few full spins every 2 days, and add a handful of browns with every load of scraps.',
+    body: 'Give the drum a few full spins each time, and keep it as damp as a wrung-out sponge.',
+  },
+  tumblerFilling: {
+    icon: 'basket-fill',
+    title: 'Add browns with every load',
+    body: 'Stop adding when the drum is three-quarters full. The count to the finish starts then.',
   },
   tumblerTooCool: {
     icon: 'thermometer-low',
@@ -135,6 +149,7 @@ export const GUIDANCE_TEXT = {
     icon: 'watering-can-outline',
     title: 'Too dry: mist the bedding',
     body: 'Worms breathe through wet skin. Mist until a hard squeeze gives a drop or two, and no more.',
+    careType: 'watered',
   },
   vermiTooWet: {
     icon: 'water-alert-outline',
@@ -176,6 +191,7 @@ export const GUIDANCE_TEXT = {
     icon: 'watering-can-outline',
     title: 'Too dry: water it daily',
     body: 'Sprinkle the top for a minute or two each day. Once it dries out, it is hard to wet again.',
+    careType: 'watered',
   },
   johnsonSuTooWet: {
     icon: 'water-alert-outline',
@@ -183,6 +199,17 @@ export const GUIDANCE_TEXT = {
     body: 'Skip watering for a few days, and clear the air shafts and the base so that it drains.',
   },
 
+  bokashiFilling: {
+    icon: 'basket-fill',
+    title: 'Add bran with every layer',
+    body: 'Press the scraps down and shut the lid each time. The ferment count starts when the bucket is full.',
+  },
+  bokashiDrainDue: {
+    icon: 'water-outline',
+    title: 'Drain the liquid',
+    body: 'Open the tap every two days. Keep the lid shut.',
+    careType: 'drained',
+  },
   bokashiFermenting: {
     icon: 'pail-outline',
     title: 'Keep the lid shut',
@@ -231,6 +258,7 @@ export const GUIDANCE_TEXT = {
     icon: 'watering-can-outline',
     title: 'Too dry: sprinkle it',
     body: 'Resting compost stops maturing when it dries out. Water the surface lightly and cover it.',
+    careType: 'watered',
   },
   curingTooWet: {
     icon: 'water-alert-outline',

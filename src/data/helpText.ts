@@ -37,7 +37,7 @@ export const TECHNIQUE_TOPICS: HelpTopic[] = [
   {
     icon: 'alert-outline',
     title: 'What the badges mean',
-    body: 'OK means the latest readings are in range. Attention means a little outside it, or a week with nothing logged. Problem means far outside it. A hot pile shows Problem while it warms up and when it winds down, so read the advice under the badge.',
+    body: 'OK means the latest readings are in range. Attention means a little outside it, or a week with nothing logged. Problem means far outside it. A bad sign that you log, such as a rotten smell, raises the badge until you mark it resolved. A hot pile shows Problem while it warms up and when it winds down, so read the advice under the badge.',
   },
 ];
 

@@ -1,3 +1,4 @@
+import type { CareType } from '../types/care';
 import type { Method, ValueRange } from '../types/compost';
 
 export interface MethodProfile {
@@ -7,6 +8,10 @@ export interface MethodProfile {
   turnIntervalDays?: number;
   isTurnOptional?: boolean;
   typicalDays: number;
+  /** The care events that apply in the active phase. */
+  careTypes: CareType[];
+  supportsFilling?: boolean;
+  supportsPartialHarvest?: boolean;
 }
 
 export const THERMOPHILIC_RANGE_C: ValueRange = { min: 55, max: 65 };
@@ -20,14 +25,19 @@ export const METHOD_PROFILES: Record<Method, MethodProfile> = {
     moistureRangePct: { min: 40, max: 60 },
     turnIntervalDays: 3,
     typicalDays: 60,
+    careTypes: ['watered', 'added'],
   },
   vermi: {
     temperatureRangeC: { min: 15, max: 25 },
     moistureRangePct: { min: 60, max: 80 },
     typicalDays: 120,
+    careTypes: ['added', 'watered', 'drained'],
+    supportsPartialHarvest: true,
   },
   bokashi: {
     typicalDays: BOKASHI_FERMENT_DAYS + BOKASHI_INTEGRATION_DAYS,
+    careTypes: ['added', 'drained'],
+    supportsFilling: true,
   },
   cold: {
     temperatureRangeC: { min: 0, max: 40 },
@@ -35,16 +45,21 @@ export const METHOD_PROFILES: Record<Method, MethodProfile> = {
     turnIntervalDays: 30,
     isTurnOptional: true,
     typicalDays: 365,
+    careTypes: ['added', 'watered'],
+    supportsPartialHarvest: true,
   },
   tumbler: {
     temperatureRangeC: { min: 40, max: 60 },
     moistureRangePct: { min: 40, max: 60 },
     turnIntervalDays: 2,
     typicalDays: 56,
+    careTypes: ['added', 'watered'],
+    supportsFilling: true,
   },
   johnsonSu: {
     temperatureRangeC: { min: 15, max: 35 },
     moistureRangePct: { min: 50, max: 65 },
     typicalDays: 365,
+    careTypes: ['watered'],
   },
 };

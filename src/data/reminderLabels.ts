@@ -16,13 +16,18 @@ export const REMINDER_LABELS: Record<ReminderKind, ReminderLabel> = {
   },
   reading: {
     title: 'Time for a reading',
-    detail: 'Once, after 3 days without one',
+    detail: 'After 3 quiet days, or a batch’s own interval',
     icon: 'thermometer',
   },
   fermentEnd: {
     title: 'Ferment finished',
     detail: 'When bokashi is ready for the soil',
     icon: 'pail-outline',
+  },
+  drain: {
+    title: 'Time to drain',
+    detail: 'Bokashi, 2 days after the last drain',
+    icon: 'water-outline',
   },
   reheat: {
     title: 'Reheat alert',

@@ -1,10 +1,11 @@
+import { listCareTypes } from '../domain/care/careEvents';
 import { UserFacingError } from '../domain/errors';
 import type { LogEntry } from '../domain/log/logEntry';
 import {
   findPhotoReading,
   isPhotoOnlyReading,
 } from '../domain/photos/photoEntries';
-import { canLogTurn } from '../domain/project/project';
+import { canHarvestPartially, canLogTurn } from '../domain/project/project';
 import type { LogKind, RecordBody } from '../domain/records/recordKinds';
 import type { Clock } from '../services/Clock';
 import type { RecordRepository } from '../storage/RecordRepository';
@@ -15,6 +16,7 @@ import {
   type RecordEdit,
   type RecordWriter,
 } from '../storage/RecordWriter';
+import type { CareType, SymptomId } from '../types/care';
 import type { UndoAction } from './FeedbackStore';
 import { ProjectLog } from './ProjectLog';
 import type { ProjectStore } from './ProjectStore';
@@ -57,6 +59,70 @@ export class LogStore {
   ): Promise<UndoAction> {
     return this.insertEntries(projectId, [
       this.buildTurnInsert(projectId, turn),
+    ]);
+  }
+
+  /** `performedAt` defaults to the current time. */
+  async addCareEvent(
+    projectId: string,
+    event: Partial<RecordBody<'careEvent'>> & { careType: CareType },
+  ): Promise<UndoAction> {
+    const project = this.projects.getUnfinishedProject(projectId);
+    if (!listCareTypes(project).includes(event.careType)) {
+      throw new UserFacingError('That doesn’t apply to this batch.');
+    }
+    const performedAt = event.performedAt ?? this.clock.getCurrentTime();
+    return this.insertEntries(projectId, [
+      buildInsert('careEvent', { ...event, performedAt }, projectId),
+    ]);
+  }
+
+  async addSymptom(
+    projectId: string,
+    symptomId: SymptomId,
+  ): Promise<UndoAction> {
+    const observedAt = this.clock.getCurrentTime();
+    return this.insertEntries(projectId, [
+      buildInsert(
+        'symptom',
+        { symptomId, observedAt, isResolved: false },
+        projectId,
+      ),
+    ]);
+  }
+
+  async resolveSymptom(
+    projectId: string,
+    symptomId: SymptomId,
+  ): Promise<UndoAction> {
+    const observation = this.projects
+      .findAssessment(projectId)
+      ?.summary.openSymptoms.find((symptom) => symptom.symptomId === symptomId);
+    // Follows the observation even if another device's clock is ahead.
+    const observedAt = Math.max(
+      this.clock.getCurrentTime(),
+      (observation?.observedAt ?? 0) + 1,
+    );
+    return this.insertEntries(projectId, [
+      buildInsert(
+        'symptom',
+        { symptomId, observedAt, isResolved: true },
+        projectId,
+      ),
+    ]);
+  }
+
+  async addPartialHarvest(
+    projectId: string,
+    harvest: RecordBody<'partialHarvest'>,
+  ): Promise<UndoAction> {
+    if (!canHarvestPartially(this.projects.getProject(projectId))) {
+      throw new UserFacingError(
+        'Only an active worm bin or cold pile can be harvested in part.',
+      );
+    }
+    return this.insertEntries(projectId, [
+      buildInsert('partialHarvest', harvest, projectId),
     ]);
   }
 

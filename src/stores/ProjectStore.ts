@@ -142,6 +142,9 @@ export class ProjectStore {
       project: record,
       phase: this.catalog.findEntity('phase', projectId),
       harvest: this.catalog.findEntity('harvest', projectId),
+      filling: this.catalog.findEntity('filling', projectId),
+      turnInterval: this.catalog.findEntity('turnInterval', projectId),
+      readingInterval: this.catalog.findEntity('readingInterval', projectId),
       isPinned,
     });
     return assessProject(

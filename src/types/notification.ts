@@ -4,6 +4,7 @@ export const REMINDER_KINDS = [
   'turn',
   'reading',
   'fermentEnd',
+  'drain',
   'reheat',
 ] as const;
 export type ReminderKind = (typeof REMINDER_KINDS)[number];

@@ -16,13 +16,13 @@ function describeSeries(
     return `${prefix}No readings.`;
   }
   const lowest = min(points, (point) => point.value) ?? latest.value;
-  const facts = [
+  const textSegments = [
     formatCount(measurements.length, 'reading'),
     `lowest ${formatValue(lowest)}`,
     `highest ${formatValue(peak.value)} on day ${getDayIndex(startedAt, peak.takenAt)}`,
     `latest ${formatValue(latest.value)}`,
   ];
-  return `${prefix}${facts.join(', ')}.`;
+  return `${prefix}${textSegments.join(', ')}.`;
 }
 
 /** Returns the summary that a screen reader speaks in place of the chart. */

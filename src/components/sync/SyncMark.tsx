@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { getTransferState } from '../../domain/account/transferState';
 import type { Project } from '../../domain/project/project';
+import { PROJECT_RECORD_KINDS } from '../../domain/records/recordKinds';
 import { useAppStores } from '../../hooks/useAppStores';
 import type { OutboxRecord } from '../../hooks/useRefusalDialog';
 import type { SessionStore } from '../../stores/sync/SessionStore';
@@ -49,7 +50,7 @@ export const ProjectSyncMark = observer(function ProjectSyncMark({
     return null;
   }
   const state = getTransferState(
-    (['project', 'phase', 'harvest'] as const).flatMap(
+    PROJECT_RECORD_KINDS.flatMap(
       (kind) => catalog.findEntity(kind, project.id) ?? [],
     ),
   );

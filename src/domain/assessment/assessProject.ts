@@ -1,4 +1,4 @@
-import type { LocalDate, Status } from '../../types/compost';
+import type { LocalDate, Measurement, Status } from '../../types/compost';
 import type { LogSummary } from '../log/logSummary';
 import type { Project } from '../project/project';
 import { evaluateConditions, getStatus, STATUS_RANKS } from './conditions';
@@ -20,19 +20,34 @@ export function assessProject(
   summary: LogSummary,
   today: LocalDate,
 ): Assessment {
+  const conditions = evaluateConditions(project, summary, today);
   const state: ProjectState = {
     project,
     summary,
     today,
     dayCount: countProjectDays(project, today),
-    conditions: evaluateConditions(project, summary, today),
-    countdown: getCountdown(project, summary, today),
+    conditions,
+    countdown: getCountdown(project, summary, conditions, today),
   };
   return {
     ...state,
     status: getStatus(state.conditions),
     guidance: selectGuidance(state),
   };
+}
+
+/**
+ * Returns the temperature to show beside the status: the latest of the current
+ * phase, or the last one of a finished project.
+ */
+export function getDisplayedTemperature({
+  project,
+  summary,
+  conditions,
+}: ProjectState): Measurement | undefined {
+  return project.phase === 'finished'
+    ? summary.recentTemperatures.at(-1)
+    : conditions.temperature;
 }
 
 function getDaysUntilRequiredAction(countdown: Countdown): number {
@@ -42,12 +57,14 @@ function getDaysUntilRequiredAction(countdown: Countdown): number {
     : Number.MAX_SAFE_INTEGER;
 }
 
-/** Orders by worst status, then nearest deadline, latest harvest and age. */
+/** Orders by fire risk, worst status, nearest deadline, latest harvest and age. */
 export function compareByUrgency(
   first: Assessment,
   second: Assessment,
 ): number {
   return (
+    Number(second.conditions.isFireRisk) -
+      Number(first.conditions.isFireRisk) ||
     STATUS_RANKS[second.status] - STATUS_RANKS[first.status] ||
     getDaysUntilRequiredAction(first.countdown) -
       getDaysUntilRequiredAction(second.countdown) ||

@@ -9,13 +9,18 @@ import type {
   ValueRange,
 } from '../../types/compost';
 import { countDaysBetween, getLocalDate } from '../calendar';
+import { listOpenSymptoms, type Symptom } from '../care/symptoms';
 import type { LogSummary } from '../log/logSummary';
 import type { Project } from '../project/project';
-import { isAbove, measureDeviation } from '../ranges';
+import { getReadingIntervalDays } from '../project/projectSchedule';
+import { isAbove, isAtLeast, measureDeviation } from '../ranges';
 
+export const FIRE_RISK_C = 80;
 const TEMPERATURE_PROBLEM_MARGIN_C = 10;
 const MOISTURE_PROBLEM_MARGIN_PCT = 15;
-const STALE_AFTER_DAYS = 7;
+const MIN_STALE_AFTER_DAYS = 7;
+/** How long a reading can be overdue before the project is stale. */
+const READING_GRACE_DAYS = 4;
 
 export const STATUS_RANKS: Record<Status, number> = {
   ok: 0,
@@ -39,8 +44,11 @@ export interface Conditions {
   /** The latest values of the current phase. */
   temperature?: Measurement & Rating;
   moisture?: Measurement & Rating;
+  /** The project is at `FIRE_RISK_C` or smoking, so it must not be turned. */
+  isFireRisk: boolean;
   isReheating: boolean;
   isStale: boolean;
+  openSymptoms: Symptom[];
 }
 
 export function getTargets({
@@ -81,14 +89,18 @@ export function rateMoisture(moisturePct: number, targets: Targets): Rating {
   );
 }
 
-/** Returns the date from which a period without readings is counted. */
+/** Returns the date of the latest reading or care event, or else the start. */
 export function getLastActivityDate(
   project: Project,
   summary: LogSummary,
 ): LocalDate {
-  return summary.lastReadingAt === undefined
-    ? project.startedAt
-    : getLocalDate(summary.lastReadingAt);
+  const lastActivityAt = Math.max(
+    summary.lastReadingAt ?? -Infinity,
+    ...Object.values(summary.lastCareAt),
+  );
+  return Number.isFinite(lastActivityAt)
+    ? getLocalDate(lastActivityAt)
+    : project.startedAt;
 }
 
 export function evaluateConditions(
@@ -97,7 +109,12 @@ export function evaluateConditions(
   today: LocalDate,
 ): Conditions {
   if (project.phase === 'finished') {
-    return { isReheating: false, isStale: false };
+    return {
+      isFireRisk: false,
+      isReheating: false,
+      isStale: false,
+      openSymptoms: [],
+    };
   }
   const findLatestInPhase = (
     recent: Measurement[],
@@ -110,6 +127,7 @@ export function evaluateConditions(
   const targets = getTargets(project);
   const temperature = findLatestInPhase(summary.recentTemperatures);
   const moisture = findLatestInPhase(summary.recentMoistures);
+  const openSymptoms = listOpenSymptoms(project, summary);
   return {
     temperature: temperature && {
       ...temperature,
@@ -119,11 +137,19 @@ export function evaluateConditions(
       ...moisture,
       ...rateMoisture(moisture.value, targets),
     },
+    isFireRisk:
+      (temperature !== undefined &&
+        isAtLeast(temperature.value, FIRE_RISK_C)) ||
+      openSymptoms.some(({ symptomId }) => symptomId === 'smoke'),
     isReheating:
       project.phase === 'curing' && summary.reheatStartedAt !== undefined,
     isStale:
       countDaysBetween(getLastActivityDate(project, summary), today) >=
-      STALE_AFTER_DAYS,
+      Math.max(
+        MIN_STALE_AFTER_DAYS,
+        getReadingIntervalDays(project) + READING_GRACE_DAYS,
+      ),
+    openSymptoms,
   };
 }
 
@@ -132,8 +158,13 @@ export function getStatus({
   moisture,
   isReheating,
   isStale,
+  openSymptoms,
 }: Conditions): Status {
-  const statuses = [temperature?.status, moisture?.status];
+  const statuses = [
+    temperature?.status,
+    moisture?.status,
+    ...openSymptoms.map(({ severity }) => severity),
+  ];
   if (isReheating || statuses.includes('problem')) {
     return 'problem';
   }

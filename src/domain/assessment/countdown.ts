@@ -14,6 +14,8 @@ import {
 } from '../calendar';
 import type { LogSummary } from '../log/logSummary';
 import type { Project } from '../project/project';
+import { getFullDate, getTurnIntervalDays } from '../project/projectSchedule';
+import type { Conditions } from './conditions';
 
 interface Deadline {
   dueDate: LocalDate;
@@ -25,6 +27,8 @@ export type Countdown =
   | ({ kind: 'turn'; isOptional: boolean } & Deadline)
   | ({ kind: 'ferment'; day: number; totalDays: number } & Deadline)
   | ({ kind: 'phaseEnd'; day: number; totalDays: number } & Deadline)
+  | { kind: 'turnSuspended' }
+  | { kind: 'filling'; day: number }
   | { kind: 'curingDay'; day: number }
   | { kind: 'dayCount'; day: number }
   | { kind: 'finished'; day: number };
@@ -59,6 +63,15 @@ function getPhaseCountdown(
   };
 }
 
+function getFermentCountdown(fullDate: LocalDate, today: LocalDate): Countdown {
+  return {
+    kind: 'ferment',
+    day: Math.min(countElapsedDays(fullDate, today) + 1, BOKASHI_FERMENT_DAYS),
+    totalDays: BOKASHI_FERMENT_DAYS,
+    ...createDeadline(fullDate, BOKASHI_FERMENT_DAYS, today),
+  };
+}
+
 /** Returns the project's age in days. It stops increasing at the harvest. */
 export function countProjectDays(project: Project, today: LocalDate): number {
   return project.finishedAt === undefined
@@ -69,6 +82,7 @@ export function countProjectDays(project: Project, today: LocalDate): number {
 export function getCountdown(
   project: Project,
   summary: LogSummary,
+  conditions: Conditions,
   today: LocalDate,
 ): Countdown {
   const day = countProjectDays(project, today);
@@ -79,17 +93,16 @@ export function getCountdown(
     return getPhaseCountdown(project, project.phaseChangedAt, today);
   }
   if (project.method === 'bokashi') {
-    return {
-      kind: 'ferment',
-      day: Math.min(day + 1, BOKASHI_FERMENT_DAYS),
-      totalDays: BOKASHI_FERMENT_DAYS,
-      ...createDeadline(project.startedAt, BOKASHI_FERMENT_DAYS, today),
-    };
+    return project.isFilling
+      ? { kind: 'filling', day }
+      : getFermentCountdown(getFullDate(project), today);
   }
-  const { turnIntervalDays, isTurnOptional = false } =
-    METHOD_PROFILES[project.method];
+  const turnIntervalDays = getTurnIntervalDays(project);
   if (turnIntervalDays === undefined) {
     return { kind: 'dayCount', day };
+  }
+  if (conditions.isFireRisk) {
+    return { kind: 'turnSuspended' };
   }
   const lastTurnDate =
     summary.lastTurnAt === undefined
@@ -97,7 +110,7 @@ export function getCountdown(
       : getLocalDate(summary.lastTurnAt);
   return {
     kind: 'turn',
-    isOptional: isTurnOptional,
+    isOptional: METHOD_PROFILES[project.method].isTurnOptional ?? false,
     ...createDeadline(lastTurnDate, turnIntervalDays, today),
   };
 }
@@ -114,6 +127,10 @@ export function formatCountdown(countdown: Countdown): string {
         ? `${action} today`
         : `${action} in ${formatCount(countdown.remainingDays, 'day')}`;
     }
+    case 'turnSuspended':
+      return 'Cool it before turning';
+    case 'filling':
+      return 'Still filling';
     case 'ferment':
       return `Ferment day ${countdown.day} of ${countdown.totalDays}`;
     case 'phaseEnd':

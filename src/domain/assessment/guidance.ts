@@ -1,11 +1,19 @@
-import type { GuidanceId } from '../../data/guidanceText';
+import {
+  GUIDANCE_TEXT,
+  type GuidanceId,
+  type GuidanceText,
+} from '../../data/guidanceText';
+import type { SymptomId } from '../../types/care';
 import type { Status } from '../../types/compost';
+import { getNextDrainDate } from '../care/careEvents';
 import { REHEAT_THRESHOLD_C } from '../log/logSummary';
 import { isAbove } from '../ranges';
 import { STATUS_RANKS } from './conditions';
 import { isCountdownDue } from './countdown';
+import { diagnoseSymptom } from './diagnosis';
 import type { ProjectState } from './projectState';
 import { selectTemperatureGuidance } from './temperatureGuidance';
+import { selectTrendGuidance } from './trends';
 
 /** These are severe even if the deviation alone would not be. */
 const URGENT_GUIDANCE_IDS: GuidanceId[] = [
@@ -19,6 +27,12 @@ export interface Guidance {
   id: GuidanceId;
   /** Sets the card's colour and order. It does not affect the status badge. */
   severity: Status;
+  /** Present if the card is the diagnosis of this open symptom. */
+  symptomId?: SymptomId;
+}
+
+export function getGuidanceText({ id }: Pick<Guidance, 'id'>): GuidanceText {
+  return GUIDANCE_TEXT[id];
 }
 
 function checkReheat({ conditions, summary }: ProjectState): Guidance[] {
@@ -95,12 +109,29 @@ function checkStaleness({ conditions }: ProjectState): Guidance[] {
     : [];
 }
 
+function checkSymptoms(state: ProjectState): Guidance[] {
+  return state.conditions.openSymptoms.map((symptom) => ({
+    id: diagnoseSymptom(symptom, state).causeId,
+    severity: symptom.severity,
+    symptomId: symptom.symptomId,
+  }));
+}
+
+function checkTrends(state: ProjectState): Guidance[] {
+  return selectTrendGuidance(state).map((id) => ({
+    id,
+    severity: 'attention',
+  }));
+}
+
 /** Among cards of equal severity, this order is the display order. */
 const GUIDANCE_RULES = [
   checkTemperature,
   checkReheat,
+  checkSymptoms,
   checkMoisture,
   checkPhaseEnd,
+  checkTrends,
   checkStaleness,
 ];
 
@@ -108,14 +139,23 @@ const GUIDANCE_RULES = [
 function selectDefaultGuidance({
   project,
   summary,
+  conditions,
+  today,
   dayCount,
 }: ProjectState): GuidanceId {
   if (project.phase === 'curing') {
     return 'curingResting';
   }
+  const drainDate = getNextDrainDate(project, summary);
+  if (drainDate !== undefined && drainDate <= today) {
+    return 'bokashiDrainDue';
+  }
+  if (project.isFilling) {
+    return project.method === 'bokashi' ? 'bokashiFilling' : 'tumblerFilling';
+  }
   switch (project.method) {
     case 'hot':
-      return summary.readingCount === 0 ? 'hotStart' : 'hotOnTrack';
+      return conditions.temperature ? 'hotOnTrack' : 'hotStart';
     case 'vermi':
       return summary.latestSqueezeLevel === 'wet'
         ? 'vermiWetEnough'
@@ -143,6 +183,10 @@ export function selectGuidance(state: ProjectState): Guidance[] {
   const cards = GUIDANCE_RULES.flatMap((checkRule) => checkRule(state));
   if (cards.length === 0) {
     return [{ id: selectDefaultGuidance(state), severity: 'ok' }];
+  }
+  // The other cards may advise opening the pile, which would feed a fire.
+  if (state.conditions.isFireRisk) {
+    return cards.filter(({ id }) => id === 'fireRisk' || id === 'pileSmoke');
   }
   return cards.sort(
     (first, second) =>

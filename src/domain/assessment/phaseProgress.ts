@@ -1,7 +1,7 @@
 import { PHASE_LABELS } from '../../data/labels';
-import { METHOD_PROFILES } from '../../data/methodProfiles';
 import type { Method, Phase } from '../../types/compost';
 import { getNextPhase } from '../project/project';
+import { getExpectedDayCount } from '../project/projectSchedule';
 import type { ProjectState } from './projectState';
 
 const MAX_SEGMENT_COUNT = 18;
@@ -33,7 +33,7 @@ function measureProgress(day: number, totalDays: number): PhaseProgress {
   };
 }
 
-/** Returns undefined for a phase without a planned or typical length. */
+/** Returns undefined for a phase without a planned or expected length. */
 export function getPhaseProgress({
   project,
   countdown,
@@ -42,8 +42,9 @@ export function getPhaseProgress({
   if ('totalDays' in countdown) {
     return measureProgress(countdown.day, countdown.totalDays);
   }
-  return project.phase === 'active'
-    ? measureProgress(dayCount, METHOD_PROFILES[project.method].typicalDays)
+  const expectedDayCount = getExpectedDayCount(project);
+  return project.phase === 'active' && expectedDayCount !== undefined
+    ? measureProgress(dayCount, expectedDayCount)
     : undefined;
 }
 

@@ -2,9 +2,9 @@ import type { GuidanceId } from '../../data/guidanceText';
 import type { Measurement } from '../../types/compost';
 import { getDayIndex, getLocalDate } from '../calendar';
 import { isAbove, isAtLeast } from '../ranges';
+import { FIRE_RISK_C } from './conditions';
 import type { ProjectState } from './projectState';
 
-const FIRE_RISK_C = 80;
 const HOT_OVERHEATED_C = 70;
 const HOT_HEAT_UP_DAYS = 7;
 const HOT_MATURE_DAYS = 21;
@@ -36,7 +36,6 @@ function selectCoolHotPileGuidance(
 /** Returns the advice for a temperature that is outside the target range. */
 export function selectTemperatureGuidance(state: ProjectState): GuidanceId[] {
   const { temperature } = state.conditions;
-  // The other cards advise turning or waiting, and both are unsafe here.
   if (temperature && isAtLeast(temperature.value, FIRE_RISK_C)) {
     return ['fireRisk'];
   }

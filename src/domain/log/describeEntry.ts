@@ -1,12 +1,22 @@
+import { CARE_LABELS, SYMPTOM_LABELS } from '../../data/careLabels';
+import type { Method } from '../../types/compost';
 import type { IconName } from '../../types/icon';
+import { getCareLabel } from '../care/careEvents';
 import type { DisplayFormat } from '../format/displayFormat';
-import { formatMoisture, formatTemperature } from '../format/formatQuantities';
+import {
+  formatDegrees,
+  formatMoisture,
+  formatTemperature,
+} from '../format/formatQuantities';
+import { formatYield } from '../harvest/formatYield';
 import { isPhotoOnlyReading } from '../photos/photoEntries';
 import type { LogEntry, Reading } from './logEntry';
 
 interface EntryDescription {
   icon: IconName;
   title: string;
+  /** The values behind `title`, such as a reading's probe points. */
+  detail?: string;
   note?: string;
 }
 
@@ -19,7 +29,7 @@ function describeReading(
   reading: Reading,
   format: DisplayFormat,
 ): EntryDescription {
-  const { tempC, moisturePct, squeezeLevel, note } = reading;
+  const { tempC, probeTempsC, moisturePct, squeezeLevel, note } = reading;
   const moistureText =
     moisturePct === undefined
       ? undefined
@@ -28,16 +38,21 @@ function describeReading(
     const title = [formatTemperature(tempC, format), moistureText]
       .filter(Boolean)
       .join(' · ');
-    return { icon: 'thermometer', title, note };
+    const detail =
+      probeTempsC &&
+      `Average of ${probeTempsC.map((probeTempC) => formatDegrees(probeTempC, format)).join(', ')}`;
+    return { icon: 'thermometer', title, detail, note };
   }
   return moistureText
     ? { icon: 'water-percent', title: moistureText, note }
     : { icon: 'note-text-outline', title: 'Note', note };
 }
 
+/** `method` selects a method's own wording, such as "Fed" for a worm bin. */
 export function describeEntry(
   entry: LogEntry,
   format: DisplayFormat,
+  method?: Method,
 ): EntryDescription {
   switch (entry.kind) {
     case 'reading':
@@ -48,5 +63,23 @@ export function describeEntry(
       return { icon: 'shovel', title: 'Turned', note: entry.note };
     case 'photo':
       return PHOTO_DESCRIPTION;
+    case 'careEvent':
+      return {
+        icon: CARE_LABELS[entry.careType].icon,
+        title: getCareLabel(entry.careType, method),
+        note: entry.note,
+      };
+    case 'symptom': {
+      const { icon, label } = SYMPTOM_LABELS[entry.symptomId];
+      return entry.isResolved
+        ? { icon: 'check', title: `Resolved: ${label}`, note: entry.note }
+        : { icon, title: label, note: entry.note };
+    }
+    case 'partialHarvest':
+      return {
+        icon: 'basket-outline',
+        title: `Harvested ${formatYield(entry, format)}`,
+        note: entry.note,
+      };
   }
 }

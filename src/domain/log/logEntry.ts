@@ -7,9 +7,24 @@ export type LogEntry<Kind extends LogKind = LogKind> = Entity<Kind> & {
 export type Reading = LogEntry<'reading'>;
 export type Turn = LogEntry<'turn'>;
 export type Photo = LogEntry<'photo'>;
+export type CareEvent = LogEntry<'careEvent'>;
+export type SymptomEntry = LogEntry<'symptom'>;
+export type PartialHarvest = LogEntry<'partialHarvest'>;
 
 export function getEntryTime(entry: LogEntry): Timestamp {
-  return entry.kind === 'turn' ? entry.turnedAt : entry.takenAt;
+  switch (entry.kind) {
+    case 'reading':
+    case 'photo':
+      return entry.takenAt;
+    case 'turn':
+      return entry.turnedAt;
+    case 'careEvent':
+      return entry.performedAt;
+    case 'symptom':
+      return entry.observedAt;
+    case 'partialHarvest':
+      return entry.harvestedAt;
+  }
 }
 
 /**

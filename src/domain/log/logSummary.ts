@@ -1,14 +1,22 @@
 import { THERMOPHILIC_RANGE_C } from '../../data/methodProfiles';
+import type { CareType } from '../../types/care';
 import type { Measurement, SqueezeLevel, Timestamp } from '../../types/compost';
 import { HOUR_MS } from '../calendar';
 import { isAbove, isAtLeast } from '../ranges';
-import { getEntryTime, type LogEntry, type Reading } from './logEntry';
+import {
+  getEntryTime,
+  type LogEntry,
+  type PartialHarvest,
+  type Reading,
+  type SymptomEntry,
+} from './logEntry';
 
 /** Increment when a field or its meaning changes: stored summaries are rebuilt. */
-export const LOG_SUMMARY_VERSION = 1;
+export const LOG_SUMMARY_VERSION = 2;
 
 const RECENT_MEASUREMENT_COUNT = 8;
 const RECENT_MEASUREMENT_SPACING_MS = 6 * HOUR_MS;
+const RECENT_TURN_COUNT = 4;
 const REHEAT_RISE_C = 10;
 export const REHEAT_THRESHOLD_C = 45;
 
@@ -21,12 +29,20 @@ export interface LogSummary {
   phaseChangedAt?: Timestamp;
   readingCount: number;
   turnCount: number;
+  partialHarvestCount: number;
   photoCount: number;
   photoByteCount: number;
   firstEntryAt?: Timestamp;
   lastEntryAt?: Timestamp;
   lastReadingAt?: Timestamp;
   lastTurnAt?: Timestamp;
+  /** Oldest first. */
+  recentTurnTimes: Timestamp[];
+  lastCareAt: Partial<Record<CareType, Timestamp>>;
+  /** The latest observation of each symptom that has not been resolved since. */
+  openSymptoms: Pick<SymptomEntry, 'symptomId' | 'observedAt'>[];
+  /** The sum of the partial harvests in each unit. */
+  partialYields: Partial<Record<PartialHarvest['yieldUnit'], number>>;
   /** Oldest first. The last element is always the latest measurement. */
   recentTemperatures: Measurement[];
   recentMoistures: Measurement[];
@@ -52,8 +68,13 @@ export function summarizeLog(
     phaseChangedAt,
     readingCount: 0,
     turnCount: 0,
+    partialHarvestCount: 0,
     photoCount: 0,
     photoByteCount: 0,
+    recentTurnTimes: [],
+    lastCareAt: {},
+    openSymptoms: [],
+    partialYields: {},
     recentTemperatures: [],
     recentMoistures: [],
   };
@@ -67,6 +88,8 @@ export function extendSummary(
 ): LogSummary {
   const summary: LogSummary = {
     ...previous,
+    lastCareAt: { ...previous.lastCareAt },
+    partialYields: { ...previous.partialYields },
     recentTemperatures: [...previous.recentTemperatures],
     recentMoistures: [...previous.recentMoistures],
   };
@@ -83,6 +106,17 @@ export function extendSummary(
       case 'photo':
         summary.photoCount += 1;
         summary.photoByteCount += entry.byteCount;
+        break;
+      case 'careEvent':
+        summary.lastCareAt[entry.careType] = entry.performedAt;
+        break;
+      case 'symptom':
+        applySymptom(summary, entry);
+        break;
+      case 'partialHarvest':
+        summary.partialHarvestCount += 1;
+        summary.partialYields[entry.yieldUnit] =
+          (summary.partialYields[entry.yieldUnit] ?? 0) + entry.yieldAmount;
         break;
     }
   }
@@ -108,8 +142,23 @@ function applyReading(summary: LogSummary, reading: Reading): void {
 function applyTurn(summary: LogSummary, turnedAt: Timestamp): void {
   summary.turnCount += 1;
   summary.lastTurnAt = turnedAt;
+  summary.recentTurnTimes = [...summary.recentTurnTimes, turnedAt].slice(
+    -RECENT_TURN_COUNT,
+  );
   if (summary.cooledAt !== undefined) {
     summary.firstTurnAfterCoolingAt ??= turnedAt;
+  }
+}
+
+function applySymptom(
+  summary: LogSummary,
+  { symptomId, observedAt, isResolved }: SymptomEntry,
+): void {
+  summary.openSymptoms = summary.openSymptoms.filter(
+    (symptom) => symptom.symptomId !== symptomId,
+  );
+  if (!isResolved) {
+    summary.openSymptoms.push({ symptomId, observedAt });
   }
 }
 

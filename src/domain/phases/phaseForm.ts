@@ -41,6 +41,9 @@ export function definePhaseForm(
 
 /** Returns the warning to confirm if a phase change would end a ferment early. */
 export function describeEarlyChange(countdown: Countdown): string | undefined {
+  if (countdown.kind === 'filling') {
+    return 'The bucket is still filling, so its newest scraps haven’t fermented. They can rot and attract animals.';
+  }
   return countdown.kind === 'ferment' && !isCountdownDue(countdown)
     ? `The ferment has ${formatCount(countdown.remainingDays, 'day')} to go. Scraps that are buried early can rot and attract animals.`
     : undefined;

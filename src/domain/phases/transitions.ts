@@ -1,11 +1,7 @@
-import {
-  GUIDANCE_TEXT,
-  type GuidanceAction,
-  type GuidanceText,
-} from '../../data/guidanceText';
+import type { GuidanceAction } from '../../data/guidanceText';
 import { PHASE_LABELS } from '../../data/labels';
 import type { Phase } from '../../types/compost';
-import type { Guidance } from '../assessment/guidance';
+import { getGuidanceText, type Guidance } from '../assessment/guidance';
 import { UserFacingError } from '../errors';
 import { getNextPhase, type Project } from '../project/project';
 
@@ -52,6 +48,5 @@ export function listPhaseActions(project: PhaseState): GuidanceAction[] {
 export function getSuggestedAction(
   guidance: Guidance,
 ): GuidanceAction | undefined {
-  const text: GuidanceText = GUIDANCE_TEXT[guidance.id];
-  return text.action;
+  return getGuidanceText(guidance).action;
 }

@@ -13,12 +13,28 @@ export type Project = Entity<'project'> & {
   finishedAt?: Timestamp;
   harvest?: Harvest;
   pinned: boolean;
+  /** True while an active bokashi or tumbler has not been marked full. */
+  isFilling: boolean;
+  /** When it was marked full. Undefined if it started full. */
+  filledAt?: Timestamp;
+  /** Overrides of the defaults. `projectSchedule.ts` applies them. */
+  turnIntervalDays?: number;
+  readingIntervalDays?: number;
 };
+
+/** What the user chooses for a project. It is stored as several records. */
+export type ProjectInput = RecordBody<'project'> &
+  Partial<
+    Pick<Project, 'isFilling' | 'turnIntervalDays' | 'readingIntervalDays'>
+  >;
 
 interface ProjectRecords {
   project: Entity<'project'>;
   phase?: RecordBody<'phase'>;
   harvest?: Harvest;
+  filling?: RecordBody<'filling'>;
+  turnInterval?: RecordBody<'turnInterval'>;
+  readingInterval?: RecordBody<'readingInterval'>;
   isPinned: boolean;
 }
 
@@ -41,14 +57,22 @@ export function composeProject(records: ProjectRecords): Project {
   // method concurrently with the phase record.
   const unfinishedPhase =
     phaseChangedAt === undefined ? 'active' : getNextPhase(project.method);
+  const phase = harvest ? 'finished' : unfinishedPhase;
+  const filling = METHOD_PROFILES[project.method].supportsFilling
+    ? records.filling
+    : undefined;
   return {
     ...project,
-    phase: harvest ? 'finished' : unfinishedPhase,
+    phase,
     phaseChangedAt,
     plannedDays: records.phase?.plannedDays,
     finishedAt: harvest?.harvestedAt,
     harvest,
     pinned: !harvest && records.isPinned,
+    isFilling: phase === 'active' && filling?.isFilling === true,
+    filledAt: filling?.filledAt,
+    turnIntervalDays: records.turnInterval?.days,
+    readingIntervalDays: records.readingInterval?.days,
   };
 }
 
@@ -58,5 +82,15 @@ export function canLogTurn({
 }: Pick<Project, 'method' | 'phase'>): boolean {
   return (
     phase === 'active' && METHOD_PROFILES[method].turnIntervalDays !== undefined
+  );
+}
+
+export function canHarvestPartially({
+  method,
+  phase,
+}: Pick<Project, 'method' | 'phase'>): boolean {
+  return (
+    phase === 'active' &&
+    METHOD_PROFILES[method].supportsPartialHarvest === true
   );
 }

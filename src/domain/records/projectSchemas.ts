@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { METHODS } from '../../types/compost';
 import {
+  INTERVAL_DAYS_LIMITS,
   LATITUDE_LIMITS,
   LONGITUDE_LIMITS,
   PLANNED_DAYS_LIMITS,
@@ -38,4 +39,16 @@ export const harvestBodySchema = z.object({
   enteredAt: timestampSchema,
   /** Undo sets this flag, because a deleted id can never be written again. */
   isUndone: z.boolean(),
+});
+
+/** The record's id is the project's id. A project without one started full. */
+export const fillingBodySchema = z.object({
+  isFilling: z.boolean(),
+  /** When the project was marked full. */
+  filledAt: timestampSchema.optional(),
+});
+
+/** The record's id is the project's id. Without `days`, the default applies. */
+export const intervalBodySchema = z.object({
+  days: createRangeSchema(INTERVAL_DAYS_LIMITS).int().optional(),
 });

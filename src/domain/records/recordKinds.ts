@@ -1,12 +1,17 @@
 import type { z } from 'zod';
 import type { Timestamp } from '../../types/compost';
 import {
+  careEventBodySchema,
+  partialHarvestBodySchema,
   photoBodySchema,
   readingBodySchema,
+  symptomBodySchema,
   turnBodySchema,
 } from './logSchemas';
 import {
+  fillingBodySchema,
   harvestBodySchema,
+  intervalBodySchema,
   phaseBodySchema,
   projectBodySchema,
 } from './projectSchemas';
@@ -18,6 +23,9 @@ const CATALOG_BODY_SCHEMAS = {
   project: projectBodySchema,
   phase: phaseBodySchema,
   harvest: harvestBodySchema,
+  filling: fillingBodySchema,
+  turnInterval: intervalBodySchema,
+  readingInterval: intervalBodySchema,
   recipe: recipeBodySchema,
   ingredient: ingredientBodySchema,
   setting: settingBodySchema,
@@ -28,6 +36,9 @@ const LOG_BODY_SCHEMAS = {
   reading: readingBodySchema,
   turn: turnBodySchema,
   photo: photoBodySchema,
+  careEvent: careEventBodySchema,
+  symptom: symptomBodySchema,
+  partialHarvest: partialHarvestBodySchema,
 };
 
 /** Every record kind. Storage, sync and export all derive from this table. */
@@ -36,6 +47,16 @@ export const BODY_SCHEMAS = { ...CATALOG_BODY_SCHEMAS, ...LOG_BODY_SCHEMAS };
 export type CatalogKind = keyof typeof CATALOG_BODY_SCHEMAS;
 export type LogKind = keyof typeof LOG_BODY_SCHEMAS;
 export type RecordKind = CatalogKind | LogKind;
+
+/** The kinds whose record has the id of its project. */
+export const PROJECT_RECORD_KINDS = [
+  'project',
+  'phase',
+  'harvest',
+  'filling',
+  'turnInterval',
+  'readingInterval',
+] as const satisfies CatalogKind[];
 
 export type RecordBody<Kind extends RecordKind> = z.infer<
   (typeof BODY_SCHEMAS)[Kind]

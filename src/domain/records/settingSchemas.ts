@@ -13,6 +13,7 @@ export const settingsSchema = z.object({
   isTurnReminderOn: z.boolean(),
   isReadingReminderOn: z.boolean(),
   isFermentEndReminderOn: z.boolean(),
+  isDrainReminderOn: z.boolean(),
   isReheatReminderOn: z.boolean(),
 });
 
@@ -31,5 +32,6 @@ export const DEFAULT_SETTINGS: Omit<
   isTurnReminderOn: true,
   isReadingReminderOn: true,
   isFermentEndReminderOn: true,
+  isDrainReminderOn: true,
   isReheatReminderOn: true,
 };

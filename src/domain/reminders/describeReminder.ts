@@ -36,6 +36,11 @@ export function describeTask(task: DueTask): ReminderText {
         title: `${project.name} has fermented`,
         body: GUIDANCE_TEXT.bokashiFermented.body,
       };
+    case 'drain':
+      return {
+        title: `Drain ${project.name}`,
+        body: GUIDANCE_TEXT.bokashiDrainDue.body,
+      };
     case 'reheat':
       return {
         title: guidance.some(({ id }) => id === 'curingStillHot')
@@ -70,6 +75,7 @@ export function describeTaskGroup(
       : `Turn ${batches}`,
     reading: `Check on ${batches}`,
     fermentEnd: `${batches} have fermented`,
+    drain: `Drain ${batches}`,
     reheat: `${batches} are hot while curing`,
   };
   const hasRequiredTask = !tasks.every(isOptionalTurn);

@@ -3,10 +3,10 @@ import type { ReminderKind } from '../../types/notification';
 import type { Assessment } from '../assessment/assessProject';
 import { getLastActivityDate } from '../assessment/conditions';
 import { addDays, getLocalDate } from '../calendar';
+import { getNextDrainDate } from '../care/careEvents';
 import type { LogSummary } from '../log/logSummary';
 import type { Project } from '../project/project';
-
-const READING_INTERVAL_DAYS = 3;
+import { getReadingIntervalDays } from '../project/projectSchedule';
 
 /** Something that a project needs on `dueDate`, which may be in the past. */
 export interface DueTask {
@@ -19,7 +19,10 @@ export function getNextReadingDate(
   project: Project,
   summary: LogSummary,
 ): LocalDate {
-  return addDays(getLastActivityDate(project, summary), READING_INTERVAL_DAYS);
+  return addDays(
+    getLastActivityDate(project, summary),
+    getReadingIntervalDays(project),
+  );
 }
 
 /** Returns the project's next task of each kind that applies to it. */
@@ -40,6 +43,10 @@ export function listDueTasks(assessment: Assessment): DueTask[] {
   }
   if (countdown.kind === 'ferment') {
     tasks.push({ kind: 'fermentEnd', dueDate: countdown.dueDate, assessment });
+  }
+  const drainDate = getNextDrainDate(project, summary);
+  if (drainDate !== undefined) {
+    tasks.push({ kind: 'drain', dueDate: drainDate, assessment });
   }
   if (conditions.isReheating && summary.reheatStartedAt !== undefined) {
     const dueDate = getLocalDate(summary.reheatStartedAt);

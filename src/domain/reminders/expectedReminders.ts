@@ -9,6 +9,7 @@ export const REMINDER_SETTING_NAMES = {
   turn: 'isTurnReminderOn',
   reading: 'isReadingReminderOn',
   fermentEnd: 'isFermentEndReminderOn',
+  drain: 'isDrainReminderOn',
   reheat: 'isReheatReminderOn',
 } as const satisfies Record<ReminderKind, SettingName>;
 

@@ -10,6 +10,7 @@ import {
   type Assessment,
   assessProject,
   compareByUrgency,
+  getDisplayedTemperature,
 } from '../assessment/assessProject';
 import { getTargets } from '../assessment/conditions';
 import { formatCountdown } from '../assessment/countdown';
@@ -58,13 +59,14 @@ function buildWidgetDay(
 
 /** Assesses the project on each coming day, as if nothing more is logged. */
 export function buildProjectTimeline(
-  { project, summary, today }: Assessment,
+  current: Assessment,
   format: DisplayFormat,
 ): ProjectTimeline {
+  const { project, summary, today } = current;
   const assessments = range(SNAPSHOT_DAY_COUNT).map((dayIndex) =>
     assessProject(project, summary, addDays(today, dayIndex)),
   );
-  const temperature = summary.recentTemperatures.at(-1);
+  const temperature = getDisplayedTemperature(current);
   const temperatureText = temperature
     ? formatDegrees(temperature.value, format)
     : null;

@@ -7,7 +7,11 @@ import type {
   LiveActivityState,
 } from '../../types/widgetSnapshot';
 import { clampValue } from '../../utils/clampValue';
-import { type Assessment, assessProject } from '../assessment/assessProject';
+import {
+  type Assessment,
+  assessProject,
+  getDisplayedTemperature,
+} from '../assessment/assessProject';
 import { getTargets } from '../assessment/conditions';
 import { formatCountdown } from '../assessment/countdown';
 import {
@@ -35,8 +39,8 @@ export interface PinnedStatus {
   datedNotification: LocalNotification;
 }
 
-function joinFacts(...facts: (string | null)[]): string {
-  return facts.filter(Boolean).join(' · ');
+function joinSegments(...textSegments: (string | null)[]): string {
+  return textSegments.filter(Boolean).join(' · ');
 }
 
 function describeLastReading(
@@ -58,7 +62,7 @@ function describeWithCountdown(
   assessment: Assessment,
   format: DisplayFormat,
 ): string {
-  return joinFacts(
+  return joinSegments(
     formatCountdown(assessment.countdown),
     describeLastReading(assessment, format),
   );
@@ -78,20 +82,29 @@ function describeWithDates(
   switch (countdown.kind) {
     case 'turn': {
       const label = countdown.isOptional ? 'Optional turn' : 'Turn due';
-      return joinFacts(
+      return joinSegments(
         `${label} ${formatDate(countdown.dueDate)}`,
         readingText,
       );
     }
+    case 'turnSuspended':
+    case 'filling':
+      return joinSegments(formatCountdown(countdown), readingText);
     case 'ferment':
-      return joinFacts(
+      return joinSegments(
         `Ferment ends ${formatDate(countdown.dueDate)}`,
         readingText,
       );
     case 'phaseEnd':
-      return joinFacts(`Ready ${formatDate(countdown.dueDate)}`, readingText);
+      return joinSegments(
+        `Ready ${formatDate(countdown.dueDate)}`,
+        readingText,
+      );
     default:
-      return joinFacts(`Started ${formatDate(project.startedAt)}`, readingText);
+      return joinSegments(
+        `Started ${formatDate(project.startedAt)}`,
+        readingText,
+      );
   }
 }
 
@@ -118,7 +131,7 @@ function buildLiveActivityState(
 ): LiveActivityState {
   const { project, summary, status, countdown, today } = assessment;
   const tomorrow = addDays(today, 1);
-  const temperature = summary.recentTemperatures.at(-1);
+  const temperature = getDisplayedTemperature(assessment);
   const { temperatureRangeC } = getTargets(project);
   return {
     name: project.name,
@@ -153,19 +166,23 @@ export function buildPinnedStatus(
   const countdownNotification: LocalNotification = {
     id: PINNED_NOTIFICATION_ID,
     kind: 'pinned',
-    title: joinFacts(state.temperatureText, state.statusText, state.name),
+    title: joinSegments(state.temperatureText, state.statusText, state.name),
     body: state.detailText,
     fireAt: getStartOfDay(assessment.today),
     projectId: assessment.project.id,
   };
   // OK becomes Attention after days without a reading; the others last.
-  const lastingStatusText = state.status === 'ok' ? null : state.statusText;
+  const persistentStatusText = state.status === 'ok' ? null : state.statusText;
   return {
     liveActivityState: state,
     countdownNotification,
     datedNotification: {
       ...countdownNotification,
-      title: joinFacts(state.temperatureText, lastingStatusText, state.name),
+      title: joinSegments(
+        state.temperatureText,
+        persistentStatusText,
+        state.name,
+      ),
       body: describeWithDates(assessment, format),
       fireAt: state.staleAtMs,
     },

@@ -16,6 +16,13 @@ export function abbreviateCountdown(countdown: Countdown): ShortCountdown {
           ? 'Today'
           : `${countdown.remainingDays}d`,
       };
+    case 'turnSuspended':
+      return { shortCountdownLabel: 'Cool it', shortCountdownValue: 'Now' };
+    case 'filling':
+      return {
+        shortCountdownLabel: 'Filling',
+        shortCountdownValue: `${countdown.day}d`,
+      };
     case 'ferment':
       return {
         shortCountdownLabel: 'Ferment',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ReminderPermissionCard } from '../../../components/states/ReminderPermissionCard';
 import { canLogTurn, type Project } from '../../../domain/project/project';
 
-function describeReminderOccasion(project: Project): string {
+function describeReminderTrigger(project: Project): string {
   if (canLogTurn(project)) {
     return 'is due for a turn or a reading';
   }
@@ -21,7 +21,7 @@ export function ReminderPrompt({
   }
   return (
     <ReminderPermissionCard
-      reason={`Tilth can tell you when this batch ${describeReminderOccasion(project)}, at an hour that you choose.`}
+      reason={`Tilth can tell you when this batch ${describeReminderTrigger(project)}, at an hour that you choose.`}
       isDismissible
     />
   );

@@ -28,7 +28,7 @@ export const BannerCaption = observer(function BannerCaption({
   const { temperature, moisture } = assessment.conditions;
   const latest = temperature ?? moisture;
 
-  const readingFacts = [
+  const readingSegments = [
     includesTemperature &&
       temperature &&
       formatTemperature(temperature.value, preferences.format),
@@ -45,9 +45,10 @@ export const BannerCaption = observer(function BannerCaption({
     (summary.turnCount > 0
       ? `${formatCount(summary.turnCount, 'turn')}${countdown.kind === 'turn' ? ' so far' : ''}`
       : '');
-  const captions = [readingFacts.filter(Boolean).join(' · '), turnText].filter(
-    Boolean,
-  );
+  const captions = [
+    readingSegments.filter(Boolean).join(' · '),
+    turnText,
+  ].filter(Boolean);
 
   if (captions.length === 0) {
     return null;

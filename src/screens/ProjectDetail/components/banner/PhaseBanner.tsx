@@ -42,16 +42,16 @@ export function PhaseBanner({
   const { project, countdown, dayCount } = assessment;
   const { name, icon } = METHOD_LABELS[project.method];
 
-  const facts = [name, PHASE_LABELS[project.phase]];
+  const textSegments = [name, PHASE_LABELS[project.phase]];
   if (countdown.kind === 'turn') {
     const { typicalDays } = METHOD_PROFILES[project.method];
-    facts.push(
+    textSegments.push(
       dayCount > typicalDays
         ? `Day ${dayCount}`
         : `Day ${dayCount} of about ${typicalDays}`,
     );
   } else if (countdown.kind === 'phaseEnd' || countdown.kind === 'curingDay') {
-    facts.push(`Day ${dayCount}`);
+    textSegments.push(`Day ${dayCount}`);
   }
 
   return (
@@ -63,7 +63,7 @@ export function PhaseBanner({
           color="mutedText"
           style={layoutStyles.fill}
         >
-          {facts.join(' · ')}
+          {textSegments.join(' · ')}
         </Typography>
         <ProjectStatusBadge assessment={assessment} />
       </View>

@@ -12,19 +12,26 @@ import type { TimelineItem } from '../../../../domain/photos/photoEntries';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useAppStores } from '../../../../hooks/useAppStores';
 import { spacingScale } from '../../../../theme/metrics';
+import type { Method } from '../../../../types/compost';
 
 interface LogEntryRowProps extends TimelineItem {
+  method: Method;
   isProjectFinished: boolean;
 }
 
 export const LogEntryRow = observer(function LogEntryRow({
   entry,
   photo,
+  method,
   isProjectFinished,
 }: LogEntryRowProps): ReactElement {
   const { preferences, time } = useAppStores();
   const navigation = useAppNavigation();
-  const { icon, title, note } = describeEntry(entry, preferences.format);
+  const { icon, title, detail, note } = describeEntry(
+    entry,
+    preferences.format,
+    method,
+  );
   const timeText = formatTimestamp(
     getEntryTime(entry),
     time.today,
@@ -39,7 +46,7 @@ export const LogEntryRow = observer(function LogEntryRow({
       navigation.navigate('EditNote', { projectId, entry });
     } else if (entry.kind === 'reading') {
       navigation.navigate('LogReading', { projectId, reading: entry, photo });
-    } else {
+    } else if (entry.kind === 'turn') {
       navigation.navigate('LogTurn', { projectId, turn: entry });
     }
   }
@@ -48,7 +55,7 @@ export const LogEntryRow = observer(function LogEntryRow({
     <ListRow
       leading={<IconTile icon={icon} />}
       title={title}
-      detail={note ? `${timeText} · ${note}` : timeText}
+      detail={[timeText, detail, note].filter(Boolean).join(' · ')}
       maxDetailLineCount={3}
       trailing={
         <View style={styles.trailing}>

@@ -42,6 +42,7 @@ export const LogTimeline = observer(function LogTimeline({
           <LogEntryRow
             entry={item.entry}
             photo={item.photo}
+            method={project.method}
             isProjectFinished={project.phase === 'finished'}
           />
         </CardSegment>
