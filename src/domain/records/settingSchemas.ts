@@ -1,4 +1,8 @@
 import { z } from 'zod';
+import {
+  PROCESS_STANDARDS,
+  PROCESS_SYSTEMS,
+} from '../processRecord/processRules';
 
 /** Each setting is one record, whose id is the setting's name. */
 export const settingBodySchema = z.object({ value: z.unknown() });
@@ -15,6 +19,8 @@ export const settingsSchema = z.object({
   isFermentEndReminderOn: z.boolean(),
   isDrainReminderOn: z.boolean(),
   isReheatReminderOn: z.boolean(),
+  processStandard: z.enum(PROCESS_STANDARDS),
+  processSystem: z.enum(PROCESS_SYSTEMS),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -34,4 +40,6 @@ export const DEFAULT_SETTINGS: Omit<
   isFermentEndReminderOn: true,
   isDrainReminderOn: true,
   isReheatReminderOn: true,
+  processStandard: 'usda',
+  processSystem: 'turned',
 };
