@@ -1,5 +1,7 @@
 """The development application: fake services, and CORS for the browser preview."""
 
+import signal
+
 import email_validator
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
@@ -13,6 +15,9 @@ LOOPBACK_ORIGIN_PATTERN = r"https?://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?"
 
 
 def create_development_app() -> FastAPI:
+    # On Ctrl-C, both the terminal and `npm run dev` send SIGINT. uvicorn aborts its
+    # shutdown on a second SIGINT, but not on a second SIGTERM.
+    signal.signal(signal.SIGINT, lambda *_: signal.raise_signal(signal.SIGTERM))
     # Accepts addresses in the reserved .test domain.
     email_validator.TEST_ENVIRONMENT = True
     services = Services(

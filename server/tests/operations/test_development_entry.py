@@ -1,4 +1,6 @@
 import re
+import signal
+import time
 from uuid import uuid4
 
 import httpx
@@ -72,6 +74,18 @@ def test_temporary_data_is_removed_on_exit(database, tmp_path, worker_count):
 
     assert not media_directory.exists()
     assert database_row not in database.execute("SELECT datname FROM pg_database")
+
+
+def test_repeated_interrupt_prints_no_traceback(tmp_path):
+    settings = {"database_url": get_admin_url()}
+    with run_server_process(["dev", "--temporary"], settings, tmp_path) as server:
+        server.process.send_signal(signal.SIGINT)
+        # The kernel merges a signal with an identical one that is still pending.
+        time.sleep(0.02)
+        server.process.send_signal(signal.SIGINT)
+        server.process.wait(timeout=30)
+
+    assert "Traceback" not in server.read_output()
 
 
 def test_unreachable_database_prints_one_line(unreachable_database_url):
