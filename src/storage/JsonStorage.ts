@@ -6,7 +6,10 @@ import { splitIntoChunks } from '../utils/splitIntoChunks';
 /** Android's SQLite allows 999 variables in one statement. */
 export const MAX_KEYS_PER_CALL = 800;
 export const QUARANTINE_PREFIX = 'quarantine/';
-export const DATA_LOSS_KEY = 'dataLossId';
+const DATA_LOSS_KEY = 'dataLossId';
+/** Exists until the user has dismissed the report of the latest loss. */
+const UNACKNOWLEDGED_LOSS_KEY = 'unacknowledgedDataLossId';
+export const DATA_LOSS_KEYS = [DATA_LOSS_KEY, UNACKNOWLEDGED_LOSS_KEY];
 
 export type ReadResult<Value> =
   { status: 'found'; value: Value } | { status: 'missing' | 'unreadable' };
@@ -15,7 +18,7 @@ export type ReadResult<Value> =
 export class JsonStorage {
   constructor(
     private readonly storage: KeyValueStorage,
-    private readonly onQuarantine: (key: string) => void,
+    private readonly onDataLoss: () => void,
   ) {}
 
   /**
@@ -79,20 +82,30 @@ export class JsonStorage {
     return texts[DATA_LOSS_KEY] ?? undefined;
   }
 
-  /** Call before replacing a value that should exist but is missing. */
-  recordDataLoss(): Promise<void> {
-    return this.writeTexts([createDataLossEntry()]);
+  async hasUnacknowledgedDataLoss(): Promise<boolean> {
+    const texts = await this.storage.getMany([UNACKNOWLEDGED_LOSS_KEY]);
+    return Boolean(texts[UNACKNOWLEDGED_LOSS_KEY]);
   }
 
-  private async quarantineText(key: string, text: string): Promise<void> {
+  acknowledgeDataLoss(): Promise<void> {
+    return this.removeKeys([UNACKNOWLEDGED_LOSS_KEY]);
+  }
+
+  /** Call before replacing a lost value. `entries` join the same write. */
+  async recordDataLoss(entries: [string, string][] = []): Promise<void> {
+    const idText = JSON.stringify(createUuid());
     await this.writeTexts([
-      [`${QUARANTINE_PREFIX}${key}/${createUuid()}`, text],
-      createDataLossEntry(),
+      ...entries,
+      [DATA_LOSS_KEY, idText],
+      [UNACKNOWLEDGED_LOSS_KEY, idText],
     ]);
-    this.onQuarantine(key);
+    this.onDataLoss();
   }
-}
 
-function createDataLossEntry(): [string, string] {
-  return [DATA_LOSS_KEY, JSON.stringify(createUuid())];
+  /** Keeps `text`, which is all or part of the unreadable value at `key`. */
+  quarantineText(key: string, text: string): Promise<void> {
+    return this.recordDataLoss([
+      [`${QUARANTINE_PREFIX}${key}/${createUuid()}`, text],
+    ]);
+  }
 }

@@ -10,7 +10,10 @@ type DatabaseState =
 /** Opens the device's database and reports its health. */
 export class DatabaseStore {
   state: DatabaseState = { status: 'opening' };
-  /** Values that were quarantined since the user last dismissed the report. */
+  /**
+   * Losses of stored values since the user last dismissed the report. Those of
+   * earlier launches count as one.
+   */
   unreadableValueCount = 0;
   readonly storage: JsonStorage;
   readonly repository: RecordRepository;
@@ -27,6 +30,11 @@ export class DatabaseStore {
       countUnreadableValue: action,
       dismissUnreadableValues: action,
     });
+    this.repository.subscribeToChanges(({ origin }) => {
+      if (origin === 'erase' && this.unreadableValueCount > 0) {
+        this.dismissUnreadableValues();
+      }
+    });
   }
 
   get isOpen(): boolean {
@@ -37,6 +45,9 @@ export class DatabaseStore {
   async openDatabase(): Promise<void> {
     this.setState({ status: 'opening' });
     try {
+      if (await this.storage.hasUnacknowledgedDataLoss()) {
+        this.countUnreadableValue();
+      }
       await this.repository.openDatabase();
       this.setState({ status: 'open' });
     } catch (error) {
@@ -50,6 +61,8 @@ export class DatabaseStore {
 
   dismissUnreadableValues(): void {
     this.unreadableValueCount = 0;
+    // After a failure, the report only appears again at the next launch.
+    this.storage.acknowledgeDataLoss().catch(() => undefined);
   }
 
   private countUnreadableValue(): void {

@@ -13,7 +13,7 @@ export const UnreadableDataNotice = observer(
     return (
       <InlineMessage
         status="attention"
-        text="Part of your saved data couldn’t be read, so some entries may be missing. Tilth has kept that part aside, and includes it when you export."
+        text="Part of your saved data couldn’t be read, so some entries may be missing. Tilth has kept what’s left of it, and includes it when you export."
       >
         <ActionButton
           label="Got it"

@@ -70,11 +70,11 @@ export class PartitionCache {
   async loadPages(partition: Partition, extent: 'all' | 'last'): Promise<void> {
     const { pageCount } = partition.header;
     const firstIndex = extent === 'all' ? 0 : Math.max(0, pageCount - 1);
-    const lostPageCount = await this.readPages(
+    const damagedPageCount = await this.readPages(
       partition,
       range(firstIndex, pageCount),
     );
-    if (lostPageCount > 0) {
+    if (damagedPageCount > 0) {
       await this.rebuildHeader(partition);
     }
   }
@@ -133,7 +133,7 @@ export class PartitionCache {
     }
   }
 
-  /** Replaces each unreadable page by an empty one, and returns their count. */
+  /** Keeps the readable records of each damaged page, and counts those pages. */
   private async readPages(
     partition: Partition,
     pageIndexes: number[],
@@ -142,16 +142,16 @@ export class PartitionCache {
       (index) => !partition.isPageLoaded(index),
     );
     const pages = await this.storage.readPages(partition.id, unloadedIndexes);
-    let lostPageCount = 0;
+    let damagedPageCount = 0;
     for (const [resultIndex, pageIndex] of unloadedIndexes.entries()) {
-      const records = pages[resultIndex];
-      partition.addLoadedPage(pageIndex, records ?? []);
-      if (!records) {
+      const page = pages[resultIndex];
+      partition.addLoadedPage(pageIndex, page?.records ?? []);
+      if (page?.isDamaged) {
         partition.markPageDirty(pageIndex);
-        lostPageCount += 1;
+        damagedPageCount += 1;
       }
     }
-    return lostPageCount;
+    return damagedPageCount;
   }
 
   /** Commits `partition`, which must therefore hold no uncommitted records. */

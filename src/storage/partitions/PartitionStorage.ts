@@ -1,8 +1,9 @@
 import { range } from 'd3-array';
+import { BODY_SCHEMAS, isRecordKind } from '../../domain/records/recordKinds';
 import { splitIntoChunks } from '../../utils/splitIntoChunks';
 import { getDeviceValueKey } from '../DeviceValue';
 import {
-  DATA_LOSS_KEY,
+  DATA_LOSS_KEYS,
   type JsonStorage,
   MAX_KEYS_PER_CALL,
   QUARANTINE_PREFIX,
@@ -20,6 +21,12 @@ export interface PartitionWrite {
   /** The page count of the header that is being replaced. */
   storedPageCount: number;
   pageTexts: Map<number, string>;
+}
+
+export interface LoadedPage {
+  records: StoredRecord[];
+  /** If true, some or all of the stored page's records were lost. */
+  isDamaged: boolean;
 }
 
 function getPageKey(partitionId: string, pageIndex: number): string {
@@ -47,6 +54,13 @@ function isPage(value: unknown): value is StoredRecord[] {
         typeof record.id === 'string' &&
         typeof record.body === 'object',
     )
+  );
+}
+
+function hasValidBody({ kind, body }: StoredRecord): boolean {
+  return (
+    body === null ||
+    (isRecordKind(kind) && BODY_SCHEMAS[kind].safeParse(body).success)
   );
 }
 
@@ -82,19 +96,29 @@ export class PartitionStorage {
     return headers;
   }
 
-  /** Returns undefined in place of each missing or unreadable page. */
+  /** Returns an empty page in place of each missing or unreadable one. */
   async readPages(
     partitionId: string,
     pageIndexes: number[],
-  ): Promise<(StoredRecord[] | undefined)[]> {
+  ): Promise<LoadedPage[]> {
     const keys = pageIndexes.map((index) => getPageKey(partitionId, index));
     const results = await this.storage.readValues(keys, isPage);
     if (results.some((result) => result.status === 'missing')) {
       await this.storage.recordDataLoss();
     }
-    return results.map((result) =>
-      result.status === 'found' ? result.value : undefined,
-    );
+    const pages: LoadedPage[] = [];
+    for (const [index, key] of keys.entries()) {
+      const result = results[index];
+      if (result?.status !== 'found') {
+        pages.push({ records: [], isDamaged: true });
+      } else if (partitionId === CATALOG_PARTITION_ID) {
+        // One invalid catalog record would otherwise break every screen.
+        pages.push(await this.quarantineInvalidRecords(key, result.value));
+      } else {
+        pages.push({ records: result.value, isDamaged: false });
+      }
+    }
+    return pages;
   }
 
   /** Makes all of `writes` visible, or none of them. */
@@ -137,7 +161,7 @@ export class PartitionStorage {
   removeCatalogHeader(): Promise<void> {
     return this.storage.removeKeys([
       getDeviceValueKey(SYNC_CHECKPOINT_NAME),
-      DATA_LOSS_KEY,
+      ...DATA_LOSS_KEYS,
       HEADER_PREFIX + CATALOG_PARTITION_ID,
     ]);
   }
@@ -146,5 +170,17 @@ export class PartitionStorage {
     for (const prefix of [HEADER_PREFIX, PAGE_PREFIX, QUARANTINE_PREFIX]) {
       await this.storage.removeKeys(await this.storage.listKeys(prefix));
     }
+  }
+
+  private async quarantineInvalidRecords(
+    pageKey: string,
+    records: StoredRecord[],
+  ): Promise<LoadedPage> {
+    const invalidRecords = records.filter((record) => !hasValidBody(record));
+    if (invalidRecords.length === 0) {
+      return { records, isDamaged: false };
+    }
+    await this.storage.quarantineText(pageKey, JSON.stringify(invalidRecords));
+    return { records: records.filter(hasValidBody), isDamaged: true };
   }
 }
