@@ -62,6 +62,8 @@ export class RecordPuller {
       this.onProgress({ completedAt, recordCount });
     });
     this.discardDetector.confirmPushes();
+    this.context.assertActive();
+    await this.context.pullHooks?.confirmPull();
   }
 
   private async mergePages(
@@ -85,8 +87,13 @@ export class RecordPuller {
     return this.context.api.pullRecords(this.context.token, since);
   }
 
-  private mergeRecords(envelopes: RecordEnvelope[]): Promise<void> {
-    const { repository } = this.context;
+  private async mergeRecords(envelopes: RecordEnvelope[]): Promise<void> {
+    const { repository, pullHooks } = this.context;
+    const tombstones = envelopes.filter((envelope) => envelope.deleted);
+    if (tombstones.length > 0) {
+      this.context.assertActive();
+      await pullHooks?.prepareDeletions(tombstones);
+    }
     this.context.assertActive();
     return repository.writeRecords('sync', envelopes, (pulled, local) => {
       if (pulled.deleted && local) {

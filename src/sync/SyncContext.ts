@@ -2,6 +2,7 @@ import type { Clock } from '../services/Clock';
 import type { FileStore } from '../services/files/FileStore';
 import type { ApiClient, Credentials } from '../services/sync/ApiClient';
 import type { RecordRepository } from '../storage/RecordRepository';
+import type { PullHooks } from './PullHooks';
 
 /** What the steps of one session's sync share. */
 export interface SyncContext extends Credentials {
@@ -9,6 +10,7 @@ export interface SyncContext extends Credentials {
   clock: Clock;
   fileStore: FileStore;
   repository: RecordRepository;
+  pullHooks?: PullHooks;
   /**
    * Throws if the session has ended. Call it before each request and write,
    * so that no data moves after a sign-out or an erasure.

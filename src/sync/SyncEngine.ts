@@ -5,6 +5,7 @@ import type {
   RepositoryChange,
 } from '../storage/RecordRepository';
 import { DiscardDetector, type DiscardedChange } from './DiscardDetector';
+import type { PullHooks } from './PullHooks';
 import { pushChanges } from './pushChanges';
 import { type PullProgress, RecordPuller } from './RecordPuller';
 import { RetryingTask, type TaskState } from './RetryingTask';
@@ -32,6 +33,7 @@ export class SyncEngine {
     repository: RecordRepository,
     credentials: Credentials,
     private readonly listener: SyncListener,
+    pullHooks?: PullHooks,
   ) {
     const { api, clock, fileStore } = services;
     const assertActive = (): void => this.assertActive();
@@ -41,6 +43,7 @@ export class SyncEngine {
       clock,
       fileStore,
       repository,
+      pullHooks,
       assertActive,
     };
     this.task = new RetryingTask(

@@ -218,6 +218,22 @@ describe('deletion', () => {
     ]);
   });
 
+  test('the report survives a restart until it is dismissed', async () => {
+    const { phone, tablet, projectId } = await openDevicePair();
+    disconnectDevices(tablet);
+    await phone.stores.projects.deleteProject(projectId);
+    await insertReading(tablet, projectId);
+    await reconnectDevices(tablet);
+
+    const restarted = await restartDevice(tablet);
+    expect(restarted.stores.sync.discardedChanges).toHaveLength(1);
+
+    restarted.stores.sync.dismissDiscardedChanges();
+    await waitForIdle();
+    const { stores } = await restartDevice(restarted);
+    expect(stores.sync.discardedChanges).toEqual([]);
+  });
+
   test('a change that the server acknowledges but drops is reported', async () => {
     const { phone, tablet, projectId } = await openDevicePair();
     tablet.services.api.beforeRequest = async () => {

@@ -16,9 +16,10 @@ import type { RecordRepository } from '../../storage/RecordRepository';
 import type { RecordReference, StoredRecord } from '../../storage/storedRecord';
 import type { DiscardedChange } from '../../sync/DiscardDetector';
 import { loadFailedRecords, requeueRecords } from '../../sync/outbox';
+import type { PullHooks } from '../../sync/PullHooks';
 import type { PullProgress } from '../../sync/RecordPuller';
 import type { TaskState } from '../../sync/RetryingTask';
-import { SyncEngine } from '../../sync/SyncEngine';
+import { SyncEngine, type SyncListener } from '../../sync/SyncEngine';
 import type { Timestamp } from '../../types/compost';
 import type { CatalogStore } from '../CatalogStore';
 import type { DatabaseStore } from '../DatabaseStore';
@@ -53,6 +54,7 @@ export class SyncStore {
     database: DatabaseStore,
     private readonly catalog: CatalogStore,
     private readonly session: SessionStore,
+    private readonly pullHooks?: PullHooks,
   ) {
     this.repository = database.repository;
     makeObservable<
@@ -66,6 +68,7 @@ export class SyncStore {
       status: computed,
       outbox: computed({ equals: compareShallow }),
       firstDownloadRecordCount: computed,
+      addDiscardedChanges: action,
       dismissDiscardedChanges: action,
       replaceEngine: actionBound,
       handleConnectivity: actionBound,
@@ -146,6 +149,10 @@ export class SyncStore {
     await this.requestSync();
   }
 
+  addDiscardedChanges(changes: DiscardedChange[]): void {
+    this.discardedChanges = [...this.discardedChanges, ...changes];
+  }
+
   dismissDiscardedChanges(): void {
     this.discardedChanges = [];
   }
@@ -154,17 +161,22 @@ export class SyncStore {
     const { credentials } = this.session;
     this.engine?.stopEngine();
     this.pullProgress = undefined;
+    const listener: SyncListener = {
+      onStateChange: action((state) => this.handleTaskState(state)),
+      onPullProgress: action((progress) => {
+        this.pullProgress = progress;
+      }),
+      onChangesDiscarded: (changes) => this.addDiscardedChanges(changes),
+    };
     this.engine =
       credentials &&
-      new SyncEngine(this.services, this.repository, credentials, {
-        onStateChange: action((state) => this.handleTaskState(state)),
-        onPullProgress: action((progress) => {
-          this.pullProgress = progress;
-        }),
-        onChangesDiscarded: action((changes) => {
-          this.discardedChanges = [...this.discardedChanges, ...changes];
-        }),
-      });
+      new SyncEngine(
+        this.services,
+        this.repository,
+        credentials,
+        listener,
+        this.pullHooks,
+      );
     this.engine?.startEngine();
   }
 
