@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { Timestamp } from '../../types/compost';
 
 /** Increment when a reader of the previous version would misread an export. */
@@ -5,6 +6,8 @@ export const EXPORT_FORMAT_VERSION = 1;
 export const EXPORT_FORMAT_NAME = 'tilth-export';
 /** Bounds the memory that writing or reading one record file needs. */
 export const MAX_RECORDS_PER_FILE = 1000;
+
+export const RECORD_DIRECTORY_NAME = 'records';
 
 export const EXPORT_FILE_NAMES = {
   manifest: 'manifest.json',
@@ -15,7 +18,7 @@ export const EXPORT_FILE_NAMES = {
 
 /** `fileIndex` is zero-based. */
 export function getRecordFileName(fileIndex: number): string {
-  return `records/${String(fileIndex).padStart(6, '0')}.json`;
+  return `${RECORD_DIRECTORY_NAME}/${String(fileIndex).padStart(6, '0')}.json`;
 }
 
 export interface ExportedRecord {
@@ -28,16 +31,18 @@ export interface ExportedRecord {
   unsupportedBody?: string;
 }
 
-export interface ExportManifest {
-  format: typeof EXPORT_FORMAT_NAME;
-  formatVersion: number;
-  exportedAt: string;
-  recordFileCount: number;
+export const manifestSchema = z.object({
+  format: z.literal(EXPORT_FORMAT_NAME),
+  formatVersion: z.int().positive(),
+  exportedAt: z.iso.datetime(),
+  recordFileCount: z.int().nonnegative(),
   /** By record kind. */
-  recordCounts: Record<string, number>;
+  recordCounts: z.record(z.string(), z.int()),
   /** Photo records whose file is not in the export. */
-  missingPhotoCount: number;
-}
+  missingPhotoCount: z.int(),
+});
+
+export type ExportManifest = z.infer<typeof manifestSchema>;
 
 export function formatIsoTimestamp(timestamp: Timestamp): string {
   return new Date(timestamp).toISOString();

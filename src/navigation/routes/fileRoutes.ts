@@ -1,6 +1,7 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { ExportScreen } from '../../screens/Export/ExportScreen';
 import { PhotoViewerScreen } from '../../screens/PhotoViewer/PhotoViewerScreen';
+import { RestoreScreen } from '../../screens/Restore/RestoreScreen';
 
 const PHOTO_VIEWER_OPTIONS: NativeStackNavigationOptions = {
   animation: 'fade',
@@ -12,4 +13,5 @@ const PHOTO_VIEWER_OPTIONS: NativeStackNavigationOptions = {
 export const fileRoutes = {
   PhotoViewer: { screen: PhotoViewerScreen, options: PHOTO_VIEWER_OPTIONS },
   Export: { screen: ExportScreen },
+  Restore: { screen: RestoreScreen },
 };

@@ -8,7 +8,6 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { DeleteAllDataRow } from './components/DeleteAllDataRow';
 import { DisplaySection } from './components/DisplaySection';
-import { ExportRow } from './components/ExportRow';
 import { RemindersSection } from './components/RemindersSection';
 import { SyncSection } from './components/sync/SyncSection';
 
@@ -22,7 +21,18 @@ export function SettingsScreen(): ReactElement {
         <RemindersSection />
         <GroupHeading title="Your data" />
         <RowsCard>
-          <ExportRow />
+          <ListRow
+            icon="export-variant"
+            title="Export"
+            detail="A zip of your batches, readings and photos"
+            onPress={() => navigation.navigate('Export')}
+          />
+          <ListRow
+            icon="backup-restore"
+            title="Restore"
+            detail="Bring back your data from an export"
+            onPress={() => navigation.navigate('Restore')}
+          />
           <DeleteAllDataRow />
         </RowsCard>
         <GroupHeading title="About" />

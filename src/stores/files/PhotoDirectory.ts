@@ -11,6 +11,12 @@ import { CATALOG_PARTITION_ID } from '../../storage/storedRecord';
 import { getParentDirectory } from '../../utils/filePaths';
 import { SerialQueue } from '../../utils/SerialQueue';
 import type { DatabaseStore } from '../DatabaseStore';
+import type { TemporaryFiles } from './TemporaryFiles';
+
+export interface PhotoCopy {
+  sourcePath: string;
+  target: PhotoFileKey;
+}
 
 /**
  * The photo files on this device, in one directory per project. A file is
@@ -25,6 +31,7 @@ export class PhotoDirectory {
   constructor(
     private readonly fileStore: FileStore,
     private readonly database: DatabaseStore,
+    private readonly temporaryFiles: TemporaryFiles,
   ) {
     this.rootDirectory = `${fileStore.documentDirectory}/${PHOTO_DIRECTORY_NAME}`;
   }
@@ -33,20 +40,28 @@ export class PhotoDirectory {
     return getPhotoPath(this.fileStore.documentDirectory, photo);
   }
 
-  /** Copies `sourcePath`, then calls `saveRecord`. A failure undoes the copy. */
-  addFile<Result>(
-    photo: PhotoFileKey,
-    sourcePath: string,
-    saveRecord: () => Promise<Result>,
+  /** Copies each absent file, then calls `saveRecords`. A failure undoes the copies. */
+  addFiles<Result>(
+    copies: PhotoCopy[],
+    saveRecords: () => Promise<Result>,
+    onFileAdded?: () => void,
   ): Promise<Result> {
-    const path = this.getPath(photo);
     return this.queue.runTask(async () => {
+      const addedPaths: string[] = [];
       try {
-        await this.fileStore.createDirectory(getParentDirectory(path));
-        await this.fileStore.copyFile(sourcePath, path);
-        return await saveRecord();
+        for (const { sourcePath, target } of copies) {
+          const path = this.getPath(target);
+          if (!(await this.fileStore.hasPath(path))) {
+            await this.copyAtomically(sourcePath, path);
+            addedPaths.push(path);
+          }
+          onFileAdded?.();
+        }
+        return await saveRecords();
       } catch (error) {
-        await this.fileStore.removePath(path);
+        for (const path of addedPaths) {
+          await this.fileStore.removePath(path);
+        }
         throw error;
       }
     });
@@ -106,6 +121,22 @@ export class PhotoDirectory {
       if (!this.matchesSummary(projectId, files)) {
         await this.removeOrphanedFiles(projectId);
       }
+    }
+  }
+
+  /** An interrupted copy must not leave a truncated file at `targetPath`. */
+  private async copyAtomically(
+    sourcePath: string,
+    targetPath: string,
+  ): Promise<void> {
+    const temporaryPath = await this.temporaryFiles.allocatePath('tmp');
+    try {
+      await this.fileStore.copyFile(sourcePath, temporaryPath);
+      await this.fileStore.createDirectory(getParentDirectory(targetPath));
+      await this.fileStore.moveFile(temporaryPath, targetPath);
+    } catch (error) {
+      await this.temporaryFiles.discardPath(temporaryPath);
+      throw error;
     }
   }
 

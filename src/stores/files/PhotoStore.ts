@@ -129,10 +129,9 @@ export class PhotoStore {
       { takenAt, fileExtension, byteCount },
       projectId,
     );
-    return this.directory.addFile(
-      { id: insert.id, projectId, fileExtension },
-      path,
-      () => saveRecords(insert),
+    const target = { id: insert.id, projectId, fileExtension };
+    return this.directory.addFiles([{ sourcePath: path, target }], () =>
+      saveRecords(insert),
     );
   }
 }

@@ -1,5 +1,8 @@
+import type { PullHooks } from '../../sync/PullHooks';
 import type { CoreStores } from '../createCoreStores';
 import { ExportStore } from '../export/ExportStore';
+import { RestoreStore } from '../restore/RestoreStore';
+import { RestoreWriter } from '../restore/RestoreWriter';
 import { PhotoDirectory } from './PhotoDirectory';
 import { PhotoFileStore } from './PhotoFileStore';
 import { PhotoStore } from './PhotoStore';
@@ -12,24 +15,33 @@ export interface FileStores {
   photoFiles: PhotoFileStore;
   sharing: SharingStore;
   dataExport: ExportStore;
+  restore: RestoreStore;
+  pullHooks: PullHooks;
   temporaryFiles: TemporaryFiles;
 }
 
 export function createFileStores(core: CoreStores): FileStores {
   const { fileStore } = core.services;
   const temporaryFiles = new TemporaryFiles(fileStore);
-  const photoDirectory = new PhotoDirectory(fileStore, core.database);
+  const photoDirectory = new PhotoDirectory(
+    fileStore,
+    core.database,
+    temporaryFiles,
+  );
   const photoFiles = new PhotoFileStore(
     fileStore,
     photoDirectory,
     temporaryFiles,
   );
+  const restoreWriter = new RestoreWriter(core, photoDirectory);
   startFileCleanup(core, photoDirectory, temporaryFiles);
   return {
     photos: new PhotoStore(core, photoDirectory, temporaryFiles),
     photoFiles,
     sharing: new SharingStore(core.services, temporaryFiles),
     dataExport: new ExportStore(core, photoFiles, temporaryFiles),
+    restore: new RestoreStore(core, restoreWriter, temporaryFiles),
+    pullHooks: restoreWriter,
     temporaryFiles,
   };
 }

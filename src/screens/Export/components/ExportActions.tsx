@@ -1,41 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { ActionButton } from '../../../components/controls/ActionButton';
-import { ProgressBar } from '../../../components/display/ProgressBar';
-import { Typography } from '../../../components/display/Typography';
+import { LabeledProgress } from '../../../components/display/LabeledProgress';
 import { layoutStyles } from '../../../components/layout/layoutStyles';
 import { WrappingRow } from '../../../components/layout/WrappingRow';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppStores } from '../../../hooks/useAppStores';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import type { ExportStage } from '../../../stores/export/ExportStore';
-
-interface ExportProgressProps {
-  stage: ExportStage;
-  /** Of `stage`, from 0 to 1. */
-  fraction: number;
-}
-
-function ExportProgress({
-  stage,
-  fraction,
-}: ExportProgressProps): ReactElement {
-  const isWriting = stage === 'writing';
-  const totalFraction = (isWriting ? fraction : 1 + fraction) / 2;
-  return (
-    <>
-      <WrappingRow isJustified>
-        <Typography variant="label">
-          {isWriting ? 'Gathering your data…' : 'Packing the zip…'}
-        </Typography>
-        <Typography color="mutedText">
-          {Math.round(totalFraction * 100)}%
-        </Typography>
-      </WrappingRow>
-      <ProgressBar label="Export progress" fraction={totalFraction} />
-    </>
-  );
-}
 
 export const ExportActions = observer(function ExportActions(): ReactElement {
   const { dataExport } = useAppStores();
@@ -56,7 +27,19 @@ export const ExportActions = observer(function ExportActions(): ReactElement {
     case 'building':
       return (
         <>
-          <ExportProgress stage={state.stage} fraction={state.fraction} />
+          {state.stage === 'writing' ? (
+            <LabeledProgress
+              text="Gathering your data…"
+              label="Export progress"
+              fraction={state.fraction / 2}
+            />
+          ) : (
+            <LabeledProgress
+              text="Packing the zip…"
+              label="Export progress"
+              fraction={(1 + state.fraction) / 2}
+            />
+          )}
           <ActionButton
             label="Cancel"
             emphasis="tonal"

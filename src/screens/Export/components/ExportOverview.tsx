@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { ListRow } from '../../../components/controls/ListRow';
+import { ContentsBanner } from '../../../components/display/ContentsBanner';
 import { GroupHeading } from '../../../components/display/GroupHeading';
 import { IconTile } from '../../../components/display/IconTile';
 import { InlineMessage } from '../../../components/display/InlineMessage';
@@ -11,7 +12,6 @@ import { LARGE_EXPORT_BYTE_COUNT } from '../../../domain/export/exportEstimate';
 import { EXPORT_FILE_NAMES } from '../../../domain/export/exportFormat';
 import { formatFileSize } from '../../../domain/format/formatFileSize';
 import { useAppStores } from '../../../hooks/useAppStores';
-import { ExportBanner } from './ExportBanner';
 
 export const ExportOverview = observer(function ExportOverview(): ReactElement {
   const { dataExport, preferences } = useAppStores();
@@ -24,7 +24,16 @@ export const ExportOverview = observer(function ExportOverview(): ReactElement {
           text={`This export is larger than ${formatFileSize(LARGE_EXPORT_BYTE_COUNT, preferences.format)}. It may take a few minutes and is too big for email, so save it to your files or a cloud drive.`}
         />
       )}
-      <ExportBanner estimate={estimate} format={preferences.format} />
+      <ContentsBanner
+        title="All your data in one zip"
+        subtitle={
+          estimate.projectCount === 0
+            ? 'No batches yet, so just your recipes and settings'
+            : `About ${formatFileSize(estimate.zipByteCount, preferences.format)}`
+        }
+        counts={estimate}
+        format={preferences.format}
+      />
       <GroupHeading title="What’s inside" />
       <RowsCard>
         <ListRow

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { InlineMessage } from '../../../components/display/InlineMessage';
+import type { RestoreSummary } from '../../../stores/restore/summarizeRestore';
+import { formatCount } from '../../../utils/formatCount';
+
+export function RestoreWarnings({
+  summary,
+}: {
+  summary: RestoreSummary;
+}): ReactElement {
+  const { manifest, unsupportedRecordCount } = summary;
+  return (
+    <>
+      {manifest.missingPhotoCount > 0 && (
+        <InlineMessage
+          status="attention"
+          text={`This export was made without ${formatCount(manifest.missingPhotoCount, 'photo')} from another phone. Photos that have synced download when you’re signed in.`}
+        />
+      )}
+      {unsupportedRecordCount > 0 && (
+        <InlineMessage
+          status="attention"
+          text={`This version of Tilth can’t show ${formatCount(unsupportedRecordCount, 'item')} in this export. Keep the file, and restore it again after you update the app.`}
+        />
+      )}
+    </>
+  );
+}
