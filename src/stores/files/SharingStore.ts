@@ -1,29 +1,52 @@
-import type { FileServices } from '../../services/files/FileServices';
+import type { AppServices } from '../../services/AppServices';
 import type { CaptureTarget } from '../../services/files/ViewCapturer';
+import type { HtmlDocument } from '../../services/pdf/PdfRenderer';
 import type { TemporaryFiles } from './TemporaryFiles';
 
+const FILE_TYPES = {
+  image: { extension: 'png', mimeType: 'image/png' },
+  pdf: { extension: 'pdf', mimeType: 'application/pdf' },
+};
+
 /** Uses only ASCII letters and digits, which need no escaping in a file URI. */
-function getImageFileName(title: string): string {
+function getFileName(title: string, extension: string): string {
   const words = title.toLowerCase().match(/[a-z0-9]+/g) ?? [];
-  return `${['tilth', ...words].join('-')}.png`;
+  return `${['tilth', ...words].join('-')}.${extension}`;
 }
 
+/**
+ * Opens the share sheet for a generated file that is named after `title`. A
+ * shared file remains until the next call or launch, for the receiving app.
+ */
 export class SharingStore {
   constructor(
-    private readonly services: FileServices,
+    private readonly services: AppServices,
     private readonly temporaryFiles: TemporaryFiles,
   ) {}
 
-  /**
-   * Opens the share sheet for a PNG of `view`, named after `title`. A shared
-   * file remains until the next call or launch, for the receiving app to read.
-   */
-  async shareViewAsImage(view: CaptureTarget, title: string): Promise<void> {
-    const { sharer, viewCapturer } = this.services;
-    const directory = await this.temporaryFiles.createEmptyDirectory('image');
-    const path = `${directory}/${getImageFileName(title)}`;
-    await viewCapturer.captureView(view, path);
-    if ((await sharer.shareFile(path, 'image/png')) === 'cancelled') {
+  shareViewAsImage(view: CaptureTarget, title: string): Promise<void> {
+    return this.shareGeneratedFile('image', title, (path) =>
+      this.services.viewCapturer.captureView(view, path),
+    );
+  }
+
+  shareDocumentAsPdf(document: HtmlDocument, title: string): Promise<void> {
+    return this.shareGeneratedFile('pdf', title, (path) =>
+      this.services.pdfRenderer.renderPdf(document, path),
+    );
+  }
+
+  private async shareGeneratedFile(
+    fileType: keyof typeof FILE_TYPES,
+    title: string,
+    writeFile: (path: string) => Promise<void>,
+  ): Promise<void> {
+    const { extension, mimeType } = FILE_TYPES[fileType];
+    const directory = await this.temporaryFiles.createEmptyDirectory(fileType);
+    const path = `${directory}/${getFileName(title, extension)}`;
+    await writeFile(path);
+    const result = await this.services.sharer.shareFile(path, mimeType);
+    if (result === 'cancelled') {
       await this.temporaryFiles.discardPath(directory);
     }
   }
