@@ -22,6 +22,10 @@ export class FakeClock implements Clock {
     return () => this.timers.delete(timer);
   }
 
+  yieldToEventLoop(): Promise<void> {
+    return Promise.resolve();
+  }
+
   setCurrentTime(timestamp: Timestamp): void {
     this.currentTime = timestamp;
     for (const timer of Array.from(this.timers)) {
