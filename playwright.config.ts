@@ -1,8 +1,7 @@
-import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
+import { getChromiumPath } from './scripts/getChromiumPath';
 import { PREVIEW_PORT, SERVER_PORT } from './test/helpers/browserPorts';
 
-const { CHROMIUM_PATH } = process.env;
 const baseURL = `http://127.0.0.1:${PREVIEW_PORT}`;
 
 export default defineConfig({
@@ -23,10 +22,7 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     viewport: { width: 390, height: 844 },
-    launchOptions: {
-      executablePath:
-        CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim(),
-    },
+    launchOptions: { executablePath: getChromiumPath() },
   },
   webServer: {
     command: `vite build --logLevel error && vite preview --port ${PREVIEW_PORT} --strictPort`,

@@ -2,6 +2,7 @@ import path from 'node:path';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
+import { pdfPlugin } from './dev/preview/pdf/pdfPlugin';
 
 // Libraries ship their browser code in `.web` files. The app has none.
 const extensions = [
@@ -39,7 +40,7 @@ const workletsPlugin: Plugin = {
 
 export default defineConfig(({ mode }) => ({
   root: 'dev/preview',
-  plugins: [workletsPlugin, react()],
+  plugins: [workletsPlugin, react(), pdfPlugin],
   define: {
     global: 'globalThis',
     __DEV__: JSON.stringify(mode !== 'production'),

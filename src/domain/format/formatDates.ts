@@ -11,6 +11,13 @@ import {
 } from '../calendar';
 import type { DisplayFormat } from './displayFormat';
 
+/** Returns "15 May 2027". */
+export function formatFullDate(date: LocalDate, format: DisplayFormat): string {
+  return dayjs(date).format(
+    format.isMonthFirst ? 'MMMM D, YYYY' : 'D MMMM YYYY',
+  );
+}
+
 /** Returns "15 May", followed by the year if it differs from `today`'s. */
 export function formatCalendarDate(
   date: LocalDate,
@@ -20,9 +27,7 @@ export function formatCalendarDate(
   if (dayjs(date).isSame(today, 'year')) {
     return dayjs(date).format(format.isMonthFirst ? 'MMMM D' : 'D MMMM');
   }
-  return dayjs(date).format(
-    format.isMonthFirst ? 'MMMM D, YYYY' : 'D MMMM YYYY',
-  );
+  return formatFullDate(date, format);
 }
 
 /** Returns "Saturday 15 May". */

@@ -37,20 +37,25 @@ function roundRatio(ratio: number): number {
     : decimalRatio;
 }
 
+/** Returns carbon to nitrogen, unrounded, or undefined without nitrogen. */
+export function computeRatio(items: readonly RecipeItem[]): number | undefined {
+  const carbonSum = sum(items, (item) => item.massKg * item.carbonPct);
+  const nitrogenSum = sum(items, (item) => item.massKg * item.nitrogenPct);
+  return nitrogenSum > 0 ? carbonSum / nitrogenSum : undefined;
+}
+
 export function analyzeMix(items: readonly RecipeItem[]): MixAnalysis {
   if (items.length === 0) {
     return { massKg: 0, verdict: 'empty', isEstimate: false };
   }
   const massKg = sum(items, (item) => item.massKg);
-  const carbonSum = sum(items, (item) => item.massKg * item.carbonPct);
-  const nitrogenSum = sum(items, (item) => item.massKg * item.nitrogenPct);
   const moistureSum = sum(
     items,
     (item) => item.massKg * (item.moisturePct ?? 0),
   );
   const isMoistureKnown = items.every((item) => item.moisturePct !== undefined);
-  const ratio =
-    nitrogenSum > 0 ? roundRatio(carbonSum / nitrogenSum) : undefined;
+  const exactRatio = computeRatio(items);
+  const ratio = exactRatio === undefined ? undefined : roundRatio(exactRatio);
   return {
     massKg,
     ratio,

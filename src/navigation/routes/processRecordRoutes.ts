@@ -1,0 +1,5 @@
+import { ProcessRecordScreen } from '../../screens/ProcessRecord/ProcessRecordScreen';
+
+export const processRecordRoutes = {
+  ProcessRecord: { screen: ProcessRecordScreen },
+};

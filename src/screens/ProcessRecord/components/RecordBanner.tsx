@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { LargeValue } from '../../../components/display/LargeValue';
+import { MetricRow } from '../../../components/display/MetricRow';
+import { ProgressBar } from '../../../components/display/ProgressBar';
+import { Typography } from '../../../components/display/Typography';
+import { BannerCard } from '../../../components/layout/BannerCard';
+import { countElapsedHours } from '../../../domain/processRecord/findings';
+import type { ProcessRecord } from '../../../domain/processRecord/processRecord';
+import type { Project } from '../../../domain/project/project';
+import { formatCount } from '../../../utils/formatCount';
+
+interface RecordBannerProps {
+  project: Project;
+  record: ProcessRecord;
+}
+
+export function RecordBanner({
+  project,
+  record,
+}: RecordBannerProps): ReactElement {
+  const { rule, longestRun, countedDayCount, countedTurnCount } = record;
+  const label = rule.requiresConsecutiveDays
+    ? 'Qualifying days in a row'
+    : 'Qualifying days';
+  return (
+    <BannerCard>
+      <Typography variant="caption" color="mutedText">
+        {`${project.name} · ${label}`}
+      </Typography>
+      <LargeValue
+        value={String(countedDayCount)}
+        unit={` of ${rule.minDayCount} days`}
+      />
+      <ProgressBar
+        label={label}
+        fraction={countedDayCount / rule.minDayCount}
+        segmentCount={rule.minDayCount}
+        color="statusOk"
+      />
+      <MetricRow
+        metrics={[
+          {
+            label: 'Longest run',
+            value: longestRun && formatCount(longestRun.dayCount, 'day'),
+          },
+          {
+            label: 'Time in that run',
+            value: longestRun && `${countElapsedHours(longestRun)} h`,
+          },
+          {
+            label: 'Turns',
+            value: rule.minTurnCount
+              ? `${countedTurnCount} of ${rule.minTurnCount}`
+              : String(countedTurnCount),
+          },
+        ]}
+      />
+    </BannerCard>
+  );
+}

@@ -1,0 +1,56 @@
+import { readFile } from 'node:fs/promises';
+import { expect, type Page, test } from '@playwright/test';
+import { extractText } from 'unpdf';
+import { clickButton, openApp } from '../helpers/browser';
+import {
+  insertWindrow,
+  openProcessRecord,
+} from '../helpers/processRecordBrowser';
+
+/** Returns the text of each page of the PDF that the app downloads. */
+async function downloadRecord(page: Page, windrow = {}) {
+  await openApp(page);
+  await insertWindrow(page, windrow);
+  await openProcessRecord(page, windrow.name);
+  const download = page.waitForEvent('download', { timeout: 90_000 });
+  await clickButton(page, 'Share as PDF');
+  const path = test.info().outputPath('record.pdf');
+  await (await download).saveAs(path);
+  const { text } = await extractText(new Uint8Array(await readFile(path)));
+  // NFKC maps the positional forms of Arabic letters back to the letters.
+  return text.map((pageText) =>
+    pageText.normalize('NFKC').replace(/\s+/g, ' '),
+  );
+}
+
+test('the first page has the findings and the signature lines', async ({
+  page,
+}) => {
+  const [firstPage] = await downloadRecord(page);
+
+  expect(firstPage).toContain('Qualifying days 17 days Reaches 15');
+  expect(firstPage).toMatch(/Farm name.*Operator.*Reviewer/);
+});
+
+test('names and notes stay text in any script', async ({ page }) => {
+  const name = '<b>Бурт</b> & Σωρός #7 100%';
+  const words = ['Żółć', 'שלום', 'سماد', '<!--', '{{printedAt}}'];
+
+  const pages = await downloadRecord(page, { name, note: words.join('\n') });
+
+  expect(pages[0]).toContain(name);
+  for (const word of words) {
+    expect(pages.join(' ')).toContain(word);
+  }
+});
+
+test('a log just below the entry limit is printed in full', async ({
+  page,
+}) => {
+  const pages = await downloadRecord(page, {
+    tempsC: Array(23).fill(60),
+    readingsPerDay: 130,
+  });
+
+  expect(pages.join(' ').match(/\d:\d\d 60°C/g)).toHaveLength(23 * 130);
+});
