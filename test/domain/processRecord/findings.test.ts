@@ -1,0 +1,104 @@
+import { range } from 'd3-array';
+import { METRIC_FORMAT } from '../../../dev/fakes/createFakeServices';
+import { listFindings } from '../../../src/domain/processRecord/findings';
+import {
+  buildRecord,
+  createDailyLog,
+  createRecipe,
+} from '../../helpers/processRecord';
+
+function getFinding(title: string, entries, options = {}) {
+  return listFindings(
+    buildRecord(entries, options),
+    '2027-05-15',
+    METRIC_FORMAT,
+  ).find((finding) => finding.title === title);
+}
+
+it.each([
+  ['usda', 'turned', 15, 'Qualifying days'],
+  ['fda', 'turned', 15, 'Qualifying days'],
+  ['epa', 'turned', 15, 'Qualifying days'],
+  ['usda', 'static', 3, 'Qualifying days'],
+  ['fda', 'static', 3, 'Longest run'],
+  ['epa', 'static', 3, 'Qualifying days'],
+])(
+  '%s %s is reached at exactly %d days',
+  (standard, system, dayCount, title) => {
+    const compareDayCount = (count: number) =>
+      getFinding(title, createDailyLog(Array(count).fill(60)), {
+        standard,
+        system,
+      }).comparison;
+    expect(compareDayCount(dayCount - 1)).toEqual({
+      isReached: false,
+      label: `1 short of ${dayCount}`,
+    });
+    expect(compareDayCount(dayCount).isReached).toBe(true);
+  },
+);
+
+describe.each(['usda', 'fda', 'epa'])('%s', (standard) => {
+  it.each([
+    [4, false],
+    [5, true],
+  ])('compares %d turns with the turned rule', (turnCount, expected) => {
+    const entries = createDailyLog(Array(15).fill(60), range(turnCount));
+    expect(
+      getFinding('Turns', entries, { standard }).comparison.isReached,
+    ).toBe(expected);
+  });
+
+  it('requires no turns of a static pile', () => {
+    expect(
+      getFinding('Turns', createDailyLog([60]), { standard, system: 'static' })
+        .comparison,
+    ).toBeUndefined();
+  });
+});
+
+it('does not add separate runs for the FDA static rule', () => {
+  const entries = createDailyLog([60, 60, null, 60, 60]);
+  expect(
+    getFinding('Longest run', entries, { standard: 'fda', system: 'static' })
+      .comparison.isReached,
+  ).toBe(false);
+});
+
+it('states that the qualifying days were interrupted', () => {
+  expect(
+    getFinding('Qualifying days', createDailyLog([60, 50, 60])).detail,
+  ).toBe('1 March to 3 March, not all in a row.');
+});
+
+it('lists four gaps and counts the rest', () => {
+  const entries = createDailyLog(range(13).map((day) => (day % 2 ? null : 60)));
+  expect(getFinding('Gaps', entries).detail).toBe(
+    'No temperature: 2 March; 4 March; 6 March; 8 March; and 2 more gaps.',
+  );
+});
+
+it.each([
+  [24.6, false],
+  [25, true],
+  [40, true],
+  [40.4, false],
+])('compares a starting ratio of %d with the USDA range', (ratio, expected) => {
+  expect(
+    getFinding('Starting C:N', [], { recipe: createRecipe(ratio) }),
+  ).toMatchObject({
+    value: `${ratio}:1`,
+    comparison: { isReached: expected },
+  });
+});
+
+it.each(['fda', 'epa'])('sets no starting ratio for %s', (standard) => {
+  expect(
+    getFinding('Starting C:N', [], { standard, recipe: createRecipe(60) })
+      .comparison,
+  ).toBeUndefined();
+});
+
+it('reports the ratio as not recorded without a recipe', () => {
+  expect(getFinding('Starting C:N', []).value).toBe('Not recorded');
+});
