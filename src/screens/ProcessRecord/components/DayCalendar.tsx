@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { Fragment, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/controls/ActionButton';
