@@ -28,7 +28,7 @@ test('the first page has the findings and the signature lines', async ({
 }) => {
   const [firstPage] = await downloadRecord(page);
 
-  expect(firstPage).toContain('Qualifying days 17 days Reaches 15');
+  expect(firstPage).toContain('Qualifying days 17 Reaches 15');
   expect(firstPage).toMatch(/Farm name.*Operator.*Reviewer/);
 });
 

@@ -48,7 +48,7 @@ function describeQualifyingDays(
   return {
     title: 'Qualifying days',
     icon: 'calendar-check-outline',
-    value: formatCount(qualifyingDayCount, 'day'),
+    value: String(qualifyingDayCount),
     detail: qualifyingPeriod
       ? `${formatInterval(qualifyingPeriod)}${isInterrupted ? ', not all in a row' : ''}.`
       : 'No day has all its readings in range.',
@@ -87,7 +87,7 @@ function describeTurns({
   return {
     title: 'Turns',
     icon: 'shovel',
-    value: formatCount(countedTurnCount, 'turn'),
+    value: String(countedTurnCount),
     detail: `${scope}. The whole log has ${sum(days, (day) => day.turnCount)}.`,
     comparison:
       rule.minTurnCount === undefined

@@ -15,7 +15,7 @@ h2 { margin: 12pt 0 3pt; font-size: 12pt; }
 h1, h2, p, td { overflow-wrap: break-word; }
 p { margin: 2pt 0; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
-tr, svg, .fields { page-break-inside: avoid; }
+tr, section { page-break-inside: avoid; }
 th, td { padding: 2pt 4pt; border-bottom: 0.5pt solid ${palette.cardBorder}; text-align: start; vertical-align: top; }
 thead th { border-bottom-color: ${palette.bodyText}; }
 .brand { display: flex; justify-content: space-between; }
@@ -23,7 +23,6 @@ thead th { border-bottom-color: ${palette.bodyText}; }
 .muted { color: ${palette.mutedText}; }
 .note { white-space: pre-wrap; }
 .findings th, .findings td { padding: 4pt; }
-.details { page-break-before: always; }
 .details table { font-size: 8pt; }
 .inRange { background: ${palette.statusOkSurface}; font-weight: 600; }
 .fields { display: flex; gap: 12pt; margin-top: 30pt; }

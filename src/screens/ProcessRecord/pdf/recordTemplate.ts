@@ -38,7 +38,7 @@ const CHART = `
   <path d="{{turnPath}}"/>
 </svg>
 {{/chart}}
-<p class="muted">● reading · ▲ turn · shaded band: {{ruleRange}}. The line between readings is not measured.</p>`;
+<p class="muted">● reading, or average of probe points · ▲ turn · band: {{ruleRange}} · the line between readings is not measured</p>`;
 
 const SIGNATURES = `
 <h2>Review</h2>
@@ -58,7 +58,9 @@ const RECIPE = `
 </table>
 <p class="muted">Percentages are of the mass as weighed. ≈ marks a mass estimated from a volume.</p>
 {{/recipe}}
-{{^recipe}}<h2>Recipe</h2><p>No recipe is linked to this batch.</p>{{/recipe}}
+{{^recipe}}<h2>Recipe</h2><p>No recipe is linked to this batch.</p>{{/recipe}}`;
+
+const PROJECT_NOTE = `
 {{#projectNote}}<h2>Batch note</h2><p class="note" dir="auto">{{projectNote}}</p>{{/projectNote}}`;
 
 const DAYS = `
@@ -101,7 +103,10 @@ export const RECORD_TEMPLATE = `<!doctype html>
   <style>${RECORD_STYLES}</style>
 </head>
 <body>
-  ${HEADER}${FINDINGS}${CHART}${SIGNATURES}
-  <div class="details">${RECIPE}${DAYS}${LOG}</div>
+  ${HEADER}
+  <section>${FINDINGS}</section>
+  <section>${CHART}</section>
+  <section>${SIGNATURES}</section>
+  <div class="details"><section>${RECIPE}</section>${PROJECT_NOTE}${DAYS}${LOG}</div>
 </body>
 </html>`;
