@@ -4,6 +4,7 @@ import { DialogHost } from '../components/overlays/DialogHost';
 import { accountRoutes } from './routes/accountRoutes';
 import { fileRoutes } from './routes/fileRoutes';
 import { harvestRoutes } from './routes/harvestRoutes';
+import { processRecordRoutes } from './routes/processRecordRoutes';
 import { projectRoutes } from './routes/projectRoutes';
 import { recipeRoutes } from './routes/recipeRoutes';
 import { reminderRoutes } from './routes/reminderRoutes';
@@ -28,6 +29,7 @@ export const MainStack = createNativeStackNavigator({
     ...accountRoutes,
     ...reminderRoutes,
     ...taskRoutes,
+    ...processRecordRoutes,
     ...settingsRoutes,
   },
 });
