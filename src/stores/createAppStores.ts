@@ -40,7 +40,7 @@ export function createAppStores(services: AppServices): AppStores {
     ...createRecipeStores(core),
     ...createPhaseStores(core),
     ...createReminderStores(core),
-    ...createSyncStores(core, files.photoFiles),
+    ...createSyncStores(core, files.photoFiles, files.pullHooks),
     ...weather,
     ...createTaskStores(core, weather.forecasts),
   };
