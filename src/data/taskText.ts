@@ -3,13 +3,17 @@ import type { GuidanceAction, GuidanceId } from './guidanceText';
 import type { WeatherAdviceId } from './weatherText';
 
 /** Actions that complete a task in one tap. `dismiss` logs no entry. */
-export type CompletionAction = 'turn' | 'dismiss';
+export type CompletionAction =
+  'turn' | 'water' | 'drain' | 'resolve' | 'dismiss';
 /** Actions that open a form. */
-export type FormAction = 'reading' | GuidanceAction;
+type FormAction = 'reading' | GuidanceAction;
 export type TaskAction = CompletionAction | FormAction;
 
 export const TASK_ACTION_LABELS: Record<TaskAction, string> = {
   turn: 'Turned',
+  water: 'Watered',
+  drain: 'Drained',
+  resolve: 'Resolved',
   dismiss: 'Done',
   reading: 'Log',
   changePhase: 'Move',
@@ -25,6 +29,7 @@ export interface TaskText {
 export const SCHEDULE_TASKS: Partial<Record<ReminderKind, TaskText>> = {
   turn: { title: 'Give it a turn', action: 'turn' },
   reading: { title: 'Take a reading', action: 'reading' },
+  drain: { title: 'Drain the liquid', action: 'drain' },
   fermentEnd: { title: 'Move it to the soil', action: 'changePhase' },
 };
 
@@ -43,6 +48,11 @@ const INSULATE_BIN_TASK: TaskText = {
   title: 'Insulate the bin',
   action: 'dismiss',
 };
+const ADD_BROWNS_TASK: TaskText = { title: 'Add browns', action: 'dismiss' };
+const ADD_BEDDING_TASK: TaskText = {
+  title: 'Add dry bedding',
+  action: 'dismiss',
+};
 
 /** Guidance that only advises waiting has no task. */
 export const TEMPERATURE_TASKS: GuidanceTasks = {
@@ -54,7 +64,7 @@ export const TEMPERATURE_TASKS: GuidanceTasks = {
   hotOverheated: { title: 'Turn, spread and water it', action: 'turn' },
   tumblerTooCool: { title: 'Add greens and spin', action: 'turn' },
   tumblerTooWarm: { title: 'Spin and vent', action: 'turn' },
-  coldTooWarm: { title: 'Add browns', action: 'dismiss' },
+  coldTooWarm: ADD_BROWNS_TASK,
   vermiTooCool: INSULATE_BIN_TASK,
   vermiTooWarm: { title: 'Air the bin and feed less', action: 'dismiss' },
   vermiOverheated: SHADE_BIN_TASK,
@@ -65,22 +75,36 @@ export const TEMPERATURE_TASKS: GuidanceTasks = {
   johnsonSuTooCool: { title: 'Insulate it', action: 'dismiss' },
   curingStillHot: { title: 'Still hot: keep it off plants', action: 'dismiss' },
   curingReheat: { title: 'Reheating: uncover it', action: 'dismiss' },
+  hotCoolingTrend: { title: 'Turn before it cools', action: 'turn' },
+  hotWarmingTrend: { title: 'Turn to release heat', action: 'turn' },
+  tumblerCoolingTrend: { title: 'Spin and move into the sun', action: 'turn' },
+  tumblerWarmingTrend: { title: 'Spin and vent', action: 'turn' },
+  coldCoolingTrend: { title: 'Cover it against frost', action: 'dismiss' },
+  coldWarmingTrend: ADD_BROWNS_TASK,
+  vermiCoolingTrend: INSULATE_BIN_TASK,
+  vermiWarmingTrend: SHADE_BIN_TASK,
+  johnsonSuCoolingTrend: { title: 'Wrap the sides', action: 'dismiss' },
+  johnsonSuWarmingTrend: { title: 'Check the air shafts', action: 'dismiss' },
 };
 
 export const MOISTURE_TASKS: GuidanceTasks = {
-  pileTooDry: { title: 'Add water', action: 'dismiss' },
-  pileTooWet: { title: 'Add browns', action: 'dismiss' },
-  vermiTooDry: { title: 'Mist the bedding', action: 'dismiss' },
-  vermiTooWet: { title: 'Add dry bedding', action: 'dismiss' },
-  johnsonSuTooDry: { title: 'Water it', action: 'dismiss' },
+  pileTooDry: { title: 'Add water', action: 'water' },
+  pileTooWet: ADD_BROWNS_TASK,
+  vermiTooDry: { title: 'Mist the bedding', action: 'water' },
+  vermiTooWet: ADD_BEDDING_TASK,
+  johnsonSuTooDry: { title: 'Water it', action: 'water' },
   johnsonSuTooWet: { title: 'Let it drain', action: 'dismiss' },
-  curingTooDry: { title: 'Sprinkle it', action: 'dismiss' },
+  curingTooDry: { title: 'Sprinkle it', action: 'water' },
   curingTooWet: { title: 'Let it air', action: 'dismiss' },
+  dryingTrend: { title: 'Water it lightly', action: 'water' },
+  pileWettingTrend: ADD_BROWNS_TASK,
+  vermiWettingTrend: ADD_BEDDING_TASK,
+  restingWettingTrend: { title: 'Hold the water', action: 'dismiss' },
 };
 
 export const WEATHER_TASKS: Record<WeatherAdviceId, TaskText> = {
   shadeBin: SHADE_BIN_TASK,
   insulateBin: INSULATE_BIN_TASK,
   coverPile: { title: 'Cover the pile', action: 'dismiss' },
-  waterToday: { title: 'Water today', action: 'dismiss' },
+  waterToday: { title: 'Water today', action: 'water' },
 };

@@ -1,10 +1,11 @@
-import { useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { getUserMessage } from '../domain/errors';
 import { useAppStores } from './useAppStores';
 
 const DOUBLE_TAP_INTERVAL_MS = 600;
 
 interface AsyncAction<Args extends unknown[]> {
+  /** Its identity is stable, so memoized children can receive it. */
   runAction: (...args: Args) => void;
   isRunning: boolean;
 }
@@ -44,5 +45,14 @@ export function useAsyncAction<Args extends unknown[]>(
     setIsRunning(false);
   }
 
-  return { runAction: (...args) => void runExclusively(args), isRunning };
+  const latestRunner = useRef(runExclusively);
+  useLayoutEffect(() => {
+    latestRunner.current = runExclusively;
+  });
+  const runAction = useCallback(
+    (...args: Args) => void latestRunner.current(args),
+    [],
+  );
+
+  return { runAction, isRunning };
 }

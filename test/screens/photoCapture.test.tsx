@@ -102,7 +102,7 @@ describe('a photo on a new reading', () => {
 
   it('is enough to save the reading', async () => {
     await pressButton('Save');
-    expect(screen.getByText('Reading saved')).toBeOnTheScreen();
+    expect(screen.getByText('Reading saved for North bay')).toBeOnTheScreen();
   });
 
   it('is removed when the form is discarded', async () => {

@@ -1,3 +1,5 @@
+import { TREND_TEXT } from '../../data/care/trendText';
+import { GUIDANCE_TEXT } from '../../data/guidanceText';
 import {
   MOISTURE_TASKS,
   type TaskAction,
@@ -35,6 +37,8 @@ function isLoggedSince(
     case 'turn':
       // By date, because a pile reads cool just after it was turned.
       return getLocalDate(summary.lastTurnAt ?? 0) >= getLocalDate(evidenceAt);
+    case 'water':
+      return (summary.lastCareAt.watered ?? 0) >= evidenceAt;
     default:
       return false;
   }
@@ -62,12 +66,33 @@ export function listMeasurementCandidates(
     }
     return {
       ...text,
-      cause: { kind, value, squeezeLevel: summary.latestSqueezeLevel },
+      cause: {
+        kind,
+        value,
+        squeezeLevel: summary.latestSqueezeLevel,
+        isTrend: id in TREND_TEXT,
+      },
       severity,
       dueDate: today,
       dismissals: { [id]: takenAt },
     };
   });
+}
+
+export function listSymptomCandidates({
+  guidance,
+  today,
+}: Assessment): TaskCandidate[] {
+  return guidance
+    .filter(({ symptomId }) => symptomId !== undefined)
+    .map(({ id, severity, symptomId }) => ({
+      title: GUIDANCE_TEXT[id].title,
+      action: 'resolve',
+      cause: { kind: 'symptom' },
+      severity,
+      dueDate: today,
+      symptomId,
+    }));
 }
 
 function getWeatherCause(

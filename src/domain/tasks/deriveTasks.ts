@@ -2,6 +2,7 @@ import type { Assessment } from '../assessment/assessProject';
 import type { WeatherSnapshot } from '../weather/forecast';
 import {
   listMeasurementCandidates,
+  listSymptomCandidates,
   listWeatherCandidates,
 } from './adviceCandidates';
 import { listScheduleCandidates } from './scheduleCandidates';
@@ -13,13 +14,13 @@ import {
 } from './task';
 
 /** Candidates with equal keys are completed by the same physical job. */
-function getJobKey({ action, title }: TaskCandidate): string {
-  return action === 'dismiss' ? title : action;
+function getJobKey({ action, title, symptomId }: TaskCandidate): string {
+  return symptomId ?? (action === 'dismiss' ? title : action);
 }
 
 /** Keeps the most urgent candidate of each job, with the dismissals of all. */
 function mergeCandidates(
-  { project, today }: Assessment,
+  { project, conditions, today }: Assessment,
   candidates: TaskCandidate[],
 ): Task[] {
   const tasksById = new Map<string, Task>();
@@ -30,7 +31,9 @@ function mergeCandidates(
       task.dismissals = { ...task.dismissals, ...candidate.dismissals };
     } else {
       const isDue = !candidate.isOptional && candidate.dueDate <= today;
-      tasksById.set(id, { ...candidate, id, project, isDue });
+      const isFireRisk =
+        conditions.isFireRisk && candidate.severity === 'problem';
+      tasksById.set(id, { ...candidate, id, project, isDue, isFireRisk });
     }
   }
   return [...tasksById.values()];
@@ -56,6 +59,7 @@ export function deriveTasks(
 ): Task[] {
   const tasks = mergeCandidates(assessment, [
     ...listMeasurementCandidates(assessment, 'temperature', dismissals),
+    ...listSymptomCandidates(assessment),
     ...listMeasurementCandidates(assessment, 'moisture', dismissals),
     ...(forecast
       ? listWeatherCandidates(assessment, forecast, dismissals)

@@ -39,10 +39,16 @@ export function describeTaskCause(
   switch (cause.kind) {
     case 'schedule':
       return describeDueDate(task, today, format);
+    case 'symptom':
+      return 'Tap for the remedy';
     case 'temperature':
-      return `At ${formatTemperature(cause.value, format)}`;
-    case 'moisture':
-      return formatMoisture(cause.value, cause.squeezeLevel, format);
+    case 'moisture': {
+      const text =
+        cause.kind === 'temperature'
+          ? formatTemperature(cause.value, format)
+          : formatMoisture(cause.value, cause.squeezeLevel, format);
+      return cause.isTrend ? `${text}, nearing its limit` : text;
+    }
     case 'forecastRain':
       return `${describeRainfall(cause.value, format)} coming`;
     case 'forecastTemperature':

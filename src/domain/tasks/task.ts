@@ -1,4 +1,5 @@
 import type { TaskText } from '../../data/taskText';
+import type { SymptomId } from '../../types/care';
 import type {
   LocalDate,
   SqueezeLevel,
@@ -15,10 +16,13 @@ export type Dismissals = Record<string, Timestamp>;
 
 export type TaskCause =
   | { kind: 'schedule' }
+  | { kind: 'symptom' }
   | {
       kind: 'temperature' | 'moisture';
       value: number;
       squeezeLevel?: SqueezeLevel;
+      /** The value is still in range, but is about to leave it. */
+      isTrend: boolean;
     }
   | { kind: 'forecastRain' | 'forecastTemperature'; value: number };
 
@@ -31,6 +35,8 @@ export interface TaskCandidate extends TaskText {
   isOptional?: boolean;
   /** What the `dismiss` action stores. */
   dismissals?: Dismissals;
+  /** What the `resolve` action resolves. */
+  symptomId?: SymptomId;
 }
 
 /** One job for one project. */
@@ -38,6 +44,7 @@ export interface Task extends TaskCandidate {
   id: string;
   project: Project;
   isDue: boolean;
+  isFireRisk: boolean;
 }
 
 export function compareCandidates(
@@ -51,7 +58,11 @@ export function compareCandidates(
   );
 }
 
-/** Orders by worst severity, then earliest date and project name. */
+/** Orders by fire risk, worst severity, earliest date and project name. */
 export function compareTasks(first: Task, second: Task): number {
-  return compareCandidates(first, second) || compareByName(first, second);
+  return (
+    Number(second.isFireRisk) - Number(first.isFireRisk) ||
+    compareCandidates(first, second) ||
+    compareByName(first, second)
+  );
 }

@@ -3,10 +3,9 @@ import { observer } from 'mobx-react-lite';
 import { type ReactElement, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/controls/ActionButton';
-import { IconButton } from '../../components/controls/IconButton';
 import { GroupHeading } from '../../components/display/GroupHeading';
 import { Typography } from '../../components/display/Typography';
-import { TextField } from '../../components/forms/TextField';
+import { SearchField } from '../../components/forms/SearchField';
 import { CardSegment } from '../../components/layout/CardSegment';
 import { layoutStyles } from '../../components/layout/layoutStyles';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -67,22 +66,10 @@ export const IngredientPickerScreen = observer(function IngredientPickerScreen({
         />
       }
     >
-      <TextField
-        label="Search"
+      <SearchField
         placeholder="Leaves, coffee, manure…"
-        inputMode="search"
-        autoCorrect={false}
         value={query}
         onChange={setQuery}
-        trailing={
-          query !== '' && (
-            <IconButton
-              icon="close"
-              label="Clear search"
-              onPress={() => setQuery('')}
-            />
-          )
-        }
         style={styles.search}
       />
       <SectionList

@@ -54,6 +54,15 @@ export class TaskStore {
     switch (action) {
       case 'turn':
         return logs.addTurn(projectId);
+      case 'water':
+        return logs.addCareEvent(projectId, { careType: 'watered' });
+      case 'drain':
+        return logs.addCareEvent(projectId, { careType: 'drained' });
+      case 'resolve':
+        if (task.symptomId === undefined) {
+          throw new Error(`Task ${task.id} has no symptomId to resolve`);
+        }
+        return logs.resolveSymptom(projectId, task.symptomId);
       case 'dismiss':
         return this.dismissals.addDismissals(projectId, task.dismissals ?? {});
     }

@@ -1,8 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { ListRow } from '../../../components/controls/ListRow';
-import { PressableArea } from '../../../components/controls/PressableArea';
-import { Icon } from '../../../components/display/Icon';
+import { CheckboxRow } from '../../../components/controls/CheckboxRow';
 import { PHASE_LABELS } from '../../../data/labels';
 import type { ProjectState } from '../../../domain/assessment/projectState';
 import { formatCalendarDate } from '../../../domain/format/formatDates';
@@ -30,23 +28,11 @@ export const CandidateRow = observer(function CandidateRow({
       : 'No temperatures',
   ].join(' · ');
   return (
-    <PressableArea
-      role="checkbox"
-      aria-label={`${project.name}, ${detail}`}
-      aria-checked={isSelected}
-      onPress={onToggle}
-    >
-      <ListRow
-        leading={
-          <Icon
-            name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-            size={26}
-            color={isSelected ? 'primaryAction' : 'mutedText'}
-          />
-        }
-        title={project.name}
-        detail={detail}
-      />
-    </PressableArea>
+    <CheckboxRow
+      title={project.name}
+      detail={detail}
+      isSelected={isSelected}
+      onToggle={onToggle}
+    />
   );
 });

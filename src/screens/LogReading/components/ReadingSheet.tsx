@@ -93,7 +93,10 @@ export const ReadingSheet = observer(function ReadingSheet({
   }
 
   function addProbePoint(): void {
-    if (typedTempC !== undefined) {
+    if (typedTempC === undefined) {
+      // Marks the field as touched, which shows its error.
+      form.getFieldProps('tempC').onBlur();
+    } else {
       form.setValues({
         probeTempsC: [...values.probeTempsC, typedTempC],
         tempC: '',
@@ -102,7 +105,7 @@ export const ReadingSheet = observer(function ReadingSheet({
   }
 
   const probeKey = {
-    isDisabled: activeField !== 'tempC' || typedTempC === undefined,
+    isDisabled: activeField !== 'tempC' || values.tempC === '',
     onPress: addProbePoint,
   };
 

@@ -12,7 +12,10 @@ import { layoutStyles } from '../../../components/layout/layoutStyles';
 import { ProjectSyncMark } from '../../../components/sync/SyncMark';
 import { GUIDANCE_TEXT } from '../../../data/guidanceText';
 import { METHOD_LABELS, PHASE_LABELS } from '../../../data/labels';
-import type { Assessment } from '../../../domain/assessment/assessProject';
+import {
+  type Assessment,
+  getDisplayedTemperature,
+} from '../../../domain/assessment/assessProject';
 import { getTargets } from '../../../domain/assessment/conditions';
 import {
   formatCountdown,
@@ -44,11 +47,8 @@ export const ProjectCard = observer(function ProjectCard({
   const { format } = useAppStores().preferences;
   const navigation = useAppNavigation();
   const isCompactWidth = useIsCompactWidth();
-  const { project, summary, conditions, countdown, dayCount } = assessment;
-  const latestTemperature =
-    project.phase === 'finished'
-      ? summary.recentTemperatures.at(-1)
-      : conditions.temperature;
+  const { project, summary, countdown, dayCount } = assessment;
+  const latestTemperature = getDisplayedTemperature(assessment);
   const statusReason = findStatusReason(assessment);
   const overdueText = formatOverdueDays(countdown);
 
