@@ -1,0 +1,75 @@
+import { pairs, sum } from 'd3-array';
+import type { Timestamp } from '../../types/compost';
+import { type Steps, visitInSteps } from '../../utils/steps';
+import { RowError } from './csvErrors';
+import type { ImportedReading, ParsedCsv, SkippedRow } from './csvTypes';
+import type { CsvRow } from './table/csvTable';
+import {
+  type RepeatedHourReading,
+  resolveRepeatedHours,
+  type RowTime,
+} from './time/localTime';
+
+const DIRECTION_SAMPLE_COUNT = 1000;
+
+interface RowReaders {
+  readTime: (row: CsvRow) => RowTime;
+  readValues: (row: CsvRow, takenAt: Timestamp) => ImportedReading;
+}
+
+/** Counts steps, because a log within a repeated hour can end before it starts. */
+function isNewestFirst(readings: ImportedReading[]): boolean {
+  const directions = pairs(
+    readings.slice(0, DIRECTION_SAMPLE_COUNT),
+    (first, second) => Math.sign(second.takenAt - first.takenAt),
+  );
+  return sum(directions) < 0;
+}
+
+function sortChronologically(readings: ImportedReading[]): void {
+  // A sort cannot be paused, and most logs are in order already.
+  const isSorted = readings.every(
+    ({ takenAt }, index) =>
+      takenAt <= (readings[index + 1]?.takenAt ?? takenAt),
+  );
+  if (!isSorted) {
+    readings.sort((first, second) => first.takenAt - second.takenAt);
+  }
+}
+
+/** Converts each row to a reading or to a skipped row. */
+export function* readRows(
+  rows: CsvRow[],
+  { readTime, readValues }: RowReaders,
+  now: Timestamp = Infinity,
+): Steps<Pick<ParsedCsv, 'readings' | 'skippedRows'>> {
+  const readings: ImportedReading[] = [];
+  const skippedRows: SkippedRow[] = [];
+  const repeatedHourReadings: RepeatedHourReading[] = [];
+  yield* visitInSteps(rows, (row) => {
+    try {
+      const { takenAt, repeatedAt } = readTime(row);
+      if (takenAt > now) {
+        throw new RowError('Its date or time is in the future.');
+      }
+      const reading = readValues(row, takenAt);
+      readings.push(reading);
+      if (repeatedAt !== undefined) {
+        repeatedHourReadings.push({ reading, repeatedAt });
+      }
+    } catch (error) {
+      if (!(error instanceof RowError)) {
+        throw error;
+      }
+      skippedRows.push({ rowNumber: row.rowNumber, reason: error.message });
+    }
+  });
+
+  if (isNewestFirst(readings)) {
+    readings.reverse();
+    repeatedHourReadings.reverse();
+  }
+  resolveRepeatedHours(repeatedHourReadings);
+  sortChronologically(readings);
+  return { readings, skippedRows };
+}

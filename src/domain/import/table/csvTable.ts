@@ -1,0 +1,51 @@
+import type { ColumnRole } from './columnRoles';
+
+const SAMPLE_CELL_COUNT = 20;
+const MISSING_VALUE_PATTERN = /^([-–—?.]*|#?n\/?a|nan|null|none)$/i;
+
+export interface CsvColumn {
+  index: number;
+  name: string;
+  role?: ColumnRole;
+  /** The column's first cells that hold a value. */
+  sampleCells: string[];
+}
+
+export interface CsvRow {
+  rowNumber: number;
+  cells: string[];
+}
+
+export interface CsvTable {
+  /** The text above the header. */
+  preamble: string;
+  delimiter: string;
+  columns: CsvColumn[];
+  /** Excludes empty rows and repetitions of the header. */
+  rows: CsvRow[];
+}
+
+/** Returns an empty string for an absent column or cell. */
+export function getCell(row: CsvRow, column: CsvColumn | undefined): string {
+  return column ? (row.cells[column.index]?.trim() ?? '') : '';
+}
+
+export function isMissingValue(text: string): boolean {
+  return text === '' || MISSING_VALUE_PATTERN.test(text);
+}
+
+export function listColumns(table: CsvTable, role: ColumnRole): CsvColumn[] {
+  return table.columns.filter((column) => column.role === role);
+}
+
+export function appendRow(table: CsvTable, row: CsvRow): void {
+  table.rows.push(row);
+  for (const column of table.columns) {
+    if (column.sampleCells.length < SAMPLE_CELL_COUNT) {
+      const text = getCell(row, column);
+      if (!isMissingValue(text)) {
+        column.sampleCells.push(text);
+      }
+    }
+  }
+}

@@ -1,0 +1,70 @@
+import { formatCount } from '../../../utils/formatCount';
+import { type Steps, visitInSteps } from '../../../utils/steps';
+import { removeFormulaGuard } from '../../export/readingsCsv';
+import { AmbiguityError } from '../csvErrors';
+import type { CsvChoice, CsvOptions } from '../csvTypes';
+import {
+  type CsvColumn,
+  type CsvRow,
+  type CsvTable,
+  getCell,
+  listColumns,
+} from './csvTable';
+
+/** Returns the rows of one project, and asks which if the file holds several. */
+export function* selectProjectRows(
+  table: CsvTable,
+  dateColumn: CsvColumn | undefined,
+  { projectKey, temperatureColumnIndexes }: CsvOptions,
+): Steps<CsvRow[]> {
+  const nameColumn = listColumns(table, 'projectName').find(
+    ({ index }) => !temperatureColumnIndexes?.includes(index),
+  );
+  // Two projects in an export can have the same name.
+  const [idColumn] = listColumns(table, 'projectId');
+  const keyColumn = idColumn ?? nameColumn;
+  if (!keyColumn || projectKey === null) {
+    return table.rows;
+  }
+
+  const rowsByKey = new Map<string, [CsvRow, ...CsvRow[]]>();
+  yield* visitInSteps(table.rows, (row) => {
+    const key = getCell(row, keyColumn).toLowerCase();
+    const rows = rowsByKey.get(key);
+    if (rows) {
+      rows.push(row);
+    } else {
+      rowsByKey.set(key, [row]);
+    }
+  });
+  const namedProjectCount = rowsByKey.size - Number(rowsByKey.has(''));
+  if (namedProjectCount <= 1) {
+    return table.rows;
+  }
+  const selectedRows = projectKey !== undefined && rowsByKey.get(projectKey);
+  if (selectedRows) {
+    return selectedRows;
+  }
+
+  const choices = Array.from(rowsByKey, ([key, rows]): CsvChoice => ({
+    label:
+      removeFormulaGuard(getCell(rows[0], nameColumn ?? idColumn)) || 'No name',
+    detail: `${formatCount(rows.length, 'row')} from ${getCell(rows[0], dateColumn).replace(/T\d.*/, '')}`,
+    options: { projectKey: key },
+  }));
+  throw new AmbiguityError({
+    topic: 'Batch in the file',
+    title: 'Which batch do you want?',
+    explanation: 'This file has readings from more than one.',
+    choices: idColumn
+      ? choices
+      : [
+          ...choices,
+          {
+            label: 'All of them',
+            detail: formatCount(table.rows.length, 'row'),
+            options: { projectKey: null },
+          },
+        ],
+  });
+}

@@ -1,0 +1,106 @@
+import { mean } from 'd3-array';
+import type { Timestamp } from '../../../types/compost';
+import { memoizeByText } from '../../../utils/memoizeByText';
+import { PROBE_SEPARATOR } from '../../export/readingsCsv';
+import { RowError } from '../csvErrors';
+import type { CsvOptions, ImportedReading } from '../csvTypes';
+import { findStatedUnit } from '../table/columnRoles';
+import {
+  type CsvColumn,
+  type CsvRow,
+  type CsvTable,
+  getCell,
+} from '../table/csvTable';
+import { parseMoisture, parseNote, parseTemperature } from './parseValues';
+import type { ValueColumns } from './selectValueColumns';
+
+/** An unquoted "61,5" in a comma-separated file shifts the cells after it. */
+function checkCellCount(
+  { cells }: CsvRow,
+  table: CsvTable,
+  { temperatures }: ValueColumns,
+): void {
+  if (cells.length <= table.columns.length) {
+    return;
+  }
+  const hasExtraValue = cells
+    .slice(table.columns.length)
+    .some((cell) => cell.trim() !== '');
+  const hasSplitDecimal =
+    table.delimiter === ',' &&
+    temperatures.some(({ index }) =>
+      /^\d+,\d$/.test(cells.slice(index, index + 2).join()),
+    );
+  if (hasExtraValue || hasSplitDecimal) {
+    throw new RowError(
+      'It has more cells than there are headings. A number or note with a comma in it needs quotation marks.',
+    );
+  }
+}
+
+function parseProbePoints(cell: string): number[] {
+  return cell === ''
+    ? []
+    : cell
+        .split(PROBE_SEPARATOR)
+        .flatMap((text) => parseTemperature(text, 'C') ?? []);
+}
+
+/** The returned function throws a `RowError` unless the row has valid values. */
+export function createValueReader(
+  table: CsvTable,
+  columns: ValueColumns,
+  { temperatureUnit, isMoistureFraction = false }: CsvOptions,
+): (row: CsvRow, takenAt: Timestamp) => ImportedReading {
+  const getRowUnit = memoizeByText((cell) => findStatedUnit(`(${cell})`));
+  const getMoisture = memoizeByText((cell) =>
+    parseMoisture(cell, isMoistureFraction),
+  );
+
+  function createTemperatureReader(
+    column: CsvColumn,
+  ): (row: CsvRow) => number | undefined {
+    const unit =
+      findStatedUnit(column.name) ??
+      findStatedUnit(table.preamble) ??
+      temperatureUnit;
+    const getTemperature = memoizeByText((cell) =>
+      parseTemperature(cell, unit),
+    );
+    return (row) => {
+      const cell = getCell(row, column);
+      const rowUnit = columns.unit && getRowUnit(getCell(row, columns.unit));
+      return rowUnit ? parseTemperature(cell, rowUnit) : getTemperature(cell);
+    };
+  }
+  const temperatureReaders = columns.temperatures.map(createTemperatureReader);
+
+  return (row, takenAt) => {
+    checkCellCount(row, table, columns);
+    const tempsC = temperatureReaders
+      .map((readTemperature) => readTemperature(row))
+      .filter((tempC) => tempC !== undefined);
+    const probeTempsC =
+      tempsC.length > 1
+        ? tempsC
+        : parseProbePoints(getCell(row, columns.probePoints));
+    const moisture = getMoisture(getCell(row, columns.moisture));
+    const squeezeTest = getMoisture(getCell(row, columns.squeezeLevel));
+    const note = parseNote(columns.notes.map((column) => getCell(row, column)));
+
+    const reading: ImportedReading = { takenAt, ...squeezeTest, ...moisture };
+    if (probeTempsC.length > 1) {
+      reading.tempC = mean(probeTempsC);
+      reading.probeTempsC = probeTempsC;
+    } else if (tempsC.length === 1) {
+      reading.tempC = tempsC[0];
+    }
+    if (note !== undefined) {
+      reading.note = note;
+    }
+    if ((reading.tempC ?? reading.moisturePct ?? note) === undefined) {
+      throw new RowError('It has no temperature, moisture or note.');
+    }
+    return reading;
+  };
+}
