@@ -5,6 +5,8 @@ export default {
   appendFile: jest.fn(),
   copyFile: jest.fn(),
   exists: jest.fn(),
+  moveFile: jest.fn(),
   readDir: jest.fn(),
+  stat: jest.fn(),
   unlink: jest.fn(),
 };

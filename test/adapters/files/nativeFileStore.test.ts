@@ -45,3 +45,21 @@ it('rejects when the disk is full', async () => {
     'ENOSPC',
   );
 });
+
+it('reads text from the file’s URI', async () => {
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation(async (uri) => ({
+      text: async () => `text of ${uri}`,
+    }));
+  expect(await nativeFileStore.readText('/data/a.csv')).toBe(
+    'text of file:///data/a.csv',
+  );
+});
+
+it('rejects if the platform cannot decode the text', async () => {
+  jest.spyOn(globalThis, 'fetch').mockResolvedValue({ text: async () => null });
+  await expect(nativeFileStore.readText('/data/a.csv')).rejects.toThrow(
+    'not valid UTF-8',
+  );
+});
