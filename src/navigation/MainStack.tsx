@@ -4,6 +4,7 @@ import { DialogHost } from '../components/overlays/DialogHost';
 import { accountRoutes } from './routes/accountRoutes';
 import { fileRoutes } from './routes/fileRoutes';
 import { harvestRoutes } from './routes/harvestRoutes';
+import { importRoutes } from './routes/importRoutes';
 import { processRecordRoutes } from './routes/processRecordRoutes';
 import { projectRoutes } from './routes/projectRoutes';
 import { recipeRoutes } from './routes/recipeRoutes';
@@ -26,6 +27,7 @@ export const MainStack = createNativeStackNavigator({
     ...harvestRoutes,
     ...recipeRoutes,
     ...fileRoutes,
+    ...importRoutes,
     ...accountRoutes,
     ...reminderRoutes,
     ...taskRoutes,

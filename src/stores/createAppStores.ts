@@ -2,6 +2,10 @@ import type { AppServices } from '../services/AppServices';
 import { type CoreStores, createCoreStores } from './createCoreStores';
 import { createFileStores, type FileStores } from './files/createFileStores';
 import {
+  createImportStores,
+  type ImportStores,
+} from './import/createImportStores';
+import {
   createPhaseStores,
   type PhaseStores,
 } from './phases/createPhaseStores';
@@ -22,6 +26,7 @@ import {
 
 export type AppStores = CoreStores &
   FileStores &
+  ImportStores &
   RecipeStores &
   PhaseStores &
   ReminderStores &
@@ -37,6 +42,7 @@ export function createAppStores(services: AppServices): AppStores {
   return {
     ...core,
     ...files,
+    ...createImportStores(core, files.temporaryFiles),
     ...createRecipeStores(core),
     ...createPhaseStores(core),
     ...createReminderStores(core),

@@ -1,0 +1,5 @@
+import { ImportReadingsScreen } from '../../screens/ImportReadings/ImportReadingsScreen';
+
+export const importRoutes = {
+  ImportReadings: { screen: ImportReadingsScreen },
+};

@@ -1,0 +1,105 @@
+import { action, makeObservable, observableRef } from 'mobx';
+import { getLocalDate } from '../../domain/calendar';
+import {
+  getIdPrefix,
+  type ImportReceipt,
+  importReceiptSchema,
+} from '../../domain/import/importReceipt';
+import { getEntryTime, type LogEntry } from '../../domain/log/logEntry';
+import type { Project } from '../../domain/project/project';
+import { DeviceValue } from '../../storage/DeviceValue';
+import {
+  buildDeletion,
+  buildUpsert,
+  type RecordEdit,
+} from '../../storage/RecordWriter';
+import type { CoreStores } from '../createCoreStores';
+
+/** Returns no edit if the start was changed since, or the log still needs it. */
+function buildStartReversal(
+  project: Project,
+  { startChange }: ImportReceipt,
+  firstRemainingEntry: LogEntry | undefined,
+): RecordEdit[] {
+  if (startChange?.date !== project.startedAt) {
+    return [];
+  }
+  const { previousDate } = startChange;
+  const eventTimes = [
+    firstRemainingEntry && getEntryTime(firstRemainingEntry),
+    project.phaseChangedAt,
+  ];
+  const hasEarlierEvent = eventTimes.some(
+    (time) => time !== undefined && getLocalDate(time) < previousDate,
+  );
+  return hasEarlierEvent
+    ? []
+    : [buildUpsert(project, { startedAt: previousDate })];
+}
+
+/** Remembers the imports made on this device, so that each can be undone. */
+export class ImportHistoryStore {
+  /** Newest first. Includes imports that failed or were undone. */
+  receipts: ImportReceipt[] = [];
+  private readonly storedReceipts: DeviceValue<ImportReceipt[]>;
+
+  constructor(private readonly core: CoreStores) {
+    const { database } = core;
+    this.storedReceipts = new DeviceValue(
+      database.storage,
+      'importReceipts',
+      importReceiptSchema.array(),
+    );
+    makeObservable<this, 'setReceipts'>(this, {
+      receipts: observableRef,
+      setReceipts: action,
+    });
+    database.repository.subscribeToChanges(({ origin }) => {
+      if (origin === 'erase') {
+        this.setReceipts([]);
+        // After a failure, the next import drops the receipts of erased projects.
+        this.storedReceipts.removeValue().catch(() => undefined);
+      }
+    });
+  }
+
+  async loadReceipts(): Promise<void> {
+    this.setReceipts((await this.storedReceipts.readValue()) ?? []);
+  }
+
+  /** Call before the readings are stored, so that no import lacks a receipt. */
+  async addReceipt(receipt: ImportReceipt): Promise<void> {
+    await this.loadReceipts();
+    const receipts = [receipt, ...this.receipts].filter(({ projectId }) =>
+      this.core.catalog.findEntity('project', projectId),
+    );
+    await this.storedReceipts.writeValue(receipts);
+    this.setReceipts(receipts);
+  }
+
+  /** Atomic. Also deletes the photos that were attached to the readings. */
+  async undoImport(receipt: ImportReceipt): Promise<void> {
+    const { database, projects, writer } = this.core;
+    const project = projects.getUnfinishedProject(receipt.projectId);
+    const entries = await database.repository.loadLog(project.id);
+    const deletedIds = new Set(
+      entries.flatMap((entry) =>
+        entry.kind === 'reading' && getIdPrefix(entry.id) === receipt.idPrefix
+          ? [entry.id, entry.photoId]
+          : [],
+      ),
+    );
+    await writer.saveEdits([
+      ...entries.filter(({ id }) => deletedIds.has(id)).map(buildDeletion),
+      ...buildStartReversal(
+        project,
+        receipt,
+        entries.find(({ id }) => !deletedIds.has(id)),
+      ),
+    ]);
+  }
+
+  private setReceipts(receipts: ImportReceipt[]): void {
+    this.receipts = receipts;
+  }
+}

@@ -1,0 +1,152 @@
+import { reaction, when } from 'mobx';
+import { FAKE_START_TIME } from '../../../dev/fakes/createFakeServices';
+import { buildLoggerCsv } from '../../../dev/samples/buildLoggerCsv';
+import { listUndoableImports } from '../../../src/domain/import/importReceipt';
+import { planImport } from '../../../src/domain/import/planImport';
+import { parseLocalTime, setPickedCsv } from '../../helpers/csvImport';
+import { restartApp } from '../../helpers/files';
+import { insertProject, openStores, TODAY } from '../../helpers/openStores';
+import { loadLog } from '../../helpers/storedProject';
+
+const CSV_TEXT = 'Date,Temp °C\n2027-05-01,55\n2027-05-02,61';
+/** More pages than one storage call can write. */
+const MULTI_WRITE_ROW_COUNT = 41_000;
+
+async function openProject(csvText = CSV_TEXT) {
+  const app = await openStores();
+  setPickedCsv(app.services, csvText);
+  return { ...app, projectId: await insertProject(app.stores) };
+}
+
+async function importFile({ stores, projectId }) {
+  await stores.csvImport.selectFile(projectId);
+  const { source, preview } = stores.csvImport.state;
+  const { startedAt } = stores.projects.getProject(projectId);
+  await stores.csvImport.saveImport(
+    source,
+    planImport(preview.candidates, startedAt, {
+      movesStart: true,
+      keepsHourlyExtremes: false,
+    }),
+  );
+}
+
+function undoLatestImport({ importHistory }) {
+  return importHistory.undoImport(importHistory.receipts[0]);
+}
+
+it('stores all of an import or none of it, whichever write fails', async () => {
+  const outcomes = [];
+  while (outcomes.at(-1)?.status !== 'fulfilled') {
+    const app = await openProject(
+      buildLoggerCsv(MULTI_WRITE_ROW_COUNT, FAKE_START_TIME),
+    );
+    app.services.storage.remainingWriteCount = outcomes.length;
+    const [{ status }] = await Promise.allSettled([importFile(app)]);
+    const { stores } = await restartApp(app.services);
+    await stores.importHistory.loadReceipts();
+    const entries = await loadLog(stores, app.projectId);
+    outcomes.push({
+      status,
+      readingCount: entries.length,
+      startedAt: stores.projects.getProject(app.projectId).startedAt,
+      undoableCount: listUndoableImports(stores.importHistory.receipts, entries)
+        .length,
+    });
+  }
+  const failure = {
+    status: 'rejected',
+    readingCount: 0,
+    startedAt: TODAY,
+    undoableCount: 0,
+  };
+  expect(outcomes).toEqual([
+    ...Array(4).fill(failure),
+    {
+      status: 'fulfilled',
+      readingCount: MULTI_WRITE_ROW_COUNT,
+      startedAt: '2027-04-16',
+      undoableCount: 1,
+    },
+  ]);
+});
+
+it('adds only the new rows of a longer file, even if they equal earlier rows', async () => {
+  const app = await openProject();
+  await importFile(app);
+  setPickedCsv(app.services, `${CSV_TEXT}\n2027-05-02,61`);
+  await importFile(app);
+  const entries = await loadLog(app.stores, app.projectId);
+  expect(entries.map(({ tempC }) => tempC)).toEqual([55, 61, 61]);
+});
+
+it('leaves no copy of the file', async () => {
+  const app = await openProject();
+  await importFile(app);
+  expect(app.services.fileStore.listFilePaths()).toEqual([]);
+});
+
+it('removes the receipts with all data', async () => {
+  const app = await openProject();
+  await importFile(app);
+  await app.stores.database.repository.eraseAllRecords();
+  await app.stores.importHistory.loadReceipts();
+  expect(app.stores.importHistory.receipts).toEqual([]);
+});
+
+describe('undo', () => {
+  it('moves the start back', async () => {
+    const app = await openProject();
+    await importFile(app);
+    await undoLatestImport(app.stores);
+    expect(app.stores.projects.getProject(app.projectId).startedAt).toBe(TODAY);
+  });
+
+  it('keeps another reading, and the earlier start that it needs', async () => {
+    const { stores, projectId } = await openProject();
+    await importFile({ stores, projectId });
+    await stores.logs.addReading(projectId, {
+      takenAt: parseLocalTime('2027-05-03'),
+      tempC: 63,
+    });
+    await undoLatestImport(stores);
+    expect(await loadLog(stores, projectId)).toMatchObject([{ tempC: 63 }]);
+    expect(stores.projects.getProject(projectId).startedAt).toBe('2027-05-01');
+  });
+});
+
+describe('on a slow device', () => {
+  async function openSlowProject() {
+    const app = await openProject(buildLoggerCsv(3000, FAKE_START_TIME));
+    let now = FAKE_START_TIME;
+    app.services.clock.getCurrentTime = () => (now += 50);
+    return app;
+  }
+
+  it('reports increasing progress', async () => {
+    const { stores, projectId } = await openSlowProject();
+    const fractions = [];
+    reaction(
+      () => stores.csvImport.state.fraction,
+      (fraction = 1) => fractions.push(fraction),
+    );
+    await stores.csvImport.selectFile(projectId);
+    expect(fractions.length).toBeGreaterThan(10);
+    expect(fractions).toEqual(
+      fractions.toSorted((first, second) => first - second),
+    );
+  });
+
+  it('stops reading when the file is discarded', async () => {
+    const {
+      stores: { csvImport },
+      projectId,
+    } = await openSlowProject();
+    when(
+      () => csvImport.state.status === 'reading',
+      () => csvImport.discardFile(),
+    );
+    await csvImport.selectFile(projectId);
+    expect(csvImport.state).toEqual({ status: 'idle' });
+  });
+});
