@@ -35,7 +35,13 @@ export const GARDEN_SAMPLE: SampleProject[] = [
     coolingDays: 5,
     lastTurnDay: 6,
   },
-  { ...BOKASHI, name: 'Kitchen bucket', ageDays: 5, readingCount: 2 },
+  {
+    ...BOKASHI,
+    name: 'Kitchen bucket',
+    ageDays: 5,
+    readingCount: 2,
+    careEventDays: { drained: [2] },
+  },
   {
     name: 'Shed worms',
     method: 'vermi',
@@ -45,6 +51,10 @@ export const GARDEN_SAMPLE: SampleProject[] = [
     peakDay: 90,
     coolingDays: 60,
     moisturePct: 74,
+    careEventDays: {
+      added: [7, 16, 24, 33, 41, 50, 58, 66, 73, 80],
+      watered: [30, 62],
+    },
   },
   {
     name: 'Orchard bioreactor',

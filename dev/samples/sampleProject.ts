@@ -11,6 +11,7 @@ import {
   buildUpsert,
   type RecordEdit,
 } from '../../src/storage/RecordWriter';
+import { CARE_TYPES, type CareType } from '../../src/types/care';
 import type { Method, Timestamp } from '../../src/types/compost';
 
 const AMBIENT_C = 18;
@@ -29,6 +30,7 @@ export interface SampleProject {
   volumeL?: number;
   /** The day after which the pile was no longer turned. */
   lastTurnDay?: number;
+  careEventDays?: Partial<Record<CareType, number[]>>;
   phaseChangeDay?: number;
   harvest?: { day: number; yieldKg: number; rating: number };
 }
@@ -109,6 +111,18 @@ export function buildSampleEdits(
         projectId,
       ),
     );
+  }
+
+  for (const careType of CARE_TYPES) {
+    for (const day of sample.careEventDays?.[careType] ?? []) {
+      edits.push(
+        buildInsert(
+          'careEvent',
+          { careType, performedAt: getTime(day) + 15 * MINUTE_MS },
+          projectId,
+        ),
+      );
+    }
   }
 
   if (phaseChangeDay !== undefined) {

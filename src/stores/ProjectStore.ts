@@ -5,12 +5,14 @@ import {
   compareByUrgency,
 } from '../domain/assessment/assessProject';
 import { UserFacingError } from '../domain/errors';
-import { composeProject, type Project } from '../domain/project/project';
-import type {
-  Entity,
-  LogKind,
-  RecordBody,
-} from '../domain/records/recordKinds';
+import {
+  composeProject,
+  type Project,
+  type ProjectInput,
+  type ProjectSchedule,
+} from '../domain/project/project';
+import { projectBodySchema } from '../domain/records/projectSchemas';
+import type { Entity, LogKind } from '../domain/records/recordKinds';
 import {
   buildDeletion,
   buildInsert,
@@ -26,6 +28,42 @@ import type { TimeStore } from './TimeStore';
 export type AnnotatedRecord = Entity<
   'project' | 'harvest' | Exclude<LogKind, 'photo'>
 >;
+
+const PROJECT_FIELDS_SCHEMA = projectBodySchema.partial();
+
+/** Returns an edit for each record whose value differs between the two. */
+function buildScheduleEdits(
+  current: ProjectSchedule & { id: string },
+  { isFilling = false, turnIntervalDays, readingIntervalDays }: ProjectSchedule,
+): RecordEdit[] {
+  const target = { id: current.id, projectId: current.id };
+  const edits: RecordEdit[] = [];
+  if (isFilling !== current.isFilling) {
+    edits.push(
+      buildUpsert(
+        { kind: 'filling', ...target },
+        { isFilling, filledAt: undefined },
+      ),
+    );
+  }
+  if (turnIntervalDays !== current.turnIntervalDays) {
+    edits.push(
+      buildUpsert(
+        { kind: 'turnInterval', ...target },
+        { days: turnIntervalDays },
+      ),
+    );
+  }
+  if (readingIntervalDays !== current.readingIntervalDays) {
+    edits.push(
+      buildUpsert(
+        { kind: 'readingInterval', ...target },
+        { days: readingIntervalDays },
+      ),
+    );
+  }
+  return edits;
+}
 
 export class ProjectStore {
   /** One computed value per project, so that a save reassesses only that one. */
@@ -86,15 +124,22 @@ export class ProjectStore {
   }
 
   /** Returns the new project's id. */
-  async createProject(body: RecordBody<'project'>): Promise<string> {
+  async createProject(input: ProjectInput): Promise<string> {
+    const { isFilling, turnIntervalDays, readingIntervalDays, ...body } = input;
     const edit = buildInsert('project', body);
-    await this.writer.saveEdits([edit]);
+    await this.writer.saveEdits([
+      edit,
+      ...buildScheduleEdits(
+        { id: edit.id, isFilling: false },
+        { isFilling, turnIntervalDays, readingIntervalDays },
+      ),
+    ]);
     return edit.id;
   }
 
   async updateProject(
     projectId: string,
-    fields: Partial<RecordBody<'project'>>,
+    fields: Partial<ProjectInput>,
   ): Promise<void> {
     const project = this.getUnfinishedProject(projectId);
     const changesMethod =
@@ -104,7 +149,14 @@ export class ProjectStore {
         'The method can only change while a batch is active.',
       );
     }
-    await this.writer.saveEdits([buildUpsert(project, fields)]);
+    // Parsing drops the fields that belong to other records.
+    const bodyFields = PROJECT_FIELDS_SCHEMA.parse(fields);
+    await this.writer.saveEdits([
+      ...(Object.keys(bodyFields).length > 0
+        ? [buildUpsert(project, bodyFields)]
+        : []),
+      ...buildScheduleEdits(project, { ...project, ...fields }),
+    ]);
   }
 
   /** Unlike other fields, notes can change after the project is finished. */

@@ -29,7 +29,10 @@ describe('a new project', () => {
   it.each([
     ['Name', '', 'Enter a name.'],
     ['Name', 'x'.repeat(61), 'Keep the name to 60 characters or fewer.'],
-    ['Volume', '0', /^Enter a volume above 0/],
+    ['Volume', '0', 'Enter a volume from 0.1 to 10,000,000 L.'],
+    ['Volume', '1,000,000', 'Leave out the thousands separators.'],
+    ['Turn every', '0', 'Enter a whole number of days from 1 to 90.'],
+    ['Check every', '1.5', 'Enter a whole number of days from 1 to 90.'],
     ['Volume', '1,200', /could mean two numbers/],
   ])('shows an inline error for the %s "%s"', async (label, text, expected) => {
     await renderNewProjectForm();

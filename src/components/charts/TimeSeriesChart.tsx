@@ -38,6 +38,7 @@ interface TimeSeriesChartProps {
   /** Memoize it: a new array recomputes the geometry. */
   series: readonly ChartSeries[];
   format: DisplayFormat;
+  /** Excludes the marker rows, which add to it. */
   height: number;
   targetRange?: ValueRange;
   /** Each element is drawn as one row below the curves. */
@@ -50,7 +51,7 @@ export function TimeSeriesChart({
   quantity,
   series,
   format,
-  height,
+  height: baseHeight,
   targetRange,
   markers = [],
   lastDay = 0,
@@ -63,7 +64,8 @@ export function TimeSeriesChart({
     (isTemperature ? formatTemperature : formatPercentage)(value, format);
 
   const markerRows = markers.filter((row) => row.days.length > 0);
-  const bottom = height - MARGIN.bottom - markerRows.length * MARKER_ROW_HEIGHT;
+  const height = baseHeight + markerRows.length * MARKER_ROW_HEIGHT;
+  const bottom = baseHeight - MARGIN.bottom;
   const minDayCount = Math.max(
     MIN_DAY_COUNT,
     lastDay,

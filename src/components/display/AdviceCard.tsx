@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { spacingScale } from '../../theme/metrics';
 import type { ColorToken } from '../../theme/palettes';
 import type { IconName } from '../../types/icon';
@@ -12,6 +13,8 @@ interface AdviceCardProps {
   color?: ColorToken;
   title: string;
   body: string;
+  /** A short action beside the text. It moves below on a narrow screen. */
+  trailing?: ReactNode;
   /** Actions or a footnote, shown below the text. */
   children?: ReactNode;
 }
@@ -21,8 +24,10 @@ export function AdviceCard({
   color,
   title,
   body,
+  trailing,
   children,
 }: AdviceCardProps): ReactElement {
+  const isCompactWidth = useIsCompactWidth();
   return (
     <Card>
       <View style={styles.row}>
@@ -33,7 +38,9 @@ export function AdviceCard({
             {body}
           </Typography>
         </View>
+        {trailing && !isCompactWidth ? <View>{trailing}</View> : null}
       </View>
+      {isCompactWidth && trailing}
       {children}
     </Card>
   );

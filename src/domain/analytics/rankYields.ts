@@ -1,5 +1,6 @@
 import type { ProjectState } from '../assessment/projectState';
 import { YIELD_UNITS, type YieldUnit } from '../harvest/formatYield';
+import { sumProjectYield } from '../harvest/projectYields';
 import type { Project } from '../project/project';
 
 const MAX_RANKING_LENGTH = 5;
@@ -22,10 +23,11 @@ function listBestProjects(
   yieldUnit: YieldUnit,
 ): RankedProject[] {
   return states
-    .flatMap(({ project, dayCount }) => {
+    .flatMap(({ project, summary, dayCount }) => {
       const { harvest, volumeL } = project;
-      return harvest?.yieldUnit === yieldUnit && volumeL !== undefined
-        ? { project, dayCount, yieldPerLitre: harvest.yieldAmount / volumeL }
+      const yieldAmount = sumProjectYield({ project, summary }, yieldUnit);
+      return harvest && yieldAmount > 0 && volumeL !== undefined
+        ? { project, dayCount, yieldPerLitre: yieldAmount / volumeL }
         : [];
     })
     .sort((first, second) => second.yieldPerLitre - first.yieldPerLitre)

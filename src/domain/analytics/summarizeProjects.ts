@@ -1,7 +1,8 @@
-import { mean, rollup, sum } from 'd3-array';
+import { mean, rollup } from 'd3-array';
 import { type Method, METHODS } from '../../types/compost';
 import type { ProjectState } from '../assessment/projectState';
-import { type Yield, YIELD_UNITS } from '../harvest/formatYield';
+import type { Yield } from '../harvest/formatYield';
+import { listTotalYields } from '../harvest/projectYields';
 
 export interface MethodCount {
   method: Method;
@@ -14,7 +15,7 @@ export interface ProjectStatistics {
   averageDaysToFinish?: number;
   /** Over projects with a temperature. Undefined if there is none. */
   averagePeakC?: number;
-  /** One total per unit in use, because mass and volume cannot be added. */
+  /** One per unit in use. Includes the partial harvests of active projects. */
   totalYields: Yield[];
 }
 
@@ -39,18 +40,10 @@ export function summarizeProjects(
   states: readonly ProjectState[],
 ): ProjectStatistics {
   const finished = states.filter(({ project }) => project.phase === 'finished');
-  const harvests = finished.flatMap(({ project }) => project.harvest ?? []);
-  const totalYields = YIELD_UNITS.map((yieldUnit) => ({
-    yieldUnit,
-    yieldAmount: sum(
-      harvests.filter((harvest) => harvest.yieldUnit === yieldUnit),
-      (harvest) => harvest.yieldAmount,
-    ),
-  }));
   return {
     projectCount: states.length,
     averageDaysToFinish: mean(finished, ({ dayCount }) => dayCount),
     averagePeakC: mean(states, ({ summary }) => summary.peakTemperature?.value),
-    totalYields: totalYields.filter(({ yieldAmount }) => yieldAmount > 0),
+    totalYields: listTotalYields(states),
   };
 }

@@ -9,7 +9,11 @@ import type {
   ValueRange,
 } from '../../types/compost';
 import { countDaysBetween, getLocalDate } from '../calendar';
-import { listOpenSymptoms, type Symptom } from '../care/symptoms';
+import {
+  isSymptomOpen,
+  listOpenSymptoms,
+  type Symptom,
+} from '../care/symptoms';
 import type { LogSummary } from '../log/logSummary';
 import type { Project } from '../project/project';
 import { getReadingIntervalDays } from '../project/projectSchedule';
@@ -140,7 +144,7 @@ export function evaluateConditions(
     isFireRisk:
       (temperature !== undefined &&
         isAtLeast(temperature.value, FIRE_RISK_C)) ||
-      openSymptoms.some(({ symptomId }) => symptomId === 'smoke'),
+      isSymptomOpen(openSymptoms, 'smoke'),
     isReheating:
       project.phase === 'curing' && summary.reheatStartedAt !== undefined,
     isStale:

@@ -3,8 +3,9 @@ import {
   type GuidanceId,
   type GuidanceText,
 } from '../../data/guidanceText';
-import type { SymptomId } from '../../types/care';
+import type { CareType, SymptomId } from '../../types/care';
 import type { Status } from '../../types/compost';
+import { getLocalDate } from '../calendar';
 import { getNextDrainDate } from '../care/careEvents';
 import { REHEAT_THRESHOLD_C } from '../log/logSummary';
 import { isAbove } from '../ranges';
@@ -33,6 +34,18 @@ export interface Guidance {
 
 export function getGuidanceText({ id }: Pick<Guidance, 'id'>): GuidanceText {
   return GUIDANCE_TEXT[id];
+}
+
+/** Returns the care event that `guidance` advises, unless it was logged today. */
+export function getSuggestedCareType(
+  guidance: Guidance,
+  { summary, today }: ProjectState,
+): CareType | undefined {
+  const { careType } = getGuidanceText(guidance);
+  const performedAt = careType && summary.lastCareAt[careType];
+  const isDone =
+    performedAt !== undefined && getLocalDate(performedAt) >= today;
+  return isDone ? undefined : careType;
 }
 
 function checkReheat({ conditions, summary }: ProjectState): Guidance[] {

@@ -35,3 +35,10 @@ export function listOpenSymptoms(
     summary.openSymptoms.map(({ symptomId }) => symptomId),
   ).filter(({ severity }) => severity !== 'ok');
 }
+
+export function isSymptomOpen(
+  openSymptoms: readonly Symptom[],
+  symptomId: SymptomId,
+): boolean {
+  return openSymptoms.some((symptom) => symptom.symptomId === symptomId);
+}

@@ -45,6 +45,7 @@ export interface NumberField {
 
 const DECIMAL_PATTERN = /^[-+]?(\d+[.,]?\d*|[.,]\d+)$/;
 const THOUSANDS_PATTERN = /^[-+]?[1-9]\d{0,2}[.,]\d{3}$/;
+const GROUPED_PATTERN = /^[-+]?[1-9]\d{0,2}([.,\s]\d{3})+([.,]\d+)?$/;
 
 /** Formats `value` as editable text, without grouping separators. */
 export function formatFieldNumber(
@@ -99,7 +100,9 @@ export function createNumberField({
 
     if (!DECIMAL_PATTERN.test(text)) {
       context.addIssue(
-        `Enter a number, such as 12 or ${formatFieldNumber(12.5, format, 1)}.`,
+        GROUPED_PATTERN.test(text)
+          ? 'Leave out the thousands separators.'
+          : `Enter a number, such as 12 or ${formatFieldNumber(12.5, format, 1)}.`,
       );
     } else if (isAmbiguous) {
       context.addIssue(

@@ -1,10 +1,13 @@
-import type { Method, Phase } from '../../types/compost';
+import type { Method, Phase, Timestamp } from '../../types/compost';
+import { formatCount } from '../../utils/formatCount';
 import { listPhaseSteps } from '../assessment/phaseProgress';
 import type { ProjectState } from '../assessment/projectState';
 import { getDayIndex, getLocalDate } from '../calendar';
 import type { DisplayFormat } from '../format/displayFormat';
 import { formatCalendarDate } from '../format/formatDates';
 import type { Harvest } from '../project/project';
+import { formatYield } from './formatYield';
+import { listTotalYields } from './projectYields';
 
 const PRODUCT_NAMES: Record<Method, string> = {
   hot: 'Hot compost',
@@ -16,7 +19,7 @@ const PRODUCT_NAMES: Record<Method, string> = {
 };
 
 export interface PhaseDuration {
-  phase: Phase;
+  phase: Phase | 'filling';
   label: string;
   dayCount: number;
 }
@@ -34,24 +37,47 @@ export function describeRun(
   return `${PRODUCT_NAMES[project.method]} · ${dates.join(' to ')}`;
 }
 
+/** Returns "12 kg and 4 L from 3 harvests", or undefined if there was only one. */
+export function describePartialHarvests(
+  state: ProjectState,
+  format: DisplayFormat,
+): string | undefined {
+  const { partialHarvestCount } = state.summary;
+  if (partialHarvestCount === 0) {
+    return undefined;
+  }
+  const totals = listTotalYields([state]).map((total) =>
+    formatYield(total, format),
+  );
+  return `${totals.join(' and ')} from ${formatCount(partialHarvestCount + 1, 'harvest')}`;
+}
+
 /** Splits a project's days by phase, omitting phases shorter than a day. */
 export function listPhaseDurations({
   project,
   dayCount,
 }: ProjectState): PhaseDuration[] {
-  const activeDayCount =
-    project.phaseChangedAt === undefined
-      ? dayCount
-      : Math.min(
-          dayCount,
-          getDayIndex(project.startedAt, project.phaseChangedAt),
-        );
-  return listPhaseSteps(project.method)
-    .filter(({ phase }) => phase !== 'finished')
-    .map((step) => ({
-      ...step,
-      dayCount:
-        step.phase === 'active' ? activeDayCount : dayCount - activeDayCount,
-    }))
-    .filter((duration) => duration.dayCount > 0);
+  const countDaysUntil = (time: Timestamp): number =>
+    Math.min(dayCount, getDayIndex(project.startedAt, time));
+  const { filledAt, phaseChangedAt } = project;
+  const fullDay = filledAt === undefined ? 0 : countDaysUntil(filledAt);
+  const phaseChangeDay =
+    phaseChangedAt === undefined ? dayCount : countDaysUntil(phaseChangedAt);
+  const durations: PhaseDuration[] = [
+    {
+      phase: 'filling',
+      label: 'Fill',
+      dayCount: Math.min(fullDay, phaseChangeDay),
+    },
+    ...listPhaseSteps(project.method)
+      .filter(({ phase }) => phase !== 'finished')
+      .map((step) => ({
+        ...step,
+        dayCount:
+          step.phase === 'active'
+            ? phaseChangeDay - fullDay
+            : dayCount - phaseChangeDay,
+      })),
+  ];
+  return durations.filter((duration) => duration.dayCount > 0);
 }

@@ -22,11 +22,12 @@ export type Project = Entity<'project'> & {
   readingIntervalDays?: number;
 };
 
-/** What the user chooses for a project. It is stored as several records. */
-export type ProjectInput = RecordBody<'project'> &
-  Partial<
-    Pick<Project, 'isFilling' | 'turnIntervalDays' | 'readingIntervalDays'>
-  >;
+/** The settings that are each stored in a record of their own. */
+export type ProjectSchedule = Partial<
+  Pick<Project, 'isFilling' | 'turnIntervalDays' | 'readingIntervalDays'>
+>;
+
+export type ProjectInput = RecordBody<'project'> & ProjectSchedule;
 
 interface ProjectRecords {
   project: Entity<'project'>;

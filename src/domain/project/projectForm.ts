@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { METHOD_PROFILES } from '../../data/methodProfiles';
 import {
   type LocalDate,
   type Method,
@@ -8,20 +9,26 @@ import {
 import { getLocalDate } from '../calendar';
 import type { DisplayFormat } from '../format/displayFormat';
 import { formatCalendarDate } from '../format/formatDates';
-import { formatVolume } from '../format/formatQuantities';
+import { formatNumber, formatVolume } from '../format/formatQuantities';
 import { VOLUME_UNITS } from '../format/units';
 import {
   createNumberField,
   nameFieldSchema,
   noteFieldSchema,
+  type NumberField,
 } from '../forms/fieldSchemas';
 import type { FormDefinition } from '../forms/formDefinition';
-import { LATITUDE_LIMITS, LONGITUDE_LIMITS, VOLUME_LIMITS_L } from '../limits';
+import {
+  INTERVAL_DAYS_LIMITS,
+  LATITUDE_LIMITS,
+  LONGITUDE_LIMITS,
+  VOLUME_LIMITS_L,
+} from '../limits';
 import {
   type RecipeSnapshot,
   recipeSnapshotSchema,
 } from '../records/recipeSchemas';
-import type { RecordBody } from '../records/recordKinds';
+import type { ProjectInput } from './project';
 
 export const COORDINATE_DECIMAL_COUNT = 2;
 
@@ -34,13 +41,16 @@ export interface ProjectFormValues {
   startedAt: LocalDate;
   recipe: RecipeSnapshot | null;
   volumeL: string;
+  isFilling: boolean;
+  turnIntervalDays: string;
+  readingIntervalDays: string;
   note: string;
 }
 
 interface ProjectFormContext {
   today: LocalDate;
   format: DisplayFormat;
-  /** The project's earliest log entry or phase change. */
+  /** The project's earliest log entry, phase change or `filledAt`. */
   firstEventAt?: Timestamp;
 }
 
@@ -70,10 +80,39 @@ function createStartDateSchema(
   });
 }
 
+function createIntervalField(
+  format: DisplayFormat,
+  storedValue?: number,
+): NumberField {
+  const message = `Enter a whole number of days from ${INTERVAL_DAYS_LIMITS.min} to ${INTERVAL_DAYS_LIMITS.max}.`;
+  const { initialText, schema } = createNumberField({
+    format,
+    limits: INTERVAL_DAYS_LIMITS,
+    describeLimits: () => message,
+    storedValue,
+  });
+  return { initialText, schema: schema.pipe(z.int(message).optional()) };
+}
+
+/** Clears the fields that the form hides for this method and location. */
+function clearHiddenFields(values: ProjectFormValues): ProjectFormValues {
+  const { supportsFilling, turnIntervalDays } = METHOD_PROFILES[values.method];
+  return {
+    ...values,
+    ...(!values.isOutdoor && { lat: '', lon: '' }),
+    ...(!supportsFilling && { isFilling: false }),
+    ...(turnIntervalDays === undefined && { turnIntervalDays: '' }),
+  };
+}
+
+export function isOutdoorByDefault(method: Method): boolean {
+  return method !== 'bokashi';
+}
+
 export function defineProjectForm(
   context: ProjectFormContext,
-  stored: Partial<RecordBody<'project'>> = {},
-): FormDefinition<ProjectFormValues, RecordBody<'project'>> {
+  stored: Partial<ProjectInput> = {},
+): FormDefinition<ProjectFormValues, ProjectInput> {
   const { format, today } = context;
   const latitude = createNumberField({
     format,
@@ -89,14 +128,21 @@ export function defineProjectForm(
     storedValue: stored.lon,
     maxDecimalCount: COORDINATE_DECIMAL_COUNT,
   });
+  const volumeUnit = VOLUME_UNITS[format.unitSystem];
   const volume = createNumberField({
     format,
-    unit: VOLUME_UNITS[format.unitSystem],
+    unit: volumeUnit,
     limits: VOLUME_LIMITS_L,
     describeLimits: () =>
-      `Enter a volume above 0, up to ${formatVolume(VOLUME_LIMITS_L.max, format)}.`,
+      `Enter a volume from ${formatNumber(volumeUnit.convertToDisplay(VOLUME_LIMITS_L.min), format, 2)} to ${formatVolume(VOLUME_LIMITS_L.max, format)}.`,
     storedValue: stored.volumeL,
   });
+  const turnInterval = createIntervalField(format, stored.turnIntervalDays);
+  const readingInterval = createIntervalField(
+    format,
+    stored.readingIntervalDays,
+  );
+  const method = stored.method ?? 'hot';
 
   const fieldsSchema = z
     .object({
@@ -110,6 +156,9 @@ export function defineProjectForm(
         .nullable()
         .transform((recipe) => recipe ?? undefined),
       volumeL: volume.schema,
+      isFilling: z.boolean(),
+      turnIntervalDays: turnInterval.schema,
+      readingIntervalDays: readingInterval.schema,
       note: noteFieldSchema,
     })
     .refine(({ lat, lon }) => lat !== undefined || lon === undefined, {
@@ -122,22 +171,22 @@ export function defineProjectForm(
     });
 
   return {
-    // An indoor project's coordinate fields are hidden, so they are discarded.
     schema: z
       .custom<ProjectFormValues>()
-      .transform((values) =>
-        values.isOutdoor ? values : { ...values, lat: '', lon: '' },
-      )
+      .transform(clearHiddenFields)
       .pipe(fieldsSchema),
     initialValues: {
       name: stored.name ?? '',
-      method: stored.method ?? 'hot',
-      isOutdoor: stored.isOutdoor ?? true,
+      method,
+      isOutdoor: stored.isOutdoor ?? isOutdoorByDefault(method),
       lat: latitude.initialText,
       lon: longitude.initialText,
       startedAt: stored.startedAt ?? today,
       recipe: stored.recipe ?? null,
       volumeL: volume.initialText,
+      isFilling: stored.isFilling ?? false,
+      turnIntervalDays: turnInterval.initialText,
+      readingIntervalDays: readingInterval.initialText,
       note: stored.note ?? '',
     },
   };

@@ -1,13 +1,13 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { ChipGroup } from '../../components/controls/ChipGroup';
+import { ActionButton } from '../../components/controls/ActionButton';
 import { AdviceCard } from '../../components/display/AdviceCard';
-import { DecimalField } from '../../components/forms/DecimalField';
 import { EntryTimeChip } from '../../components/forms/EntryTimeChip';
 import { LabeledField } from '../../components/forms/LabeledField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
+import { YieldFields } from '../../components/forms/YieldFields';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -15,13 +15,9 @@ import { WrappingRow } from '../../components/layout/WrappingRow';
 import { ProjectGate } from '../../components/states/ProjectGate';
 import { METHOD_LABELS } from '../../data/labels';
 import type { Assessment } from '../../domain/assessment/assessProject';
-import {
-  getYieldDisplayUnit,
-  YIELD_UNIT_LABELS,
-  YIELD_UNITS,
-} from '../../domain/harvest/formatYield';
 import { defineHarvestForm } from '../../domain/harvest/harvestForm';
 import { HARVEST_UNDO_HOURS } from '../../domain/harvest/harvestUndo';
+import { canHarvestPartially } from '../../domain/project/project';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
 import { useEntryFormContext } from '../../hooks/useEntryFormContext';
@@ -60,21 +56,22 @@ const HarvestForm = observer(function HarvestForm({
           color={project.method}
           title={project.name}
           body={`Harvesting finishes this batch and closes its log. You can undo it for ${HARVEST_UNDO_HOURS} hours.`}
-        />
-        <DecimalField
-          label="Yield"
-          placeholder="How much did you get?"
-          unit={getYieldDisplayUnit(form.values.yieldUnit, format).symbol}
-          {...form.getFieldProps('yieldAmount')}
-        />
-        <ChipGroup
-          label="Unit"
-          isStretched
-          options={YIELD_UNITS.map((value) => ({
-            value,
-            label: `${YIELD_UNIT_LABELS[value]} (${getYieldDisplayUnit(value, format).symbol})`,
-          }))}
-          {...form.getFieldProps('yieldUnit')}
+        >
+          {canHarvestPartially(project) && (
+            <ActionButton
+              label="Take only some and keep it going"
+              emphasis="tonal"
+              isCompact
+              onPress={() =>
+                navigation.replace('PartialHarvest', { projectId: project.id })
+              }
+            />
+          )}
+        </AdviceCard>
+        <YieldFields
+          amountField={form.getFieldProps('yieldAmount')}
+          unitField={form.getFieldProps('yieldUnit')}
+          format={format}
         />
         <RatingPicker {...form.getFieldProps('rating')} />
         <TextField

@@ -1,20 +1,15 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { DeleteEntryButton } from '../../components/forms/DeleteEntryButton';
-import { EntryTimeChip } from '../../components/forms/EntryTimeChip';
-import { FieldError } from '../../components/forms/FieldError';
-import { SubmitButton } from '../../components/forms/SubmitButton';
+import { EntrySheet } from '../../components/forms/EntrySheet';
 import { TextField } from '../../components/forms/TextField';
-import { SheetLayout } from '../../components/layout/SheetLayout';
 import { ProjectGate } from '../../components/states/ProjectGate';
 import { defineTurnForm } from '../../domain/log/entryForms';
 import type { Turn } from '../../domain/log/logEntry';
 import type { Project } from '../../domain/project/project';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
+import { useEntryForm } from '../../hooks/useEntryForm';
 import { useEntryFormContext } from '../../hooks/useEntryFormContext';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 
 interface TurnEditorProps {
   project: Project;
@@ -25,51 +20,29 @@ const TurnEditor = observer(function TurnEditor({
   project,
   storedTurn,
 }: TurnEditorProps): ReactElement {
-  const { feedback, logs } = useAppStores();
-  const navigation = useAppNavigation();
-  const form = useSchemaForm({
+  const { logs } = useAppStores();
+  const form = useEntryForm({
     definition: defineTurnForm(useEntryFormContext(project), storedTurn),
-    async onSave(turn) {
-      if (!storedTurn) {
-        return logs.addTurn(project.id, turn);
-      }
-      await logs.updateEntry(storedTurn, turn);
-      return undefined;
-    },
-    onSaved(undoAction) {
-      navigation.goBack();
-      feedback.showConfirmation('Turn saved', undoAction);
-    },
+    storedEntry: storedTurn,
+    addEntry: (turn) => logs.addTurn(project.id, turn),
+    confirmationText: 'Turn saved',
   });
-  const timeField = form.getFieldProps('turnedAt');
-
   return (
-    <SheetLayout
+    <EntrySheet
       title={storedTurn ? 'Edit Turn' : 'Log Turn'}
-      subtitle={project.name}
-      headerAction={
-        <EntryTimeChip earliestDate={project.startedAt} {...timeField} />
-      }
-      footer={
-        <SubmitButton form={form}>
-          {storedTurn && (
-            <DeleteEntryButton
-              entry={storedTurn}
-              noun="turn"
-              onDeleted={form.discardForm}
-            />
-          )}
-        </SubmitButton>
-      }
+      noun="turn"
+      project={project}
+      form={form}
+      timeField={form.getFieldProps('turnedAt')}
+      storedEntry={storedTurn}
     >
-      <FieldError error={timeField.error} />
       <TextField
         label="Note"
         placeholder="Optional"
         multiline
         {...form.getFieldProps('note')}
       />
-    </SheetLayout>
+    </EntrySheet>
   );
 });
 

@@ -6,7 +6,8 @@ import { ProjectGate } from '../../components/states/ProjectGate';
 import { UnreadableDataNotice } from '../../components/states/UnreadableDataNotice';
 import { ProjectSyncMark } from '../../components/sync/SyncMark';
 import { PhaseBanner } from './components/banner/PhaseBanner';
-import { GuidanceList } from './components/GuidanceList';
+import { CareActions } from './components/care/CareActions';
+import { GuidanceCard } from './components/GuidanceCard';
 import { LogActions } from './components/LogActions';
 import { LogCharts } from './components/LogCharts';
 import { PhaseActions } from './components/phases/PhaseActions';
@@ -45,10 +46,17 @@ export function ProjectDetailScreen({
             <LogTimeline project={project}>
               <UnreadableDataNotice />
               <PhaseBanner assessment={assessment} />
-              <GuidanceList assessment={assessment} />
+              {assessment.guidance.map((guidance) => (
+                <GuidanceCard
+                  key={guidance.id}
+                  guidance={guidance}
+                  assessment={assessment}
+                />
+              ))}
               <WeatherCard assessment={assessment} />
               <ReminderPrompt project={project} />
               <LogCharts assessment={assessment} />
+              <CareActions project={project} />
               <PhaseActions assessment={assessment} />
               <ProjectFacts project={project} />
             </LogTimeline>

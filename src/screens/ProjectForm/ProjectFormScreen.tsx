@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { min } from 'd3-array';
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { SwitchRow } from '../../components/controls/SwitchRow';
 import { InlineMessage } from '../../components/display/InlineMessage';
 import { DecimalField } from '../../components/forms/DecimalField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
@@ -10,14 +11,21 @@ import { RowsCard } from '../../components/layout/Card';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { METHOD_PROFILES } from '../../data/methodProfiles';
 import { VOLUME_UNITS } from '../../domain/format/units';
 import { describeMethod } from '../../domain/project/describeMethod';
-import { defineProjectForm } from '../../domain/project/projectForm';
+import { canLogTurn, type ProjectInput } from '../../domain/project/project';
+import {
+  defineProjectForm,
+  isOutdoorByDefault,
+} from '../../domain/project/projectForm';
 import type { RecipeSnapshot } from '../../domain/records/recipeSchemas';
-import type { RecordBody } from '../../domain/records/recordKinds';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import type { Method } from '../../types/compost';
+import { pickChangedFields } from '../../utils/pickChangedFields';
+import { IntervalFields } from './components/IntervalFields';
 import { LocationFields } from './components/LocationFields';
 import { MethodPicker } from './components/MethodPicker';
 import { RecipeField } from './components/RecipeField';
@@ -27,7 +35,7 @@ type ProjectFormScreenProps = StaticScreenProps<{
   /** The project to edit. Without it, the form creates one. */
   projectId?: string;
   /** Initial values for a new project. */
-  template?: Partial<RecordBody<'project'>>;
+  template?: Partial<ProjectInput>;
   /** Set by the recipe builder when it returns to this form. */
   createdRecipe?: RecipeSnapshot;
 }>;
@@ -43,8 +51,16 @@ export const ProjectFormScreen = observer(function ProjectFormScreen({
     projectId === undefined ? undefined : projects.findAssessment(projectId);
   // Fixed at mount, so that a sync does not alter what counts as unchanged.
   const [initialProject] = useState(edited?.project ?? template);
+  const [isLocationChosen, setIsLocationChosen] = useState(
+    initialProject?.isOutdoor !== undefined,
+  );
+  const phase = edited?.project.phase ?? 'active';
   const firstEventAt = min(
-    [edited?.summary.firstEntryAt, edited?.project.phaseChangedAt],
+    [
+      edited?.summary.firstEntryAt,
+      edited?.project.phaseChangedAt,
+      edited?.project.filledAt,
+    ],
     (timestamp) => timestamp,
   );
 
@@ -53,11 +69,14 @@ export const ProjectFormScreen = observer(function ProjectFormScreen({
       { today: time.today, format, firstEventAt },
       initialProject,
     ),
-    async onSave(body) {
+    async onSave(input) {
       if (projectId === undefined) {
-        return projects.createProject(body);
+        return projects.createProject(input);
       }
-      await projects.updateProject(projectId, body);
+      await projects.updateProject(
+        projectId,
+        pickChangedFields(input, initialProject ?? {}),
+      );
       return projectId;
     },
     onSaved(savedProjectId) {
@@ -70,6 +89,19 @@ export const ProjectFormScreen = observer(function ProjectFormScreen({
       }
     },
   });
+
+  const { method } = form.values;
+  // A project that is filling is marked full from its detail screen.
+  const hasFillingSwitch =
+    METHOD_PROFILES[method].supportsFilling && !edited?.project.isFilling;
+
+  function selectMethod(selectedMethod: Method): void {
+    const keepsLocation = isLocationChosen || form.values.lat !== '';
+    form.setValues({
+      method: selectedMethod,
+      ...(!keepsLocation && { isOutdoor: isOutdoorByDefault(selectedMethod) }),
+    });
+  }
 
   const linkRecipe = useEffectEvent((recipe: RecipeSnapshot) =>
     form.setValues({ recipe }),
@@ -98,14 +130,25 @@ export const ProjectFormScreen = observer(function ProjectFormScreen({
           {...form.getFieldProps('name')}
         />
         <MethodPicker
-          isLocked={edited !== undefined && edited.project.phase !== 'active'}
-          {...form.getFieldProps('method')}
+          isLocked={phase !== 'active'}
+          value={method}
+          onChange={selectMethod}
         />
-        <InlineMessage
-          status="ok"
-          text={describeMethod(form.values.method, format)}
+        <InlineMessage status="ok" text={describeMethod(method, format)} />
+        {hasFillingSwitch && (
+          <RowsCard>
+            <SwitchRow
+              icon="basket-fill"
+              title="Still filling"
+              detail="Count from the day you mark it full"
+              {...form.getFieldProps('isFilling')}
+            />
+          </RowsCard>
+        )}
+        <LocationFields
+          form={form}
+          onPlacementChange={() => setIsLocationChosen(true)}
         />
-        <LocationFields form={form} />
         <RowsCard>
           <StartDateField {...form.getFieldProps('startedAt')} />
           <RecipeField {...form.getFieldProps('recipe')} />
@@ -115,6 +158,10 @@ export const ProjectFormScreen = observer(function ProjectFormScreen({
           placeholder="Optional"
           unit={VOLUME_UNITS[format.unitSystem].symbol}
           {...form.getFieldProps('volumeL')}
+        />
+        <IntervalFields
+          form={form}
+          hasTurnInterval={canLogTurn({ method, phase })}
         />
         <TextField
           label="Note"

@@ -1,3 +1,4 @@
+import { getLocalDate } from '../../domain/calendar';
 import { UserFacingError } from '../../domain/errors';
 import type { HarvestInput } from '../../domain/harvest/harvestForm';
 import {
@@ -12,11 +13,12 @@ import {
   type RecordEdit,
   type RecordWriter,
 } from '../../storage/RecordWriter';
+import type { Timestamp } from '../../types/compost';
 import type { UndoAction } from '../FeedbackStore';
 import type { ProjectStore } from '../ProjectStore';
 
-/** A project's phase and harvest records both use the project's id. */
-function buildTransitionEdit<Kind extends 'phase' | 'harvest'>(
+/** A project's filling, phase and harvest records use the project's id. */
+function buildTransitionEdit<Kind extends 'filling' | 'phase' | 'harvest'>(
   kind: Kind,
   projectId: string,
   fields: Partial<RecordBody<Kind>>,
@@ -31,6 +33,28 @@ export class PhaseStore {
     private readonly writer: RecordWriter,
     private readonly clock: Clock,
   ) {}
+
+  /** Ends the filling of a project, or corrects the time at which it ended. */
+  async markProjectFull(
+    projectId: string,
+    filledAt: Timestamp = this.clock.getCurrentTime(),
+  ): Promise<UndoAction> {
+    const project = this.projects.getUnfinishedProject(projectId);
+    const fullDate = getLocalDate(filledAt);
+    if (
+      fullDate < project.startedAt ||
+      fullDate > getLocalDate(this.clock.getCurrentTime())
+    ) {
+      throw new UserFacingError(
+        'Choose a day between the start of this batch and today.',
+      );
+    }
+    const saveFilling = (body: RecordBody<'filling'>): Promise<void> =>
+      this.writer.saveEdits([buildTransitionEdit('filling', projectId, body)]);
+    await saveFilling({ isFilling: false, filledAt });
+    return () =>
+      saveFilling({ isFilling: project.isFilling, filledAt: project.filledAt });
+  }
 
   async changePhase(
     projectId: string,

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { getFractionalDay } from '../../../components/charts/chartGeometry';
+import { ChartLegend } from '../../../components/charts/ChartLegend';
 import { TimeSeriesChart } from '../../../components/charts/TimeSeriesChart';
 import { GroupHeading } from '../../../components/display/GroupHeading';
 import { Card, Divider } from '../../../components/layout/Card';
@@ -25,10 +26,10 @@ export const LogCharts = observer(function LogCharts({
   const { format } = preferences;
   const { project, summary } = assessment;
   const log = logs.getLog(project.id);
-  const { temperatureSeries, moistureSeries, turnMarkers } = useLogCharts(
-    log.entries,
-    project.startedAt,
-  );
+  const { temperatureSeries, moistureSeries, turnMarkers, careMarkers } =
+    useLogCharts(log.entries, project.startedAt, project.method);
+  const temperatureMarkers = [turnMarkers, careMarkers.added];
+  const moistureMarkers = [careMarkers.watered, careMarkers.drained];
 
   // A curing pile has no temperature target, but its curve shows the active phase too.
   const { temperatureRangeC } = METHOD_PROFILES[project.method];
@@ -46,30 +47,24 @@ export const LogCharts = observer(function LogCharts({
   }
 
   const lastDay = getFractionalDay(project.startedAt, summary.lastEntryAt ?? 0);
-  const temperatureFacts = [
-    peak
-      ? `Peak ${formatDegrees(peak.value, format)} on day ${getDayIndex(project.startedAt, peak.takenAt)}`
-      : temperatureRangeC &&
-        `Target ${formatTemperatureRange(temperatureRangeC, format)}`,
-    summary.turnCount > 0 && '▲ turn',
-  ];
+  const temperatureDetail = peak
+    ? `Peak ${formatDegrees(peak.value, format)} on day ${getDayIndex(project.startedAt, peak.takenAt)}`
+    : temperatureRangeC &&
+      `Target ${formatTemperatureRange(temperatureRangeC, format)}`;
 
   return (
     <Card>
       {hasTemperatureChart && (
         <>
-          <GroupHeading
-            title="Temperature"
-            detail={temperatureFacts.filter(Boolean).join(' · ')}
-          />
+          <GroupHeading title="Temperature" detail={temperatureDetail} />
           <TimeSeriesChart
             quantity="Temperature"
             series={temperatureSeries}
-            markers={[turnMarkers]}
+            markers={temperatureMarkers}
             targetRange={temperatureRangeC}
             lastDay={lastDay}
             format={format}
-            height={peak ? 160 : 96}
+            height={peak ? 148 : 96}
           />
         </>
       )}
@@ -86,6 +81,7 @@ export const LogCharts = observer(function LogCharts({
           <TimeSeriesChart
             quantity="Moisture"
             series={moistureSeries}
+            markers={moistureMarkers}
             targetRange={moistureRangePct}
             lastDay={lastDay}
             format={format}
@@ -93,6 +89,12 @@ export const LogCharts = observer(function LogCharts({
           />
         </>
       )}
+      <ChartLegend
+        markers={[
+          ...(hasTemperatureChart ? temperatureMarkers : []),
+          ...(hasMoistureChart ? moistureMarkers : []),
+        ]}
+      />
     </Card>
   );
 });

@@ -11,7 +11,12 @@ export function PinButton({
 }): ReactElement | null {
   const { feedback, pinnedStatus } = useAppStores();
 
-  const { runAction: pinProject } = useAsyncAction(async () => {
+  const { runAction: togglePin } = useAsyncAction(async () => {
+    if (project.pinned) {
+      await pinnedStatus.unpinProject();
+      feedback.showConfirmation('Unpinned');
+      return;
+    }
     const isOnLockScreen = await pinnedStatus.pinProject(project.id);
     feedback.showConfirmation(
       isOnLockScreen
@@ -19,25 +24,15 @@ export function PinButton({
         : 'Pinned to widgets. For the lock screen, allow notifications in Settings.',
     );
   });
-  const { runAction: unpinProject } = useAsyncAction(async () => {
-    await pinnedStatus.unpinProject();
-    feedback.showConfirmation('Unpinned');
-  });
 
   if (project.phase === 'finished') {
     return null;
   }
-  return project.pinned ? (
+  return (
     <IconButton
-      icon="pin"
-      label="Unpin from lock screen"
-      onPress={unpinProject}
-    />
-  ) : (
-    <IconButton
-      icon="pin-outline"
-      label="Pin to lock screen"
-      onPress={pinProject}
+      icon={project.pinned ? 'pin' : 'pin-outline'}
+      label={project.pinned ? 'Unpin from lock screen' : 'Pin to lock screen'}
+      onPress={togglePin}
     />
   );
 }

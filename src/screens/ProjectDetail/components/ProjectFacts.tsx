@@ -6,6 +6,7 @@ import { formatVolume } from '../../../domain/format/formatQuantities';
 import type { Project } from '../../../domain/project/project';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppStores } from '../../../hooks/useAppStores';
+import { FullDateRow } from './care/FullDateRow';
 
 /** The project's optional fields. Renders nothing if none is set. */
 export const ProjectFacts = observer(function ProjectFacts({
@@ -15,12 +16,13 @@ export const ProjectFacts = observer(function ProjectFacts({
 }): ReactElement | null {
   const { format } = useAppStores().preferences;
   const navigation = useAppNavigation();
-  const { volumeL, recipe, note } = project;
-  if (volumeL === undefined && !recipe && !note) {
+  const { filledAt, volumeL, recipe, note } = project;
+  if (filledAt === undefined && volumeL === undefined && !recipe && !note) {
     return null;
   }
   return (
     <RowsCard>
+      {filledAt !== undefined && <FullDateRow project={project} />}
       {volumeL !== undefined && (
         <ListRow
           icon="cube-outline"

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '../../../components/controls/IconButton';
+import { hasProcessRecord } from '../../../domain/processRecord/processRules';
 import { canLogTurn, type Project } from '../../../domain/project/project';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppStores } from '../../../hooks/useAppStores';
@@ -49,6 +50,20 @@ export function ProjectMenuButton({
         label: 'Log an earlier turn',
         icon: 'history',
         onPress: () => navigation.navigate('LogTurn', { projectId }),
+      });
+    }
+    if (project.phase !== 'finished') {
+      items.push({
+        label: 'Import readings',
+        icon: 'file-import-outline',
+        onPress: () => navigation.navigate('ImportReadings', { projectId }),
+      });
+    }
+    if (hasProcessRecord(project.method)) {
+      items.push({
+        label: 'Process record',
+        icon: 'clipboard-text-outline',
+        onPress: () => navigation.navigate('ProcessRecord', { projectId }),
       });
     }
     items.push({

@@ -30,8 +30,10 @@ const PLACEMENT_OPTIONS = [
 
 export const LocationFields = observer(function LocationFields({
   form,
+  onPlacementChange,
 }: {
   form: SchemaForm<ProjectFormValues>;
+  onPlacementChange: () => void;
 }): ReactElement {
   const { preferences, services } = useAppStores();
   const { isOutdoor, lat } = form.values;
@@ -67,7 +69,11 @@ export const LocationFields = observer(function LocationFields({
         label="Location"
         options={PLACEMENT_OPTIONS}
         isStretched
-        {...form.getFieldProps('isOutdoor')}
+        value={isOutdoor}
+        onChange={(value) => {
+          form.setValues({ isOutdoor: value });
+          onPlacementChange();
+        }}
       />
       {isOutdoor && (
         <>

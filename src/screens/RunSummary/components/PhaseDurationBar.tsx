@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { Typography } from '../../../components/display/Typography';
 import { WrappingRow } from '../../../components/layout/WrappingRow';
 import type { Assessment } from '../../../domain/assessment/assessProject';
-import { listPhaseDurations } from '../../../domain/harvest/runSummary';
+import {
+  listPhaseDurations,
+  type PhaseDuration,
+} from '../../../domain/harvest/runSummary';
 import { radiusScale, spacingScale } from '../../../theme/metrics';
 import type { ColorToken } from '../../../theme/palettes';
 import { usePalette } from '../../../theme/ThemeContext';
-import type { Phase } from '../../../types/compost';
 import { formatCount } from '../../../utils/formatCount';
 
 /** Replaces the curve on the card of a project without temperatures. */
@@ -18,7 +20,7 @@ export function PhaseDurationBar({
 }): ReactElement {
   const palette = usePalette();
   const durations = listPhaseDurations(assessment);
-  const getColor = (phase: Phase): ColorToken =>
+  const getColor = (phase: PhaseDuration['phase']): ColorToken =>
     phase === 'active' ? assessment.project.method : 'mutedText';
   return (
     <View style={styles.container}>

@@ -7,7 +7,10 @@ import { StarRating } from '../../../components/display/StarRating';
 import { Typography } from '../../../components/display/Typography';
 import { BannerCard } from '../../../components/layout/BannerCard';
 import type { FinishedProjectProps } from '../../../components/states/HarvestGate';
-import { describeRun } from '../../../domain/harvest/runSummary';
+import {
+  describePartialHarvests,
+  describeRun,
+} from '../../../domain/harvest/runSummary';
 import { useAppStores } from '../../../hooks/useAppStores';
 import { radiusScale, spacingScale } from '../../../theme/metrics';
 import { bannerPalette } from '../../../theme/palettes';
@@ -29,6 +32,7 @@ export const SummaryCard = observer(function SummaryCard({
 }: SummaryCardProps): ReactElement {
   const { format } = useAppStores().preferences;
   const { name } = assessment.project;
+  const partialHarvestText = describePartialHarvests(assessment, format);
   return (
     <View style={styles.mask}>
       <View ref={captureRef} collapsable={false} style={styles.captured}>
@@ -51,6 +55,11 @@ export const SummaryCard = observer(function SummaryCard({
             <StarRating rating={harvest.rating} />
           </View>
           <SummaryMetrics assessment={assessment} harvest={harvest} />
+          {partialHarvestText !== undefined && (
+            <Typography variant="caption" color="mutedText" align="center">
+              {partialHarvestText}
+            </Typography>
+          )}
           {children}
           <View style={styles.wordmark}>
             <Icon name="sprout" size={18} color="mutedText" />

@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { ChartLegend } from '../../../components/charts/ChartLegend';
 import { TimeSeriesChart } from '../../../components/charts/TimeSeriesChart';
 import { METHOD_PROFILES } from '../../../data/methodProfiles';
 import type { Assessment } from '../../../domain/assessment/assessProject';
@@ -19,22 +20,27 @@ export const SummaryChart = observer(function SummaryChart({
 }: SummaryChartProps): ReactElement {
   const { format } = useAppStores().preferences;
   const { project, summary, dayCount } = assessment;
-  const { temperatureSeries, turnMarkers } = useLogCharts(
+  const { temperatureSeries, turnMarkers, careMarkers } = useLogCharts(
     entries,
     project.startedAt,
+    project.method,
   );
+  const temperatureMarkers = [turnMarkers, careMarkers.added];
   if (!summary.peakTemperature) {
     return <PhaseDurationBar assessment={assessment} />;
   }
   return (
-    <TimeSeriesChart
-      quantity="Temperature"
-      series={temperatureSeries}
-      markers={[turnMarkers]}
-      targetRange={METHOD_PROFILES[project.method].temperatureRangeC}
-      lastDay={dayCount}
-      format={format}
-      height={140}
-    />
+    <>
+      <TimeSeriesChart
+        quantity="Temperature"
+        series={temperatureSeries}
+        markers={temperatureMarkers}
+        targetRange={METHOD_PROFILES[project.method].temperatureRangeC}
+        lastDay={dayCount}
+        format={format}
+        height={128}
+      />
+      <ChartLegend markers={temperatureMarkers} />
+    </>
   );
 });

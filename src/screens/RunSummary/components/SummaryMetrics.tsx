@@ -8,6 +8,7 @@ import {
   formatTemperature,
 } from '../../../domain/format/formatQuantities';
 import { formatYield } from '../../../domain/harvest/formatYield';
+import { sumProjectYield } from '../../../domain/harvest/projectYields';
 import { useAppStores } from '../../../hooks/useAppStores';
 import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
 
@@ -21,8 +22,10 @@ export const SummaryMetrics = observer(function SummaryMetrics({
   const { format } = useAppStores().preferences;
   const isCompactWidth = useIsCompactWidth();
   const { summary, dayCount } = assessment;
+  const { yieldUnit } = harvest;
+  const yieldAmount = sumProjectYield(assessment, yieldUnit);
   const metrics: Metric[] = [
-    { label: 'Yield', value: formatYield(harvest, format) },
+    { label: 'Yield', value: formatYield({ yieldAmount, yieldUnit }, format) },
     { label: 'Days', value: formatNumber(dayCount, format) },
     { label: 'Turns', value: formatNumber(summary.turnCount, format) },
   ];

@@ -6,9 +6,10 @@ import { Typography } from '../../../../components/display/Typography';
 import { BannerCard } from '../../../../components/layout/BannerCard';
 import { layoutStyles } from '../../../../components/layout/layoutStyles';
 import { METHOD_LABELS, PHASE_LABELS } from '../../../../data/labels';
-import { METHOD_PROFILES } from '../../../../data/methodProfiles';
 import type { Assessment } from '../../../../domain/assessment/assessProject';
+import { getExpectedDayCount } from '../../../../domain/project/projectSchedule';
 import { spacingScale } from '../../../../theme/metrics';
+import { MarkFullButton } from '../care/MarkFullButton';
 import { CountdownHeadline } from './CountdownHeadline';
 import { HarvestHeadline } from './HarvestHeadline';
 import { TemperatureHeadline } from './TemperatureHeadline';
@@ -34,25 +35,41 @@ function Headline({ assessment }: { assessment: Assessment }): ReactElement {
   );
 }
 
+/** Returns undefined if the headline already shows a day count. */
+function describeAge({
+  project,
+  countdown,
+  dayCount,
+}: Assessment): string | undefined {
+  if (['ferment', 'dayCount', 'finished'].includes(countdown.kind)) {
+    return undefined;
+  }
+  const dayText = `Day ${dayCount}`;
+  if (countdown.kind !== 'turn') {
+    return dayText;
+  }
+  const expectedDayCount = getExpectedDayCount(project);
+  if (expectedDayCount === undefined) {
+    return `${dayText}, still filling`;
+  }
+  return dayCount > expectedDayCount
+    ? dayText
+    : `${dayText} of about ${expectedDayCount}`;
+}
+
 export function PhaseBanner({
   assessment,
 }: {
   assessment: Assessment;
 }): ReactElement {
-  const { project, countdown, dayCount } = assessment;
+  const { project } = assessment;
   const { name, icon } = METHOD_LABELS[project.method];
 
-  const textSegments = [name, PHASE_LABELS[project.phase]];
-  if (countdown.kind === 'turn') {
-    const { typicalDays } = METHOD_PROFILES[project.method];
-    textSegments.push(
-      dayCount > typicalDays
-        ? `Day ${dayCount}`
-        : `Day ${dayCount} of about ${typicalDays}`,
-    );
-  } else if (countdown.kind === 'phaseEnd' || countdown.kind === 'curingDay') {
-    textSegments.push(`Day ${dayCount}`);
-  }
+  const textSegments = [
+    name,
+    PHASE_LABELS[project.phase],
+    describeAge(assessment),
+  ];
 
   return (
     <BannerCard>
@@ -63,11 +80,12 @@ export function PhaseBanner({
           color="mutedText"
           style={layoutStyles.fill}
         >
-          {textSegments.join(' · ')}
+          {textSegments.filter(Boolean).join(' · ')}
         </Typography>
         <ProjectStatusBadge assessment={assessment} />
       </View>
       <Headline assessment={assessment} />
+      {project.isFilling && <MarkFullButton projectId={project.id} />}
     </BannerCard>
   );
 }

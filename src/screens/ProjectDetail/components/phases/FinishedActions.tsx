@@ -7,22 +7,24 @@ import {
   canUndoHarvest,
   getUndoDeadline,
 } from '../../../../domain/harvest/harvestUndo';
-import type { Harvest } from '../../../../domain/project/project';
+import type { Harvest, Project } from '../../../../domain/project/project';
+import { buildProjectTemplate } from '../../../../domain/project/projectTemplate';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useAppStores } from '../../../../hooks/useAppStores';
 import { useConfirmedAction } from '../../../../hooks/useConfirmedAction';
 
 interface FinishedActionsProps {
-  projectId: string;
+  project: Project;
   harvest: Harvest;
 }
 
 export const FinishedActions = observer(function FinishedActions({
-  projectId,
+  project,
   harvest,
 }: FinishedActionsProps): ReactElement {
   const { feedback, phases, preferences, time } = useAppStores();
   const navigation = useAppNavigation();
+  const projectId = project.id;
 
   const confirmUndo = useConfirmedAction(
     {
@@ -43,6 +45,16 @@ export const FinishedActions = observer(function FinishedActions({
         icon="card-text-outline"
         title="Run Summary"
         onPress={() => navigation.navigate('RunSummary', { projectId })}
+      />
+      <ListRow
+        icon="restart"
+        title="Start again"
+        detail="A new batch with the same settings and recipe"
+        onPress={() =>
+          navigation.navigate('ProjectForm', {
+            template: buildProjectTemplate(project),
+          })
+        }
       />
       <ListRow
         icon="note-text-outline"

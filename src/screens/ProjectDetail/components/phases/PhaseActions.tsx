@@ -16,7 +16,7 @@ export function PhaseActions({
 }): ReactElement | null {
   const { project, guidance } = assessment;
   if (project.harvest) {
-    return <FinishedActions projectId={project.id} harvest={project.harvest} />;
+    return <FinishedActions project={project} harvest={project.harvest} />;
   }
   const suggestedActions = guidance.map(getSuggestedAction);
   const otherActions = listPhaseActions(project).filter(

@@ -48,6 +48,12 @@ export const LogEntryRow = observer(function LogEntryRow({
       navigation.navigate('LogReading', { projectId, reading: entry, photo });
     } else if (entry.kind === 'turn') {
       navigation.navigate('LogTurn', { projectId, turn: entry });
+    } else if (entry.kind === 'careEvent') {
+      navigation.navigate('LogCare', { projectId, event: entry });
+    } else if (entry.kind === 'symptom') {
+      navigation.navigate('EditSymptom', { entry });
+    } else {
+      navigation.navigate('PartialHarvest', { projectId, harvest: entry });
     }
   }
 

@@ -1,0 +1,40 @@
+import type { Timestamp } from '../../types/compost';
+import type { Diagnosis } from '../assessment/diagnosis';
+import type { ProjectState } from '../assessment/projectState';
+import type { DisplayFormat } from '../format/displayFormat';
+import { formatAge } from '../format/formatDates';
+import { formatMoisture, formatTemperature } from '../format/formatQuantities';
+
+/** Names the reading that selected the cause, or returns undefined if none did. */
+export function describeEvidence(
+  { evidence }: Diagnosis,
+  { conditions: { temperature, moisture }, summary }: ProjectState,
+  now: Timestamp,
+  format: DisplayFormat,
+): string | undefined {
+  const describeReading = (valueText: string, takenAt: Timestamp): string =>
+    `Based on your latest reading: ${valueText}, ${formatAge(takenAt, now)}.`;
+  switch (evidence) {
+    case 'warm':
+    case 'cool':
+      return (
+        temperature &&
+        describeReading(
+          formatTemperature(temperature.value, format),
+          temperature.takenAt,
+        )
+      );
+    case 'wet':
+    case 'damp':
+    case 'dry':
+      return (
+        moisture &&
+        describeReading(
+          formatMoisture(moisture.value, summary.latestSqueezeLevel, format),
+          moisture.takenAt,
+        )
+      );
+    default:
+      return undefined;
+  }
+}
