@@ -18,10 +18,35 @@ export function createTurn(day: number) {
   return { kind: 'turn', turnedAt: getDayTime(day, 13) };
 }
 
+export function createCareEvent(day: number, careType: string) {
+  return { kind: 'careEvent', performedAt: getDayTime(day, 14), careType };
+}
+
+export function createSymptom(
+  day: number,
+  symptomId: string,
+  isResolved = false,
+) {
+  return {
+    kind: 'symptom',
+    observedAt: getDayTime(day, 15),
+    symptomId,
+    isResolved,
+  };
+}
+
 /** Assesses a project on its `day`th day. `entries` must be in order. */
 export function assessOnDay(
   day: number,
-  { entries = [], phaseChangedAt, plannedDays, ...fields } = {},
+  {
+    entries = [],
+    phaseChangedAt,
+    plannedDays,
+    filling,
+    turnIntervalDays,
+    readingIntervalDays,
+    ...fields
+  } = {},
 ) {
   const project = composeProject({
     project: {
@@ -38,6 +63,9 @@ export function assessOnDay(
       changedAt: phaseChangedAt,
       plannedDays,
     },
+    filling,
+    turnInterval: { days: turnIntervalDays },
+    readingInterval: { days: readingIntervalDays },
     isPinned: false,
   });
   return assessProject(

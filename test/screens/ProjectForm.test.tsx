@@ -138,3 +138,50 @@ describe('an edited project', () => {
     expect(screen.getByText(/log begins on 13 May/)).toBeOnTheScreen();
   });
 });
+
+describe('the placement of a new bokashi project', () => {
+  it('defaults to indoor', async () => {
+    await renderNewProjectForm();
+    await selectOption('Bokashi');
+    expect(screen.getByRole('radio', { name: 'Indoor' })).toBeChecked();
+  });
+
+  it('keeps a choice made before the method', async () => {
+    await renderNewProjectForm();
+    await selectOption('Outdoor');
+    await selectOption('Bokashi');
+    expect(screen.getByRole('radio', { name: 'Outdoor' })).toBeChecked();
+  });
+});
+
+describe('saving the edit form', () => {
+  it('keeps a field that changed while the form was open', async () => {
+    const { stores, projectId } = await renderProjectDetail();
+    await openEditForm();
+    await fillField('Volume', '900');
+    await act(() =>
+      stores.projects.updateProject(projectId, { name: 'Renamed' }),
+    );
+    await pressButton('Save');
+    expect(stores.projects.getProject(projectId)).toMatchObject({
+      name: 'Renamed',
+      volumeL: 900,
+    });
+  });
+
+  it('applies a turn interval to the countdown', async () => {
+    await renderProjectDetail();
+    await openEditForm();
+    await fillField('Turn every', '7');
+    await pressButton('Save');
+    expect(screen.getByText('Turn in 7 days')).toBeOnTheScreen();
+  });
+
+  it('restores the default interval if the field is cleared', async () => {
+    await renderProjectDetail({ turnIntervalDays: 7 });
+    await openEditForm();
+    await fillField('Turn every', '');
+    await pressButton('Save');
+    expect(screen.getByText('Turn in 3 days')).toBeOnTheScreen();
+  });
+});

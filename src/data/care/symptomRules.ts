@@ -4,8 +4,9 @@ import type { DiagnosisId } from './diagnosisText';
 
 /** Facts that select between causes. The first one that holds is used. */
 export const EVIDENCE_KINDS = [
+  'overheated',
   'warm',
-  'cool',
+  'nearFreezing',
   'wet',
   'dry',
   'filling',
@@ -108,8 +109,8 @@ export const SYMPTOM_RULES: Record<
       severity: 'problem',
       causes: {
         default: 'wormsDyingAcidic',
-        warm: 'wormsDyingWarm',
-        cool: 'wormsDyingCool',
+        overheated: 'wormsDyingWarm',
+        nearFreezing: 'wormsDyingCool',
       },
     },
     standingLiquid: {

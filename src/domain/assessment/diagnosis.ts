@@ -2,10 +2,12 @@ import type { DiagnosisId } from '../../data/care/diagnosisText';
 import { type Evidence, EVIDENCE_KINDS } from '../../data/care/symptomRules';
 import { countDaysBetween, getLocalDate } from '../calendar';
 import type { Symptom } from '../care/symptoms';
-import type { Conditions } from './conditions';
+import { isAbove } from '../ranges';
 import type { ProjectState } from './projectState';
+import { VERMI_OVERHEATED_C } from './temperatureGuidance';
 
 const MAX_EVIDENCE_AGE_DAYS = 7;
+const NEAR_FREEZING_C = 5;
 
 export interface Diagnosis {
   causeId: DiagnosisId;
@@ -19,19 +21,21 @@ function collectEvidence({
   conditions,
   today,
 }: ProjectState): Record<Evidence, boolean> {
-  const getRecentDeviation = (
-    latest: Conditions['moisture'],
-  ): number | undefined =>
+  const [temperature, moisture] = [
+    conditions.temperature,
+    conditions.moisture,
+  ].map((latest) =>
     latest &&
     countDaysBetween(getLocalDate(latest.takenAt), today) <=
       MAX_EVIDENCE_AGE_DAYS
-      ? latest.deviation
-      : undefined;
-  const temperatureDeviation = getRecentDeviation(conditions.temperature) ?? 0;
-  const moistureDeviation = getRecentDeviation(conditions.moisture);
+      ? latest
+      : undefined,
+  );
+  const moistureDeviation = moisture?.deviation;
   return {
-    warm: temperatureDeviation > 0,
-    cool: temperatureDeviation < 0,
+    overheated: isAbove(temperature?.value ?? -Infinity, VERMI_OVERHEATED_C),
+    warm: (temperature?.deviation ?? 0) > 0,
+    nearFreezing: (temperature?.value ?? Infinity) < NEAR_FREEZING_C,
     wet: (moistureDeviation ?? 0) > 0,
     dry: (moistureDeviation ?? 0) < 0,
     filling: project.isFilling,

@@ -15,8 +15,9 @@ export function describeEvidence(
   const describeReading = (valueText: string, takenAt: Timestamp): string =>
     `Based on your latest reading: ${valueText}, ${formatAge(takenAt, now)}.`;
   switch (evidence) {
+    case 'overheated':
     case 'warm':
-    case 'cool':
+    case 'nearFreezing':
       return (
         temperature &&
         describeReading(

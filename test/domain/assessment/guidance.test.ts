@@ -108,3 +108,8 @@ describe('guidance', () => {
     ).toEqual(['curingStillHot']);
   });
 });
+
+it('asks for a temperature while a hot project has only notes', () => {
+  const entries = [createReading(12, { note: 'Cold' })];
+  expect(listGuidanceIds(assessOnDay(12, { entries }))).toEqual(['hotStart']);
+});
