@@ -1,0 +1,153 @@
+import { act, screen } from '@testing-library/react-native';
+import { buildDeletion } from '../../src/storage/RecordWriter';
+import { appendRecord, replaceEntries } from '../helpers/editExportZip';
+import { renderApp } from '../helpers/renderApp';
+import { createExportedProject } from '../helpers/restore';
+import {
+  pressButton,
+  submitProjectForm,
+  submitReading,
+} from '../helpers/userActions';
+
+async function chooseFile({ filePicker }, bytes) {
+  filePicker.file = bytes && { name: 'tilth-export.zip', bytes };
+  await pressButton('Settings');
+  await pressButton(/^Restore,/);
+  await pressButton('Choose a file');
+}
+
+/** Exports one project, runs `editData`, and previews the export on that phone. */
+async function previewOnSamePhone(editData?) {
+  const exported = await createExportedProject();
+  await editData?.(exported.device.stores, exported);
+  const { storage, fileStore } = exported.device.services;
+  const { services } = await renderApp({ services: { storage, fileStore } });
+  await chooseFile(services, exported.zip);
+}
+
+async function previewOnNewPhone(editZip = (zip) => zip) {
+  const { zip } = await createExportedProject();
+  const app = await renderApp();
+  await chooseFile(app.services, editZip(zip));
+  return app;
+}
+
+/** Confirms a restore that stops at its photo. Returns a function that resumes it. */
+async function startPausedRestore() {
+  const { fileStore } = (await previewOnNewPhone()).services;
+  let resumeCopy;
+  jest.spyOn(fileStore, 'copyFile').mockImplementationOnce(async (...paths) => {
+    await new Promise((resolve) => (resumeCopy = resolve));
+    await fileStore.copyFile(...paths);
+  });
+  await pressButton('Restore this export');
+  return () => act(async () => resumeCopy());
+}
+
+it('moves a batch and its reading to a new phone', async () => {
+  const oldPhone = await renderApp();
+  await submitProjectForm({ name: 'North bay', method: 'Hot' });
+  await submitReading({ temperature: '61', moisture: '50' });
+  await pressButton('Back');
+  await pressButton('Settings');
+  await pressButton(/^Export,/);
+  await pressButton('Export everything');
+  await screen.findByText('Your export is ready');
+  screen.unmount();
+
+  const newPhone = await renderApp();
+  await chooseFile(
+    newPhone.services,
+    oldPhone.services.sharer.sharedFiles[0].bytes,
+  );
+  await pressButton('Restore this export');
+  await screen.findByText('Your data is back');
+  await pressButton('See my batches');
+
+  expect(screen.getByRole('button', { name: /^North bay.*61/ })).toBeVisible();
+});
+
+it('previews what the export holds', async () => {
+  await previewOnNewPhone();
+  for (const label of ['Batches: 1', 'Readings: 1', 'Photos: 1']) {
+    expect(await screen.findByLabelText(label)).toBeVisible();
+  }
+});
+
+it('offers no restore if the phone has everything', async () => {
+  await previewOnSamePhone();
+  await screen.findByText('Nothing to restore');
+  expect(
+    screen.queryByRole('button', { name: 'Restore this export' }),
+  ).toBeNull();
+});
+
+it('says that a deleted batch comes back as a copy', async () => {
+  await previewOnSamePhone(({ projects }, { projectId }) =>
+    projects.deleteProject(projectId),
+  );
+  expect(
+    await screen.findByText('1 deleted batch back as a copy'),
+  ).toBeVisible();
+});
+
+it('says that a deleted entry is left out', async () => {
+  await previewOnSamePhone(({ writer }, { photo }) =>
+    writer.saveEdits([buildDeletion(photo)]),
+  );
+  expect(await screen.findByText('1 log entry left out')).toBeVisible();
+});
+
+it('warns of records that need a newer app', async () => {
+  await previewOnNewPhone((zip) =>
+    appendRecord(zip, { kind: 'field', id: 'a', body: {} }),
+  );
+  expect(await screen.findByText(/can’t show 1 item/)).toBeVisible();
+});
+
+it('shows the reason for a refusal', async () => {
+  await previewOnNewPhone((zip) =>
+    replaceEntries(zip, { 'manifest.json': undefined }),
+  );
+  expect(await screen.findByText(/isn’t a Tilth export/)).toBeVisible();
+});
+
+it('returns to the first step if the picker is cancelled', async () => {
+  await previewOnNewPhone(() => undefined);
+  expect(
+    await screen.findByRole('button', { name: 'Choose a file' }),
+  ).toBeVisible();
+});
+
+it('removes the extracted files when the preview is closed', async () => {
+  const { services } = await previewOnNewPhone();
+  await pressButton('Back');
+  expect(services.fileStore.listFilePaths()).toEqual([]);
+});
+
+it('retries after a full disk without asking for the file again', async () => {
+  const { storage } = (await previewOnNewPhone()).services;
+  storage.remainingWriteCount = 0;
+  await pressButton('Restore this export');
+  await screen.findByText('The restore didn’t finish');
+  storage.remainingWriteCount = Infinity;
+  await pressButton('Try again');
+  expect(await screen.findByText('Your data is back')).toBeVisible();
+});
+
+it('keeps the progress on screen when Back is pressed', async () => {
+  await startPausedRestore();
+  await pressButton('Back');
+  expect(
+    screen.getByRole('progressbar', { name: 'Restore progress' }),
+  ).toBeVisible();
+});
+
+it('returns to the preview when a restore is cancelled', async () => {
+  const resumeRestore = await startPausedRestore();
+  await pressButton('Cancel');
+  await resumeRestore();
+  expect(
+    screen.getByRole('button', { name: 'Restore this export' }),
+  ).toBeVisible();
+});

@@ -1,0 +1,52 @@
+import fc from 'fast-check';
+import { getPhotoPath } from '../../../src/domain/photos/photoPaths';
+import { insertProject, openStores } from '../../helpers/openStores';
+import { exportZip, loadUserData, restoreZip } from '../../helpers/restore';
+import { insertPhoto } from '../../helpers/syncDevices';
+import { saveRandomEdit } from '../../sync/simulation/saveRandomEdit';
+import { SeededRandom } from '../../sync/simulation/SeededRandom';
+
+const historyArbitrary = fc.record({
+  seed: fc.nat(),
+  editCount: fc.nat({ max: 80 }),
+  note: fc.string({ unit: 'binary' }),
+  photoBytes: fc.uint8Array({ minLength: 1 }),
+});
+
+async function openDeviceWithHistory({ seed, editCount, note, photoBytes }) {
+  const device = await openStores();
+  const { clock, fileStore } = device.services;
+  const photo = await insertPhoto(
+    device,
+    await insertProject(device.stores, { note }),
+  );
+  await fileStore.writeBytes(
+    getPhotoPath(fileStore.documentDirectory, photo),
+    photoBytes,
+  );
+  const random = new SeededRandom(seed);
+  for (let index = 0; index < editCount; index += 1) {
+    clock.advanceTime(random.getInteger(60_000));
+    await saveRandomEdit(device, random);
+  }
+  return device;
+}
+
+it('gives an empty phone the exported records and photo bytes', async () => {
+  const property = fc.asyncProperty(historyArbitrary, async (history) => {
+    const oldPhone = await openDeviceWithHistory(history);
+    const newPhone = await openStores();
+
+    await restoreZip(newPhone, await exportZip(oldPhone));
+
+    const { records, photos } = await loadUserData(oldPhone);
+    const liveRecords = Object.entries(records).filter(
+      ([, record]) => !record.deleted,
+    );
+    expect(await loadUserData(newPhone)).toEqual({
+      records: Object.fromEntries(liveRecords),
+      photos,
+    });
+  });
+  await fc.assert(property, { seed: 20270515, numRuns: 50 });
+});
