@@ -42,6 +42,7 @@ it.each([
     'a title that resembles a header',
     `Dates, temperatures and turns\n${CLEAN_TEXT}`,
   ],
+  ['an export time above the header', `Exported 10:00 UTC\n${CLEAN_TEXT}`],
   ['an unclosed quote above the header', `"North bay\n${CLEAN_TEXT}`],
 ])('reads a file with %s', (_description, text) => {
   const { readings, skippedRows } = parseReadingsCsv(text);
@@ -65,6 +66,15 @@ it('takes the unit and the offset from a logger’s report', () => {
   expect(readings).toEqual([
     { takenAt: Date.parse('2027-05-01T20:10:24Z'), tempC: 60 },
   ]);
+});
+
+it('does not take the unit from a target in the title', () => {
+  const { question } = parseLines([
+    'Keep above 131°F',
+    'Date,Temp',
+    '2027-05-01,60',
+  ]);
+  expect(question.topic).toBe('Unit');
 });
 
 it('numbers rows as a spreadsheet does, across chunks of multi-line notes', () => {

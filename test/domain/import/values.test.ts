@@ -17,6 +17,7 @@ it.each([
   ['Temp', '140 °F', { tempC: 60 }],
   ['Temp,Unit', '140,F', { tempC: 60 }],
   ['Temp °C', '−5', { tempC: -5 }],
+  ['Temp °C,Temp °F', ',140', { tempC: 60 }],
   ['Temp °C', '0', { tempC: 0 }],
   ['Air temp °C,Core temp °C', '12,60', { tempC: 60 }],
   ['Temp °C,Relative humidity', '60,85', { tempC: 60 }],

@@ -6,7 +6,8 @@ import { appendRow, type CsvTable } from './csvTable';
 import { findHeader } from './findHeader';
 
 const CHUNK_LENGTH = 32_000;
-const SIGNATURE_LENGTH = 1000;
+/** Workbooks and UTF-16 text have a zero byte within this many characters. */
+const SIGNATURE_LENGTH = 16;
 
 interface Chunk extends Papa.ParseResult<string[]> {
   endOffset: number;

@@ -24,6 +24,7 @@ const OFFSET_HOURS_BY_ZONE = new Map(
 );
 
 const OFFSET_PATTERN = /^(?:UTC|GMT)? ?([-+−]) ?(\d\d?)(?::?([0-5]\d))?$/;
+const CLOCK_TIME_PATTERN = /[^-+−\d]\d\d?:\d\d/;
 const ZONE_MENTION_PATTERN =
   /(?:UTC|GMT|ZONE)(?: OFFSET)?[ \t:,;="]*([-+−] ?\d[\d:]*)|\b([A-Z]{3,4})\b/g;
 
@@ -44,12 +45,15 @@ export function parseUtcOffset(zoneText: string): number | undefined {
 
 /** Returns undefined if `text` states no offset, or several different ones. */
 export function findStatedOffset(text: string): number | undefined {
-  // Other lines are excluded, because "Hill Farm, est. 1990" names no zone.
+  // "Hill Farm, est. 1990" and "Exported 10:00 UTC" say nothing of the rows.
   const timeLines = text
     .toUpperCase()
     .replace(/_/g, ' ')
     .split(/[\r\n]/)
-    .filter((line) => /TIME|DATE|ZONE|UTC|GMT/.test(line));
+    .filter(
+      (line) =>
+        /TIME|DATE|ZONE|UTC|GMT/.test(line) && !CLOCK_TIME_PATTERN.test(line),
+    );
   const offsets = new Set(
     Array.from(
       timeLines.join('\n').matchAll(ZONE_MENTION_PATTERN),

@@ -4,13 +4,8 @@ import { memoizeByText } from '../../../utils/memoizeByText';
 import { PROBE_SEPARATOR } from '../../export/readingsCsv';
 import { RowError } from '../csvErrors';
 import type { CsvOptions, ImportedReading } from '../csvTypes';
-import { findStatedUnit } from '../table/columnRoles';
-import {
-  type CsvColumn,
-  type CsvRow,
-  type CsvTable,
-  getCell,
-} from '../table/csvTable';
+import { type CsvRow, type CsvTable, getCell } from '../table/csvTable';
+import { createTemperatureReader } from './createTemperatureReader';
 import { parseMoisture, parseNote, parseTemperature } from './parseValues';
 import type { ValueColumns } from './selectValueColumns';
 
@@ -52,28 +47,13 @@ export function createValueReader(
   columns: ValueColumns,
   { temperatureUnit, isMoistureFraction = false }: CsvOptions,
 ): (row: CsvRow, takenAt: Timestamp) => ImportedReading {
-  const getRowUnit = memoizeByText((cell) => findStatedUnit(`(${cell})`));
   const getMoisture = memoizeByText((cell) =>
     parseMoisture(cell, isMoistureFraction),
   );
 
-  function createTemperatureReader(
-    column: CsvColumn,
-  ): (row: CsvRow) => number | undefined {
-    const unit =
-      findStatedUnit(column.name) ??
-      findStatedUnit(table.preamble) ??
-      temperatureUnit;
-    const getTemperature = memoizeByText((cell) =>
-      parseTemperature(cell, unit),
-    );
-    return (row) => {
-      const cell = getCell(row, column);
-      const rowUnit = columns.unit && getRowUnit(getCell(row, columns.unit));
-      return rowUnit ? parseTemperature(cell, rowUnit) : getTemperature(cell);
-    };
-  }
-  const temperatureReaders = columns.temperatures.map(createTemperatureReader);
+  const temperatureReaders = columns.temperatures.map((column) =>
+    createTemperatureReader(table, column, columns.unit, temperatureUnit),
+  );
 
   return (row, takenAt) => {
     checkCellCount(row, table, columns);

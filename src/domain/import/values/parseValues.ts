@@ -20,7 +20,11 @@ const UNIT_SUFFIX_PATTERN = /([°º˚\uFFFD]|deg(rees)?)?\s?[cf℃℉]?$/i;
 /** A comma is always decimal, because no valid value reaches a thousand. */
 export function parseDecimal(cell: string): number | undefined {
   const value = Number(
-    cell.replace(/^'/, '').replace(/^[−–]/, '-').replace(',', '.'),
+    cell
+      .normalize('NFKC')
+      .replace(/^'/, '')
+      .replace(/^[−–]/, '-')
+      .replace(',', '.'),
   );
   return /\d/.test(cell) && Number.isFinite(value) ? value : undefined;
 }
@@ -97,9 +101,8 @@ export function parseMoisture(
   if (isMissingValue(cell)) {
     return {};
   }
-  const squeezeLevel = SQUEEZE_LEVELS.find(
-    (level) => level === cell.toLowerCase(),
-  );
+  const word = cell.normalize('NFKC').toLowerCase().replace(/[.!]$/, '');
+  const squeezeLevel = SQUEEZE_LEVELS.find((level) => level === word);
   if (squeezeLevel) {
     return { moisturePct: SQUEEZE_MOISTURE_PCT[squeezeLevel], squeezeLevel };
   }

@@ -5,12 +5,7 @@ import {
   findStatedUnit,
   normalizeName,
 } from '../table/columnRoles';
-import {
-  type CsvColumn,
-  type CsvTable,
-  getCell,
-  listColumns,
-} from '../table/csvTable';
+import { type CsvColumn, type CsvTable, listColumns } from '../table/csvTable';
 import { buildColumnChoice } from '../table/selectColumn';
 import { splitTemperature } from './parseValues';
 
@@ -29,19 +24,16 @@ function getNameWithoutUnit({ name }: CsvColumn): string {
   return normalizeName(name).replace(/(celsius|fahrenheit|c|f)$/, '');
 }
 
-/** True for a °F column that only repeats a °C column, as in an export. */
-function isConversion(column: CsvColumn, table: CsvTable): boolean {
-  const celsiusColumn = table.columns.find(
+/** Finds the °F column that repeats the °C `column`, as in an export. */
+export function findConvertedColumn(
+  table: CsvTable,
+  column: CsvColumn,
+): CsvColumn | undefined {
+  return table.columns.find(
     (other) =>
-      findStatedUnit(other.name) === 'C' &&
+      findStatedUnit(column.name) === 'C' &&
+      findStatedUnit(other.name) === 'F' &&
       getNameWithoutUnit(other) === getNameWithoutUnit(column),
-  );
-  return (
-    findStatedUnit(column.name) === 'F' &&
-    celsiusColumn !== undefined &&
-    table.rows.every(
-      (row) => getCell(row, celsiusColumn) || !getCell(row, column),
-    )
   );
 }
 
@@ -70,8 +62,14 @@ export function selectTemperatureColumns(
       temperatureColumnIndexes.includes(index),
     );
   }
-  const namedColumns = listColumns(table, 'temperature').filter(
-    (column) => column.sampleCells.length > 0 && !isConversion(column, table),
+  const filledColumns = listColumns(table, 'temperature').filter(
+    ({ sampleCells }) => sampleCells.length > 0,
+  );
+  const convertedColumns = filledColumns.map((column) =>
+    findConvertedColumn(table, column),
+  );
+  const namedColumns = filledColumns.filter(
+    (column) => !convertedColumns.includes(column),
   );
   const candidates =
     namedColumns.length > 0
@@ -86,7 +84,7 @@ export function selectTemperatureColumns(
   throw new AmbiguityError({
     topic: 'Temperature column',
     title: 'Which column has this batch’s temperature?',
-    explanation: 'The column headings don’t settle it.',
+    explanation: 'Tilth can’t tell from the headings alone.',
     choices: [
       ...candidates.map((column) =>
         buildColumnChoice(column, { temperatureColumnIndexes: [column.index] }),
