@@ -5,19 +5,18 @@ import {
   getReminderId,
   listExpectedReminders,
 } from '../../domain/reminders/expectedReminders';
-import {
-  MIN_SCHEDULE_DELAY_MS,
-  type Notifier,
-} from '../../services/reminders/Notifier';
+import type { Notifier } from '../../services/reminders/Notifier';
 import { DeviceValue } from '../../storage/DeviceValue';
 import type { LocalNotification } from '../../types/notification';
 import type { CoreStores } from '../createCoreStores';
 import { computePerProject } from './computePerProject';
 import type { NotificationPermissionStore } from './NotificationPermissionStore';
+import {
+  type NotificationsById,
+  planReminders,
+  type ReminderDates,
+} from './planReminders';
 import { Reconciler } from './Reconciler';
-
-/** Below Android's 50 and iOS's 64. Later reminders follow on a later run. */
-export const MAX_SCHEDULED_REMINDER_COUNT = 40;
 
 function getReheatEpisodeId({ assessment }: DueTask): string {
   return `${assessment.project.id}/${assessment.summary.reheatStartedAt}`;
@@ -29,6 +28,8 @@ export class ReminderScheduler {
   private readonly notifier: Notifier;
   private readonly tasksPerProject: IComputedValue<DueTask[][]>;
   private readonly knownEpisodeIds: DeviceValue<string[]>;
+  private readonly reminderDates: DeviceValue<ReminderDates>;
+  private areAlarmsRestored = false;
 
   constructor(
     private readonly core: CoreStores,
@@ -41,6 +42,11 @@ export class ReminderScheduler {
       database.storage,
       'reheatEpisodeIds',
       z.array(z.string()),
+    );
+    this.reminderDates = new DeviceValue(
+      database.storage,
+      'reminderDates',
+      z.record(z.string(), z.iso.date()),
     );
     reaction(
       () =>
@@ -57,77 +63,90 @@ export class ReminderScheduler {
     if (this.permission.status === 'loading') {
       return;
     }
+    const { preferences, services } = this.core;
+    const scheduledById = await this.readSchedule();
+    const storedDates = (await this.reminderDates.readValue()) ?? {};
     const tasks = this.tasksPerProject.get().flat();
-    const expected = this.listPermittedReminders(tasks);
-    await this.removeObsoleteReminders(expected);
-    await this.updateSchedule(expected.filter(({ kind }) => kind !== 'reheat'));
-    await this.displayNewReheats(
-      tasks.filter(({ kind }) => kind === 'reheat'),
-      expected,
+    const reheatTasks = tasks.filter(({ kind }) => kind === 'reheat');
+    const timedTasks = tasks.filter(({ kind }) => kind !== 'reheat');
+    const isPermitted = this.permission.status === 'granted';
+    const reheatReminders = isPermitted
+      ? listExpectedReminders(reheatTasks, preferences.settings)
+      : [];
+    const plan = planReminders(isPermitted ? timedTasks : [], {
+      now: services.clock.getCurrentTime(),
+      settings: preferences.settings,
+      scheduledById,
+      reminderDates: storedDates,
+    });
+
+    // Written first: a cancelled reminder with a stored date counts as delivered.
+    if (!compareShallow(plan.reminderDates, storedDates)) {
+      await this.reminderDates.writeValue(plan.reminderDates);
+    }
+    await this.cancelObsoleteReminders(scheduledById, [
+      ...plan.dueReminders,
+      ...plan.upcomingReminders,
+      ...reheatReminders,
+    ]);
+    await this.scheduleReminders(scheduledById, plan.upcomingReminders);
+    await this.displayNewReheats(reheatTasks, reheatReminders);
+  }
+
+  private async readSchedule(): Promise<NotificationsById> {
+    const notifications = await this.notifier.listScheduledNotifications();
+    return new Map(
+      notifications.map((notification) => [notification.id, notification]),
     );
   }
 
-  private listPermittedReminders(tasks: DueTask[]): LocalNotification[] {
-    return this.permission.status === 'granted'
-      ? listExpectedReminders(tasks, this.core.preferences.settings)
-      : [];
-  }
-
-  /** Removes each displayed reminder whose tasks are all done. */
-  private async removeObsoleteReminders(
-    expected: LocalNotification[],
+  private async cancelObsoleteReminders(
+    scheduledById: NotificationsById,
+    expectedReminders: LocalNotification[],
   ): Promise<void> {
-    const expectedIds = new Set(expected.map(({ id }) => id));
-    const displayed = await this.notifier.listDisplayedNotifications();
-    for (const { id, kind } of displayed) {
+    const expectedIds = new Set(expectedReminders.map(({ id }) => id));
+    const notifications = [
+      ...scheduledById.values(),
+      ...(await this.notifier.listDisplayedNotifications()),
+    ];
+    for (const { id, kind } of notifications) {
       if (kind !== 'pinned' && !expectedIds.has(id)) {
         await this.notifier.cancel(id);
       }
     }
   }
 
-  private async updateSchedule(expected: LocalNotification[]): Promise<void> {
-    const scheduled = await this.notifier.listScheduledNotifications();
-    const scheduledById = new Map(
-      scheduled
-        .filter(({ kind }) => kind !== 'pinned')
-        .map((reminder) => [reminder.id, reminder]),
-    );
-    const earliestFireAt =
-      this.core.services.clock.getCurrentTime() + MIN_SCHEDULE_DELAY_MS;
-    const due = expected.filter(({ fireAt }) => fireAt < earliestFireAt);
-    const upcoming = expected
-      .slice(due.length)
-      .slice(0, MAX_SCHEDULED_REMINDER_COUNT);
-    const isScheduled = (reminder: LocalNotification): boolean =>
-      compareShallow(reminder, scheduledById.get(reminder.id));
-    const changed = upcoming.filter((reminder) => !isScheduled(reminder));
-    // A due reminder is retained, because Android delivers inexact alarms late.
-    const retainedIds = new Set(
-      [...due.filter(isScheduled), ...upcoming].map(({ id }) => id),
-    );
-
-    for (const id of scheduledById.keys()) {
-      if (!retainedIds.has(id)) {
-        await this.notifier.cancel(id);
+  /**
+   * The first run of a process schedules unchanged reminders too: on Android,
+   * Notifee still lists those whose alarms a force stop has removed.
+   */
+  private async scheduleReminders(
+    scheduledById: NotificationsById,
+    upcomingReminders: LocalNotification[],
+  ): Promise<void> {
+    for (const reminder of upcomingReminders) {
+      const isChanged = !compareShallow(
+        reminder,
+        scheduledById.get(reminder.id),
+      );
+      if (isChanged || !this.areAlarmsRestored) {
+        await this.notifier.schedule(reminder);
       }
     }
-    for (const reminder of changed) {
-      await this.notifier.schedule(reminder);
-    }
+    this.areAlarmsRestored = true;
   }
 
   /** Alerts immediately, and once per episode even across launches. */
   private async displayNewReheats(
     reheatTasks: DueTask[],
-    expected: LocalNotification[],
+    reheatReminders: LocalNotification[],
   ): Promise<void> {
     const knownIds = (await this.knownEpisodeIds.readValue()) ?? [];
     const newTasks = reheatTasks.filter(
       (task) => !knownIds.includes(getReheatEpisodeId(task)),
     );
     const newReminderIds = newTasks.map(getReminderId);
-    for (const reminder of expected) {
+    for (const reminder of reheatReminders) {
       if (newReminderIds.includes(reminder.id)) {
         await this.notifier.display(reminder);
       }
