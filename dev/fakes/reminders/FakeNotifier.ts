@@ -86,7 +86,9 @@ export class FakeNotifier implements Notifier {
 
   async requestPermission(): Promise<boolean> {
     this.permissionRequestCount += 1;
-    this.isPermissionGranted ||= this.grantsPermissionRequest;
+    if (this.grantsPermissionRequest) {
+      this.setPermission(true);
+    }
     return this.isPermissionGranted;
   }
 
@@ -96,6 +98,10 @@ export class FakeNotifier implements Notifier {
 
   async getInitialPress(): Promise<NotificationPress | undefined> {
     return this.initialPress;
+  }
+
+  setPermission(isGranted: boolean): void {
+    this.isPermissionGranted = isGranted;
   }
 
   /** Displays each scheduled notification whose time has come. */

@@ -72,10 +72,12 @@ export class DeepLinkStore {
   /** Idempotent, because the system can report one press several times. */
   private async logTurnOnce(
     projectId: string,
-    remindedAt: Timestamp,
+    fireAt: Timestamp,
   ): Promise<void> {
-    const { catalog, feedback, logs } = this.core;
+    const { catalog, feedback, logs, services } = this.core;
     const { lastTurnAt = 0 } = catalog.getSummary(projectId);
+    // `fireAt` is in the future if the clock was set back after the delivery.
+    const remindedAt = Math.min(fireAt, services.clock.getCurrentTime());
     if (lastTurnAt < getStartOfDay(getLocalDate(remindedAt))) {
       feedback.showConfirmation('Turn logged', await logs.addTurn(projectId));
     }

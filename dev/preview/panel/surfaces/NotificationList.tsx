@@ -9,7 +9,7 @@ export const NotificationList = observer(function NotificationList({
   fakes: { notifier },
 }: SurfaceProps): ReactElement {
   function setPermission(isGranted: boolean): void {
-    notifier.isPermissionGranted = isGranted;
+    notifier.setPermission(isGranted);
     void notificationPermission.reconciler.requestRun();
   }
 
