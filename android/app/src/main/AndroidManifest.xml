@@ -19,6 +19,8 @@
 
     <!-- Coordinates can also be typed. -->
     <uses-feature android:name="android.hardware.location" android:required="false" />
+    <!-- Otherwise screenOrientation hides the app from landscape-only devices in Google Play. -->
+    <uses-feature android:name="android.hardware.screen.portrait" android:required="false" />
 
     <application
         android:name=".MainApplication"
@@ -34,6 +36,7 @@
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:exported="true"
             android:launchMode="singleTask"
+            android:screenOrientation="portrait"
             android:theme="@style/BootTheme"
             android:windowSoftInputMode="adjustResize">
             <intent-filter>
