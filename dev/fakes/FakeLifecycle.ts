@@ -1,8 +1,10 @@
+import type { Settings } from '../../src/domain/records/settingSchemas';
 import type { AppLifecycle } from '../../src/services/AppLifecycle';
 
 export class FakeLifecycle implements AppLifecycle {
   isSplashVisible = true;
   systemSettingsOpenCount = 0;
+  appearance: Settings['appearance'] = 'system';
   private readonly listeners = new Set<() => void>();
 
   subscribeToForeground(listener: () => void): () => void {
@@ -12,6 +14,10 @@ export class FakeLifecycle implements AppLifecycle {
 
   hideSplash(): void {
     this.isSplashVisible = false;
+  }
+
+  setAppearance(appearance: Settings['appearance']): void {
+    this.appearance = appearance;
   }
 
   async openSystemSettings(): Promise<void> {

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { useAppStores } from '../hooks/useAppStores';
 import { darkPalette, lightPalette } from '../theme/palettes';
@@ -9,10 +9,16 @@ import { TEXT_SIZE_SCALES } from '../theme/typeScale';
 export const ThemeProvider = observer(function ThemeProvider({
   children,
 }: PropsWithChildren): ReactElement {
-  const { appearance, textSize } = useAppStores().preferences.settings;
+  const { preferences, services } = useAppStores();
+  const { appearance, textSize } = preferences.settings;
   const systemAppearance = useColorScheme();
   const isDark =
     (appearance === 'system' ? systemAppearance : appearance) === 'dark';
+
+  useEffect(() => {
+    services.lifecycle.setAppearance(appearance);
+  }, [services, appearance]);
+
   return (
     <PaletteContext value={isDark ? darkPalette : lightPalette}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />

@@ -1,0 +1,9 @@
+cmake_minimum_required(VERSION 3.13)
+
+# React Native loads the library by this name.
+project(appmodules)
+
+# Also compiles React Native's default OnLoad.cpp, unless this directory has a .cpp file.
+include(${REACT_ANDROID_DIR}/cmake-utils/ReactNative-application.cmake)
+
+target_sources(${CMAKE_PROJECT_NAME} PRIVATE ../../../../../cpp/TimeZoneCacheModule.cpp)
