@@ -10,7 +10,7 @@ import { checkIosAssets } from './checks/iosAssets';
 import { checkReleaseBundle } from './checks/releaseBundle';
 import { checkSnapshotDecoders } from './checks/snapshotDecoders';
 import { checkSyntax } from './checks/syntax';
-import { checkTurboModules } from './checks/turboModules';
+import { checkCmakeSources, checkTurboModules } from './checks/turboModules';
 import {
   checkExtensionEmbedding,
   checkTargetMembership,
@@ -29,6 +29,7 @@ const CHECKS: Record<string, Check> = {
   'Android classes': checkAndroidClasses,
   'Snapshot decoders': checkSnapshotDecoders,
   'Codegen and TurboModule methods': checkTurboModules,
+  'CMake sources': checkCmakeSources,
   Autolinking: checkAutolinking,
   'iOS release bundle': (root) => checkReleaseBundle(root, 'ios'),
   'Android release bundle': (root) => checkReleaseBundle(root, 'android'),

@@ -7,14 +7,22 @@ import {
   checkAndroidResources,
 } from '../../scripts/native/checks/androidReferences';
 import { checkAppGroup } from '../../scripts/native/checks/appGroup';
+import { checkAutolinking } from '../../scripts/native/checks/autolinking';
 import { checkIosAssets } from '../../scripts/native/checks/iosAssets';
+import { checkReleaseBundle } from '../../scripts/native/checks/releaseBundle';
 import { checkSnapshotDecoders } from '../../scripts/native/checks/snapshotDecoders';
 import { checkSyntax } from '../../scripts/native/checks/syntax';
+import {
+  checkCmakeSources,
+  checkTurboModules,
+} from '../../scripts/native/checks/turboModules';
 import {
   checkExtensionEmbedding,
   checkTargetMembership,
 } from '../../scripts/native/checks/xcodeTargets';
 
+const REPOSITORY_ROOT = path.join(__dirname, '../..');
+const CPP_MODULE = 'cpp/TimeZoneCacheModule.cpp';
 const PBXPROJ = 'ios/Tilth.xcodeproj/project.pbxproj';
 const SWIFT_DECODER = 'ios/Shared/WidgetSnapshot.swift';
 const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
@@ -24,19 +32,38 @@ const KOTLIN_DECODER = `${KOTLIN_DIRECTORY}/WidgetSnapshot.kt`;
 let projectRoot;
 
 beforeEach(() => {
-  projectRoot = fs.mkdtempSync(path.join(os.tmpdir(), 'tilth-test-'));
-  for (const directory of ['android/app/src', 'ios', 'src/types']) {
+  projectRoot = fs.mkdtempSync(
+    path.join(fs.realpathSync(os.tmpdir()), 'tilth-test-'),
+  );
+  for (const directory of ['android', 'cpp', 'ios', 'src/specs', 'src/types']) {
     fs.cpSync(
-      path.join(__dirname, '../..', directory),
+      path.join(REPOSITORY_ROOT, directory),
       path.join(projectRoot, directory),
-      { recursive: true, filter: (source) => !/\/(Pods|build)$/.test(source) },
+      {
+        recursive: true,
+        filter: (source) => !/\/(Pods|build|\.cxx|\.gradle)$/.test(source),
+      },
     );
   }
+  fs.symlinkSync(
+    path.join(REPOSITORY_ROOT, 'node_modules'),
+    path.join(projectRoot, 'node_modules'),
+  );
+  fs.copyFileSync(
+    path.join(REPOSITORY_ROOT, 'package.json'),
+    path.join(projectRoot, 'package.json'),
+  );
 });
 
 afterEach(() => {
   fs.rmSync(projectRoot, { recursive: true });
 });
+
+function writeFile(filePath, text) {
+  const absolutePath = path.join(projectRoot, filePath);
+  fs.mkdirSync(path.dirname(absolutePath), { recursive: true });
+  fs.writeFileSync(absolutePath, text);
+}
 
 function replaceText(filePath, pattern, replacement) {
   const absolutePath = path.join(projectRoot, filePath);
@@ -61,11 +88,19 @@ describe('checkSyntax', () => {
 
 describe('checkTargetMembership', () => {
   it('reports a shared file for each target that lacks it', () => {
-    fs.writeFileSync(path.join(projectRoot, 'ios/Shared/New.swift'), '');
+    writeFile('ios/Shared/New.swift', '');
 
     expect(checkTargetMembership(projectRoot)).toEqual([
       'ios/Shared/New.swift is missing from target Tilth',
       'ios/Shared/New.swift is missing from target TilthWidgets',
+    ]);
+  });
+
+  it('reports a C++ file that the app target lacks', () => {
+    writeFile('cpp/New.cpp', '');
+
+    expect(checkTargetMembership(projectRoot)).toEqual([
+      'cpp/New.cpp is missing from target Tilth',
     ]);
   });
 
@@ -191,6 +226,73 @@ describe('checkSnapshotDecoders', () => {
 
     expect(checkSnapshotDecoders(projectRoot)).toEqual([
       expect.stringContaining('Kotlin decodes version 0'),
+    ]);
+  });
+});
+
+describe('checkTurboModules', () => {
+  it.each([
+    ['C++', CPP_MODULE, 'resetCache'],
+    [
+      'Objective-C++',
+      'ios/Tilth/Modules/LiveActivityModule.mm',
+      'updateActivity',
+    ],
+    ['Kotlin', `${KOTLIN_DIRECTORY}/WidgetSnapshotModule.kt`, 'writeSnapshot'],
+  ])('reports a missing %s method', (_language, filePath, methodName) => {
+    replaceText(filePath, methodName, 'renamedMethod');
+
+    expect(checkTurboModules(projectRoot)).toEqual([
+      expect.stringContaining(methodName),
+    ]);
+  });
+
+  it('reports a C++ module without a spec', () => {
+    fs.rmSync(path.join(projectRoot, 'src/specs/NativeTimeZoneCache.ts'));
+
+    expect(checkTurboModules(projectRoot)).toEqual([
+      'Codegen does not generate NativeTimeZoneCacheCxxSpec',
+    ]);
+  });
+});
+
+describe('checkCmakeSources', () => {
+  it('reports a C++ file that Android does not compile', () => {
+    writeFile('cpp/New.cpp', '');
+
+    expect(checkCmakeSources(projectRoot)).toEqual([
+      'cpp/New.cpp is missing from android/app/src/main/jni/CMakeLists.txt',
+    ]);
+  });
+});
+
+describe('checkAutolinking', () => {
+  it('reports a dependency that one platform does not link', () => {
+    writeFile(
+      'react-native.config.js',
+      "exports.dependencies = { 'react-native-svg': { platforms: { ios: null } } };",
+    );
+
+    expect(checkAutolinking(projectRoot)).toEqual([
+      'react-native-svg is not autolinked on ios',
+    ]);
+  });
+});
+
+describe('checkReleaseBundle', () => {
+  it('reports a bundled file from dev/', () => {
+    writeFile('index.js', "require('./dev/fake');");
+    writeFile('dev/fake.js', '');
+    writeFile(
+      'metro.config.js',
+      `module.exports = {
+        ...require('@react-native/metro-config').getDefaultConfig(__dirname),
+        watchFolders: [require('node:fs').realpathSync('node_modules')],
+      };`,
+    );
+
+    expect(checkReleaseBundle(projectRoot, 'ios')).toEqual([
+      'The ios bundle contains dev/fake.js',
     ]);
   });
 });

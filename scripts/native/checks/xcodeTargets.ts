@@ -15,14 +15,18 @@ import {
 /** The `dstSubfolderSpec` of an app bundle's PlugIns directory. */
 const PLUGINS_DESTINATION = 13;
 
-/** A target compiles exactly the sources of its directory and ios/Shared. */
+/**
+ * A target compiles exactly the sources of its directory and ios/Shared, and
+ * the app target also those of cpp/.
+ */
 export function checkTargetMembership(projectRoot: string): string[] {
   return TARGET_NAMES.flatMap((targetName) => {
     const actualPaths = listSourcePaths(readTarget(projectRoot, targetName));
     const expectedPaths = [
       ...listFiles(projectRoot, `ios/${targetName}`),
       ...listFiles(projectRoot, 'ios/Shared'),
-    ].filter((filePath) => /\.(swift|mm?)$/.test(filePath));
+      ...(targetName === APP_TARGET ? listFiles(projectRoot, 'cpp') : []),
+    ].filter((filePath) => /\.(swift|mm?|cpp)$/.test(filePath));
 
     return [
       ...expectedPaths
