@@ -47,3 +47,13 @@ export async function loadUserData(device: Device) {
   }
   return { records: await loadEnvelopes(device), photos };
 }
+
+export function omitTombstones({
+  records,
+  photos,
+}: Awaited<ReturnType<typeof loadUserData>>) {
+  const entries = Object.entries(records).filter(
+    ([, record]) => !record.deleted,
+  );
+  return { records: Object.fromEntries(entries), photos };
+}
