@@ -1,4 +1,5 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
+import { getRecordFileName } from '../../src/domain/export/exportFormat';
 import { openExportZip } from './openExportZip';
 
 /** Replaces entries by name: bytes as they are, other values as JSON. Undefined removes. */
@@ -22,7 +23,7 @@ export function replaceEntries(
 /** Adds one record file, and counts it in the manifest. */
 export function appendRecord(zip: Uint8Array, record: { kind: string }) {
   const { manifest } = openExportZip(zip);
-  const name = `records/00000${manifest.recordFileCount}.json`;
+  const name = getRecordFileName(manifest.recordFileCount);
   manifest.recordFileCount += 1;
   manifest.recordCounts[record.kind] =
     (manifest.recordCounts[record.kind] ?? 0) + 1;

@@ -28,6 +28,7 @@ import {
 } from '../../storage/storedRecord';
 import { getParentDirectory } from '../../utils/filePaths';
 import { splitIntoChunks } from '../../utils/splitIntoChunks';
+import { throwIfAborted } from '../../utils/throwIfAborted';
 import type { CoreStores } from '../createCoreStores';
 import type { PhotoFileStore } from '../files/PhotoFileStore';
 
@@ -143,7 +144,7 @@ export class ExportWriter {
   }
 
   private async writePhoto(photo: Photo): Promise<void> {
-    this.throwIfAborted();
+    throwIfAborted(this.options.signal);
     const fileName = getPhotoFileName(photo);
     // One failed download ends them all, so that each does not await a timeout.
     if (this.canDownloadPhotos) {
@@ -205,15 +206,9 @@ export class ExportWriter {
   }
 
   private async preparePath(fileName: string): Promise<string> {
-    this.throwIfAborted();
+    throwIfAborted(this.options.signal);
     const path = `${this.directory}/${fileName}`;
     await this.fileStore.createDirectory(getParentDirectory(path));
     return path;
-  }
-
-  private throwIfAborted(): void {
-    if (this.options.signal.aborted) {
-      throw new Error(`The export to ${this.directory} was aborted`);
-    }
   }
 }

@@ -20,6 +20,7 @@ import {
 import type { FileStore } from '../../services/files/FileStore';
 import type { ProgressOptions } from '../../services/files/ZipArchiver';
 import { getRecordKey, type StoredRecord } from '../../storage/storedRecord';
+import { throwIfAborted } from '../../utils/throwIfAborted';
 import type { CoreStores } from '../createCoreStores';
 import { parseRecordFile } from './parseRecordFile';
 import { convertToPhoto } from './restoreRules';
@@ -120,9 +121,7 @@ export class ExportReader {
     const recordsByKey = new Map<string, StoredRecord>();
     // Each read lets the screen render and handle touches.
     for (let index = 0; index < recordFileCount; index += 1) {
-      if (signal.aborted) {
-        throw new Error(`Reading ${directory} was aborted`);
-      }
+      throwIfAborted(signal);
       const text = await this.readText(
         `${directory}/${getRecordFileName(index)}`,
       );

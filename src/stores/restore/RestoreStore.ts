@@ -2,6 +2,7 @@ import { action, makeObservable, observable, observableRef } from 'mobx';
 import { getUserMessage } from '../../domain/errors';
 import type { ProgressOptions } from '../../services/files/ZipArchiver';
 import { SerialQueue } from '../../utils/SerialQueue';
+import { throwIfAborted } from '../../utils/throwIfAborted';
 import type { CoreStores } from '../createCoreStores';
 import type { TemporaryFiles } from '../files/TemporaryFiles';
 import { type ExportContent, ExportReader } from './ExportReader';
@@ -123,6 +124,7 @@ export class RestoreStore {
     const content = await reader.readExport(zipPath);
     await this.temporaryFiles.discardPath(zipPath);
     const plans = await planMerge(this.core, content);
+    throwIfAborted(options.signal);
     this.content = content;
     return { status: 'preview', summary: summarizeRestore(content, plans) };
   }

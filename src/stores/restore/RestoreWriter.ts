@@ -11,6 +11,7 @@ import {
 import { convertToRecord } from '../../sync/envelopes';
 import type { PullHooks } from '../../sync/PullHooks';
 import { SerialQueue } from '../../utils/SerialQueue';
+import { throwIfAborted } from '../../utils/throwIfAborted';
 import type { CoreStores } from '../createCoreStores';
 import type { PhotoDirectory } from '../files/PhotoDirectory';
 import { type MergePlan, type MergeSource, planMerge } from './planMerge';
@@ -56,9 +57,7 @@ export class RestoreWriter implements PullHooks {
     return this.queue.runTask(async () => {
       const plans = await planMerge(this.core, source);
       await this.applyPlans(plans, [], (fraction) => {
-        if (signal.aborted) {
-          throw new Error(`Restoring ${source.directory} was aborted`);
-        }
+        throwIfAborted(signal);
         onProgress(fraction);
       });
       return plans;

@@ -17,6 +17,8 @@ import {
   shouldStoreRecord,
 } from './restoreRules';
 
+const RECORDS_PER_YIELD = 2000;
+
 export interface MergeSource {
   /** Holds the `photos/` of `records`. */
   directory: string;
@@ -41,6 +43,7 @@ export interface MergePlan {
 /** Compares a source with the stored records. It writes nothing. */
 class MergePlanner {
   private readonly fileStore: FileStore;
+  private plannedRecordCount = 0;
 
   constructor(
     private readonly core: CoreStores,
@@ -55,22 +58,18 @@ class MergePlanner {
     sourceRoot: RecordReference,
     sourceRecords: StoredRecord[],
   ): Promise<MergePlan> {
-    let root = sourceRoot;
-    let records = sourceRecords;
-    // An earlier restore's copy may have been deleted as well.
-    while (
-      isCopiedIfDeleted(root) &&
-      this.catalog.get(getRecordKey(root))?.deleted
-    ) {
-      root = { kind: root.kind, id: getCopyId(root.id) };
-      records = records.map(convertToCopy);
-    }
-
+    const copyIds = this.listCopyIds(sourceRoot);
+    const root = { kind: sourceRoot.kind, id: copyIds.at(-1) ?? sourceRoot.id };
     const log = await this.loadLog(root);
     const writes: StoredRecord[] = [];
     const photoCopies: PhotoCopy[] = [];
     let deletedRecordCount = 0;
-    for (const [recordIndex, record] of records.entries()) {
+    for (const sourceRecord of sourceRecords) {
+      this.plannedRecordCount += 1;
+      if (this.plannedRecordCount % RECORDS_PER_YIELD === 0) {
+        await this.core.services.clock.yieldToEventLoop();
+      }
+      const record = copyIds.reduce(convertToCopy, sourceRecord);
       const key = getRecordKey(record);
       const stored = log.get(key) ?? this.catalog.get(key);
       if (stored?.deleted) {
@@ -79,7 +78,7 @@ class MergePlanner {
       }
       const photoCopy =
         record.kind === 'photo' &&
-        (await this.planPhotoCopy(sourceRecords[recordIndex], record));
+        (await this.planPhotoCopy(sourceRecord, record));
       if (photoCopy) {
         photoCopies.push(photoCopy);
       }
@@ -90,10 +89,22 @@ class MergePlanner {
 
     let outcome: MergeOutcome = writes.length > 0 ? 'updated' : 'unchanged';
     if (!this.catalog.has(getRecordKey(root))) {
-      outcome = root === sourceRoot ? 'added' : 'copied';
+      outcome = copyIds.length === 0 ? 'added' : 'copied';
     }
-    const rootBody = records.find(({ kind }) => kind === root.kind)?.body;
+    const rootBody = sourceRecords.find(({ kind }) => kind === root.kind)?.body;
     return { root, rootBody, outcome, writes, photoCopies, deletedRecordCount };
+  }
+
+  /** Follows deleted copies up to an undeleted id. Empty if `root` needs no copy. */
+  private listCopyIds(root: RecordReference): string[] {
+    if (
+      !isCopiedIfDeleted(root) ||
+      !this.catalog.get(getRecordKey(root))?.deleted
+    ) {
+      return [];
+    }
+    const id = getCopyId(root.id);
+    return [id, ...this.listCopyIds({ kind: root.kind, id })];
   }
 
   private async loadLog(
@@ -107,7 +118,7 @@ class MergePlanner {
 
   /** Returns undefined unless the source has the file and this device does not. */
   private async planPhotoCopy(
-    sourceRecord: StoredRecord | undefined,
+    sourceRecord: StoredRecord,
     targetRecord: StoredRecord,
   ): Promise<PhotoCopy | undefined> {
     const source = convertToPhoto(sourceRecord);

@@ -15,13 +15,16 @@ export function isCopiedIfDeleted({ kind }: RecordReference): boolean {
   return kind === 'project' || kind === 'recipe' || kind === 'ingredient';
 }
 
-/** Returns `record` with the ids of its copy, its project's and its photo's. */
-export function convertToCopy(record: StoredRecord): StoredRecord {
+/** `copyRootId` becomes the project id of a record that has one. */
+export function convertToCopy(
+  record: StoredRecord,
+  copyRootId: string,
+): StoredRecord {
   const { id, projectId, body } = record;
   return {
     ...record,
     id: getCopyId(id),
-    projectId: projectId && getCopyId(projectId),
+    projectId: projectId && copyRootId,
     body:
       body && 'photoId' in body && typeof body.photoId === 'string'
         ? { ...body, photoId: getCopyId(body.photoId) }
@@ -49,10 +52,8 @@ export function shouldStoreRecord(
   return order > 0 || (order === 0 && becomesReadable);
 }
 
-export function convertToPhoto(
-  record: StoredRecord | undefined,
-): Photo | undefined {
-  return record?.kind === 'photo'
+export function convertToPhoto(record: StoredRecord): Photo | undefined {
+  return record.kind === 'photo'
     ? (convertToEntity<'photo'>(record) as Photo | undefined)
     : undefined;
 }
