@@ -1,6 +1,7 @@
 import { UserFacingError } from '../../domain/errors';
 import type { ReadingInput } from '../../domain/log/entryForms';
 import type { Photo, Reading } from '../../domain/log/logEntry';
+import { pickReadingChanges } from '../../domain/log/pickReadingChanges';
 import {
   MAX_PHOTO_BYTE_COUNT,
   type PhotoDraft,
@@ -96,6 +97,7 @@ export class PhotoStore {
   ): Promise<void> {
     const { logs } = this.core;
     const { takenAt } = reading;
+    const changes = pickReadingChanges(reading, storedReading);
     const photoEdits: RecordEdit[] = [];
     if (storedPhoto && photo?.kind !== 'photo') {
       photoEdits.push(buildDeletion(storedPhoto));
@@ -103,7 +105,7 @@ export class PhotoStore {
       photoEdits.push(buildUpsert(storedPhoto, { takenAt }));
     }
     if (photo?.kind !== 'draft') {
-      return logs.updateEntry(storedReading, reading, photoEdits);
+      return logs.updateEntry(storedReading, changes, photoEdits);
     }
     return this.saveDraft(
       storedReading.projectId,
@@ -112,7 +114,7 @@ export class PhotoStore {
       (photoInsert) =>
         logs.updateEntry(
           storedReading,
-          { ...reading, photoId: photoInsert.id },
+          { ...changes, photoId: photoInsert.id },
           [...photoEdits, photoInsert],
         ),
     );
