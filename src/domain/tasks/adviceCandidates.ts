@@ -54,7 +54,7 @@ export function listMeasurementCandidates(
   if (!measurement) {
     return [];
   }
-  const { takenAt, value } = measurement;
+  const { takenAt, value, deviation } = measurement;
   return guidance.flatMap(({ id, severity }) => {
     const text = MEASUREMENT_TASKS[kind][id];
     if (
@@ -69,10 +69,12 @@ export function listMeasurementCandidates(
       cause: {
         kind,
         value,
+        deviation,
         squeezeLevel: summary.latestSqueezeLevel,
         isTrend: id in TREND_TEXT,
       },
-      severity,
+      // A pile that is ready to cure is far below range, but not at risk.
+      severity: text.action === 'changePhase' ? 'ok' : severity,
       dueDate: today,
       dismissals: { [id]: takenAt },
     };

@@ -9,7 +9,7 @@ import {
   formatTemperature,
 } from '../format/formatQuantities';
 import { describeRainfall } from '../weather/describeForecast';
-import type { Task } from './task';
+import type { MeasurementCause, Task } from './task';
 
 function describeDueDate(
   { dueDate, isOptional }: Task,
@@ -29,6 +29,20 @@ function describeDueDate(
     : `${formatCount(overdueDays, 'day')} overdue`;
 }
 
+function describeMeasurement(
+  { kind, value, deviation, isTrend, squeezeLevel }: MeasurementCause,
+  format: DisplayFormat,
+): string {
+  const text =
+    kind === 'temperature'
+      ? formatTemperature(value, format)
+      : formatMoisture(value, squeezeLevel, format);
+  if (deviation !== 0) {
+    return `${text}, ${deviation < 0 ? 'below' : 'above'} range`;
+  }
+  return isTrend ? `${text}, near its limit` : text;
+}
+
 /** Returns why or when `task` is due, such as "15 mm of rain coming". */
 export function describeTaskCause(
   task: Task,
@@ -42,13 +56,8 @@ export function describeTaskCause(
     case 'symptom':
       return 'Tap for the remedy';
     case 'temperature':
-    case 'moisture': {
-      const text =
-        cause.kind === 'temperature'
-          ? formatTemperature(cause.value, format)
-          : formatMoisture(cause.value, cause.squeezeLevel, format);
-      return cause.isTrend ? `${text}, nearing its limit` : text;
-    }
+    case 'moisture':
+      return describeMeasurement(cause, format);
     case 'forecastRain':
       return `${describeRainfall(cause.value, format)} coming`;
     case 'forecastTemperature':

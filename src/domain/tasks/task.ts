@@ -14,17 +14,30 @@ import type { Project } from '../project/project';
 /** One project's dismissed advice ids, each with the latest evidence time that it hides. */
 export type Dismissals = Record<string, Timestamp>;
 
+export interface MeasurementCause {
+  kind: 'temperature' | 'moisture';
+  value: number;
+  /** Signed distance from the target range. */
+  deviation: number;
+  /** The value is still in range, but is about to leave it. */
+  isTrend: boolean;
+  squeezeLevel?: SqueezeLevel;
+}
+
 export type TaskCause =
-  | { kind: 'schedule' }
-  | { kind: 'symptom' }
-  | {
-      kind: 'temperature' | 'moisture';
-      value: number;
-      squeezeLevel?: SqueezeLevel;
-      /** The value is still in range, but is about to leave it. */
-      isTrend: boolean;
-    }
+  | MeasurementCause
+  | { kind: 'schedule' | 'symptom' }
   | { kind: 'forecastRain' | 'forecastTemperature'; value: number };
+
+/** One forecast affects every outdoor project, so it ranks below their own warnings. */
+const CAUSE_RANKS: Record<TaskCause['kind'], number> = {
+  temperature: 0,
+  moisture: 0,
+  symptom: 0,
+  forecastTemperature: 1,
+  forecastRain: 1,
+  schedule: 2,
+};
 
 /** The request of a single rule. Several rules can request the same job. */
 export interface TaskCandidate extends TaskText {
@@ -53,12 +66,13 @@ export function compareCandidates(
 ): number {
   return (
     STATUS_RANKS[second.severity] - STATUS_RANKS[first.severity] ||
+    CAUSE_RANKS[first.cause.kind] - CAUSE_RANKS[second.cause.kind] ||
     Number(first.isOptional ?? false) - Number(second.isOptional ?? false) ||
     countDaysBetween(second.dueDate, first.dueDate)
   );
 }
 
-/** Orders by fire risk, worst severity, earliest date and project name. */
+/** Orders by fire risk, worst severity, cause, earliest date and project name. */
 export function compareTasks(first: Task, second: Task): number {
   return (
     Number(second.isFireRisk) - Number(first.isFireRisk) ||
