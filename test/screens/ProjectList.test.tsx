@@ -2,8 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { FAKE_START_TIME } from '../../dev/fakes/createFakeServices';
 import * as statusBadges from '../../src/components/display/StatusBadge';
+import { buildUpsert } from '../../src/storage/RecordWriter';
 import { getDateDaysAgo, insertProject } from '../helpers/openStores';
 import { renderApp } from '../helpers/renderApp';
+import { addReadingNow, insertWarmVermiProject } from '../helpers/tasks';
 import { selectOption } from '../helpers/userActions';
 
 async function seedProjects(stores) {
@@ -37,6 +39,28 @@ describe('ProjectListScreen', () => {
     await renderApp({ seedData: seedProjects });
     await selectOption('Finished 0');
     expect(screen.getByText('No harvests yet')).toBeOnTheScreen();
+  });
+
+  it('explains the status of a project without a deadline', async () => {
+    await renderApp({ seedData: insertWarmVermiProject });
+    expect(screen.getByText('A little warm: feed less')).toBeOnTheScreen();
+  });
+
+  it('hides a temperature from the previous phase', async () => {
+    await renderApp({
+      async seedData(stores) {
+        const projectId = await insertProject(stores);
+        await addReadingNow(stores, projectId, { tempC: 85 });
+        await stores.writer.saveEdits([
+          buildUpsert(
+            { kind: 'phase', id: projectId, projectId },
+            { phase: 'curing', changedAt: FAKE_START_TIME + 1 },
+          ),
+        ]);
+      },
+    });
+    await selectOption('Curing 1');
+    expect(screen.queryByText('85°')).toBeNull();
   });
 
   it('advances the countdown at midnight', async () => {
