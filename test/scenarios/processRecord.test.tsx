@@ -67,13 +67,13 @@ describe('screen', () => {
   it('shows the figures of the log against the rule', async () => {
     await renderProcessRecord();
     for (const text of [
-      'Qualifying days: 16',
+      'Qualifying days · 16',
       'Reaches 15',
-      'Longest run: 10 days',
+      'Longest run · 10 days',
       '2 March to 11 March: 216 hours from first reading to last, with 3 turns.',
-      'Turns: 5',
+      'Turns · 5',
       'No temperature: 12 March.',
-      'Starting C:N: 30:1',
+      'Starting C:N · 30:1',
     ]) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }

@@ -4,7 +4,6 @@ import type { IconName } from '../../types/icon';
 import { formatCount } from '../../utils/formatCount';
 import { HOUR_MS } from '../calendar';
 import type { DisplayFormat } from '../format/displayFormat';
-import { formatCalendarDate } from '../format/formatDates';
 import { isInRange } from '../ranges';
 import { formatRatio } from '../recipes/describeMix';
 import { formatRatioRange } from './describeRule';
@@ -152,11 +151,9 @@ function describeStartingRatio(
 
 export function listFindings(
   record: ProcessRecord,
-  today: LocalDate,
   format: DisplayFormat,
+  formatDate: (date: LocalDate) => string,
 ): Finding[] {
-  const formatDate = (date: LocalDate): string =>
-    formatCalendarDate(date, today, format);
   const formatInterval: IntervalFormatter = ({ startDate, endDate }) =>
     startDate === endDate
       ? formatDate(startDate)

@@ -9,6 +9,7 @@ import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { LogLoadState } from '../../components/states/LogLoadState';
 import { ProjectGate } from '../../components/states/ProjectGate';
+import { formatCalendarDate } from '../../domain/format/formatDates';
 import { RECORD_DISCLAIMER } from '../../domain/processRecord/describeRule';
 import { listFindings } from '../../domain/processRecord/findings';
 import {
@@ -50,6 +51,9 @@ const ProcessRecordView = observer(function ProcessRecordView({
   const omissionNotice = useMemo(
     () => describeOmissions(selectPrintedLog(entries, record.days), format),
     [entries, record, format],
+  );
+  const findings = listFindings(record, format, (date) =>
+    formatCalendarDate(date, time.today, format),
   );
   const hasTemperatures = record.readingCount > 0;
 
@@ -96,7 +100,7 @@ const ProcessRecordView = observer(function ProcessRecordView({
               today={time.today}
               format={format}
             />
-            <FindingList findings={listFindings(record, time.today, format)} />
+            <FindingList findings={findings} />
             <RecordChart
               record={record}
               entries={entries}

@@ -1,4 +1,5 @@
 import { range } from 'd3-array';
+import dayjs from 'dayjs';
 import { METRIC_FORMAT } from '../../../dev/fakes/createFakeServices';
 import { listFindings } from '../../../src/domain/processRecord/findings';
 import {
@@ -8,10 +9,8 @@ import {
 } from '../../helpers/processRecord';
 
 function getFinding(title: string, entries, options = {}) {
-  return listFindings(
-    buildRecord(entries, options),
-    '2027-05-15',
-    METRIC_FORMAT,
+  return listFindings(buildRecord(entries, options), METRIC_FORMAT, (date) =>
+    dayjs(date).format('D MMMM'),
   ).find((finding) => finding.title === title);
 }
 

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GroupHeading } from '../../../components/display/GroupHeading';
 import { IconTile } from '../../../components/display/IconTile';
-import { StatusBadge } from '../../../components/display/StatusBadge';
 import { Typography } from '../../../components/display/Typography';
 import { RowsCard } from '../../../components/layout/Card';
 import { layoutStyles } from '../../../components/layout/layoutStyles';
 import { WrappingRow } from '../../../components/layout/WrappingRow';
 import type { Finding } from '../../../domain/processRecord/findings';
 import { spacingScale } from '../../../theme/metrics';
+import { ComparisonBadge } from './ComparisonBadge';
 
 export function FindingList({
   findings,
@@ -25,14 +25,9 @@ export function FindingList({
             <View style={styles.text}>
               <WrappingRow isJustified>
                 <Typography variant="label" style={layoutStyles.shrink}>
-                  {`${title}: ${value}`}
+                  {`${title} · ${value}`}
                 </Typography>
-                {comparison && (
-                  <StatusBadge
-                    status={comparison.isReached ? 'ok' : 'attention'}
-                    label={comparison.label}
-                  />
-                )}
+                {comparison && <ComparisonBadge comparison={comparison} />}
               </WrappingRow>
               <Typography variant="caption" color="mutedText">
                 {detail}

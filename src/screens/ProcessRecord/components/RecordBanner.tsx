@@ -4,10 +4,15 @@ import { MetricRow } from '../../../components/display/MetricRow';
 import { ProgressBar } from '../../../components/display/ProgressBar';
 import { Typography } from '../../../components/display/Typography';
 import { BannerCard } from '../../../components/layout/BannerCard';
-import { countElapsedHours } from '../../../domain/processRecord/findings';
+import { WrappingRow } from '../../../components/layout/WrappingRow';
+import {
+  compareCount,
+  countElapsedHours,
+} from '../../../domain/processRecord/findings';
 import type { ProcessRecord } from '../../../domain/processRecord/processRecord';
 import type { Project } from '../../../domain/project/project';
 import { formatCount } from '../../../utils/formatCount';
+import { ComparisonBadge } from './ComparisonBadge';
 
 interface RecordBannerProps {
   project: Project;
@@ -27,10 +32,15 @@ export function RecordBanner({
       <Typography variant="caption" color="mutedText">
         {`${project.name} · ${label}`}
       </Typography>
-      <LargeValue
-        value={String(countedDayCount)}
-        unit={` of ${rule.minDayCount} days`}
-      />
+      <WrappingRow isJustified>
+        <LargeValue
+          value={String(countedDayCount)}
+          unit={countedDayCount === 1 ? ' day' : ' days'}
+        />
+        <ComparisonBadge
+          comparison={compareCount(countedDayCount, rule.minDayCount)}
+        />
+      </WrappingRow>
       <ProgressBar
         label={label}
         fraction={countedDayCount / rule.minDayCount}
@@ -47,12 +57,7 @@ export function RecordBanner({
             label: 'Time in that run',
             value: longestRun && `${countElapsedHours(longestRun)} h`,
           },
-          {
-            label: 'Turns',
-            value: rule.minTurnCount
-              ? `${countedTurnCount} of ${rule.minTurnCount}`
-              : String(countedTurnCount),
-          },
+          { label: 'Turns counted', value: String(countedTurnCount) },
         ]}
       />
     </BannerCard>

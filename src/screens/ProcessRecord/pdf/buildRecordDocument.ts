@@ -83,7 +83,9 @@ export function buildRecordDocument({
     ruleRange: formatRuleRange(rule.temperatureRangeC, format),
     countingExplanation: COUNTING_EXPLANATION,
     disclaimer: RECORD_DISCLAIMER,
-    findings: listFindings(record, today, format),
+    findings: listFindings(record, format, (date) =>
+      formatFullDate(date, format),
+    ),
     chart: buildChartView(entries, startedAt, getChartBand(record), format),
     recipe: recipe && {
       name: recipe.name,
