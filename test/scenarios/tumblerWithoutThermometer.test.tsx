@@ -60,6 +60,10 @@ describe('a tumbler with only a wet squeeze test, in US units', () => {
       expect(screen.getByText('OK')).toBeOnTheScreen();
     });
 
+    it('shows no empty temperature chart', () => {
+      expect(screen.queryByText('No temperature logged')).toBeNull();
+    });
+
     it('expects to finish 56 days after it is marked full', async () => {
       await pressButton('Mark as full');
 

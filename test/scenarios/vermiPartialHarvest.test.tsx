@@ -37,7 +37,8 @@ describe('a worm bin with one 4 kg tray harvested', () => {
     await pressButton('Back');
     await pressControl('tab', 'Analytics');
 
-    expect(screen.getByText('4 kg')).toBeOnTheScreen();
+    expect(screen.getByText('4')).toBeOnTheScreen();
+    expect(screen.getByText('kg')).toBeOnTheScreen();
   });
 
   it('can have the yield corrected', async () => {

@@ -61,9 +61,6 @@ defineScene('care-symptom-normal', 'garden', async (page) => {
 defineScene('care-symptom-open', undefined, async (page) => {
   await openWetTumblerDiagnosis(page);
   await clickButton(page, 'Log this sign');
-  await page
-    .getByText(/^Tumbler · Active · Day 20 of/)
-    .scrollIntoViewIfNeeded();
 });
 
 defineScene('care-symptom-edit', undefined, async (page) => {

@@ -20,10 +20,15 @@ export const DIAGNOSIS_TEXT = {
     title: 'Flies: food is uncovered',
     body: 'Cover fresh scraps with a layer of browns each time, and keep out meat and dairy.',
   },
-  pileAnts: {
+  antsFood: {
+    icon: 'bug-outline',
+    title: 'Ants: drawn by food',
+    body: 'Cover any scraps that show, and check the edges for dry patches.',
+  },
+  antsDry: {
     icon: 'bug-outline',
     title: 'Ants: too dry',
-    body: 'Ants nest only where it is dry. Water it until it is evenly damp, and they move out.',
+    body: 'Ants nest where it is dry. Water it until it is evenly damp, and they move out.',
   },
   pileAnimals: {
     icon: 'rodent',

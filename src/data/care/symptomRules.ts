@@ -24,7 +24,15 @@ export type SymptomRules = Partial<Record<SymptomId, SymptomRule>>;
 
 /** Shared with the methods and phases that are never turned. */
 const COMMON_RULES: SymptomRules = {
-  ants: { severity: 'attention', causes: { default: 'pileAnts' } },
+  ants: {
+    severity: 'attention',
+    causes: {
+      default: 'antsDry',
+      dry: 'antsDry',
+      damp: 'antsFood',
+      wet: 'antsFood',
+    },
+  },
   whiteMould: { severity: 'ok', causes: { default: 'pileWhiteMould' } },
 };
 

@@ -21,3 +21,11 @@ export function listTotalYields(sources: readonly YieldSource[]): Yield[] {
     yieldAmount: sum(sources, (source) => sumProjectYield(source, yieldUnit)),
   })).filter(({ yieldAmount }) => yieldAmount > 0);
 }
+
+/** Returns a finished project's total in the unit of its final harvest. */
+export function getTotalInHarvestUnit(
+  source: YieldSource,
+  { yieldUnit }: Yield,
+): Yield {
+  return { yieldUnit, yieldAmount: sumProjectYield(source, yieldUnit) };
+}

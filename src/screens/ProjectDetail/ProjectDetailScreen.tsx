@@ -24,7 +24,9 @@ export function ProjectDetailScreen({
   return (
     <ProjectGate projectId={route.params.projectId}>
       {(assessment) => {
-        const { project } = assessment;
+        const { project, summary } = assessment;
+        // Without temperatures, the symptom check matters more than the charts.
+        const hasTemperatures = summary.peakTemperature !== undefined;
         return (
           <ScreenLayout
             header={
@@ -55,8 +57,9 @@ export function ProjectDetailScreen({
               ))}
               <WeatherCard assessment={assessment} />
               <ReminderPrompt project={project} />
+              {!hasTemperatures && <CareActions project={project} />}
               <LogCharts assessment={assessment} />
-              <CareActions project={project} />
+              {hasTemperatures && <CareActions project={project} />}
               <PhaseActions assessment={assessment} />
               <ProjectFacts project={project} />
             </LogTimeline>

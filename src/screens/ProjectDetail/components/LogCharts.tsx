@@ -28,17 +28,16 @@ export const LogCharts = observer(function LogCharts({
   const log = logs.getLog(project.id);
   const { temperatureSeries, moistureSeries, turnMarkers, careMarkers } =
     useLogCharts(log.entries, project.startedAt, project.method);
-  const temperatureMarkers = [turnMarkers, careMarkers.added];
-  const moistureMarkers = [careMarkers.watered, careMarkers.drained];
 
   // A curing pile has no temperature target, but its curve shows the active phase too.
   const { temperatureRangeC } = METHOD_PROFILES[project.method];
   const { moistureRangePct } = getTargets(project);
   const peak = summary.peakTemperature;
+  const hasMoistures = summary.recentMoistures.length > 0;
+  // A log of moisture alone suggests that the user has no thermometer.
   const hasTemperatureChart =
-    temperatureRangeC !== undefined || peak !== undefined;
-  const hasMoistureChart =
-    moistureRangePct !== undefined || summary.recentMoistures.length > 0;
+    peak !== undefined || (temperatureRangeC !== undefined && !hasMoistures);
+  const hasMoistureChart = moistureRangePct !== undefined || hasMoistures;
   if (
     log.state.status !== 'loaded' ||
     (!hasTemperatureChart && !hasMoistureChart)
@@ -46,6 +45,9 @@ export const LogCharts = observer(function LogCharts({
     return null;
   }
 
+  const temperatureMarkers = [turnMarkers, careMarkers.added];
+  const moistureMarkers = [careMarkers.watered, careMarkers.drained];
+  const allMarkers = [...temperatureMarkers, ...moistureMarkers];
   const lastDay = getFractionalDay(project.startedAt, summary.lastEntryAt ?? 0);
   const temperatureDetail = peak
     ? `Peak ${formatDegrees(peak.value, format)} on day ${getDayIndex(project.startedAt, peak.takenAt)}`
@@ -60,7 +62,7 @@ export const LogCharts = observer(function LogCharts({
           <TimeSeriesChart
             quantity="Temperature"
             series={temperatureSeries}
-            markers={temperatureMarkers}
+            markers={hasMoistureChart ? temperatureMarkers : allMarkers}
             targetRange={temperatureRangeC}
             lastDay={lastDay}
             format={format}
@@ -81,7 +83,7 @@ export const LogCharts = observer(function LogCharts({
           <TimeSeriesChart
             quantity="Moisture"
             series={moistureSeries}
-            markers={moistureMarkers}
+            markers={hasTemperatureChart ? moistureMarkers : allMarkers}
             targetRange={moistureRangePct}
             lastDay={lastDay}
             format={format}
@@ -89,12 +91,7 @@ export const LogCharts = observer(function LogCharts({
           />
         </>
       )}
-      <ChartLegend
-        markers={[
-          ...(hasTemperatureChart ? temperatureMarkers : []),
-          ...(hasMoistureChart ? moistureMarkers : []),
-        ]}
-      />
+      <ChartLegend markers={allMarkers} />
     </Card>
   );
 });

@@ -8,7 +8,7 @@ import {
   formatTemperature,
 } from '../../../domain/format/formatQuantities';
 import { formatYield } from '../../../domain/harvest/formatYield';
-import { sumProjectYield } from '../../../domain/harvest/projectYields';
+import { getTotalInHarvestUnit } from '../../../domain/harvest/projectYields';
 import { useAppStores } from '../../../hooks/useAppStores';
 import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
 
@@ -22,10 +22,9 @@ export const SummaryMetrics = observer(function SummaryMetrics({
   const { format } = useAppStores().preferences;
   const isCompactWidth = useIsCompactWidth();
   const { summary, dayCount } = assessment;
-  const { yieldUnit } = harvest;
-  const yieldAmount = sumProjectYield(assessment, yieldUnit);
+  const totalYield = getTotalInHarvestUnit(assessment, harvest);
   const metrics: Metric[] = [
-    { label: 'Yield', value: formatYield({ yieldAmount, yieldUnit }, format) },
+    { label: 'Yield', value: formatYield(totalYield, format) },
     { label: 'Days', value: formatNumber(dayCount, format) },
     { label: 'Turns', value: formatNumber(summary.turnCount, format) },
   ];

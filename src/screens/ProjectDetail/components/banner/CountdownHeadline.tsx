@@ -29,17 +29,19 @@ export function CountdownHeadline({
           {...progress}
         />
       )}
-      <WrappingRow isJustified>
-        {listPhaseSteps(project.method).map(({ phase, label }) => (
-          <Typography
-            key={phase}
-            variant="badge"
-            color={phase === project.phase ? project.method : 'mutedText'}
-          >
-            {label}
-          </Typography>
-        ))}
-      </WrappingRow>
+      {!project.isFilling && (
+        <WrappingRow isJustified>
+          {listPhaseSteps(project.method).map(({ phase, label }) => (
+            <Typography
+              key={phase}
+              variant="badge"
+              color={phase === project.phase ? project.method : 'mutedText'}
+            >
+              {label}
+            </Typography>
+          ))}
+        </WrappingRow>
+      )}
     </>
   );
 }

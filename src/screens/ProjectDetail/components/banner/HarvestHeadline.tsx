@@ -8,6 +8,7 @@ import type { FinishedProjectProps } from '../../../../components/states/Harvest
 import { formatCountdown } from '../../../../domain/assessment/countdown';
 import { getLocalDate } from '../../../../domain/calendar';
 import { formatCalendarDate } from '../../../../domain/format/formatDates';
+import { getTotalInHarvestUnit } from '../../../../domain/harvest/projectYields';
 import { useAppStores } from '../../../../hooks/useAppStores';
 
 export const HarvestHeadline = observer(function HarvestHeadline({
@@ -19,7 +20,10 @@ export const HarvestHeadline = observer(function HarvestHeadline({
   return (
     <>
       <WrappingRow isJustified>
-        <YieldValue amount={harvest} format={format} />
+        <YieldValue
+          amount={getTotalInHarvestUnit(assessment, harvest)}
+          format={format}
+        />
         <StarRating rating={harvest.rating} />
       </WrappingRow>
       <WrappingRow isJustified>

@@ -50,7 +50,7 @@ function describeAge({
   }
   const expectedDayCount = getExpectedDayCount(project);
   if (expectedDayCount === undefined) {
-    return `${dayText}, still filling`;
+    return `${dayText} · Filling`;
   }
   return dayCount > expectedDayCount
     ? dayText

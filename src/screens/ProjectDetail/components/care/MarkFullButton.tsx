@@ -16,6 +16,12 @@ export function MarkFullButton({
     );
   });
   return (
-    <ActionButton label="Mark as full" isCompact onPress={markProjectFull} />
+    <ActionButton
+      label="Mark as full"
+      icon="check"
+      emphasis="tonal"
+      isCompact
+      onPress={markProjectFull}
+    />
   );
 }
