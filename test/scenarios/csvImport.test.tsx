@@ -1,0 +1,156 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { range } from 'd3-array';
+import { setPickedCsv } from '../helpers/csvImport';
+import { renderApp, renderProjectDetail } from '../helpers/renderApp';
+import { loadLog } from '../helpers/storedProject';
+import { pressButton } from '../helpers/userActions';
+
+const CLEAN_TEXT = 'Date,Temp °C\n2027-05-03 08:00,55\n2027-05-04 08:00,61';
+const EARLY_TEXT = `${CLEAN_TEXT}\n2027-04-28 08:00,20`;
+const DENSE_TEXT = [
+  'Date,Temp °C',
+  ...range(10).map((index) => `2027-05-03 08:0${index},5${index}`),
+].join('\n');
+
+async function openImportScreen() {
+  await pressButton('More actions');
+  await pressButton('Import readings');
+}
+
+async function selectFile() {
+  await openImportScreen();
+  await pressButton('Choose a file');
+}
+
+async function renderImport(csvText: string) {
+  const app = await renderProjectDetail({ startedAt: '2027-05-01' });
+  setPickedCsv(app.services, csvText);
+  await selectFile();
+  return app;
+}
+
+function enableSwitch(label: string) {
+  return fireEventAsync(screen.getByLabelText(label), 'valueChange', true);
+}
+
+async function loadTemperatures({ stores, projectId }) {
+  const entries = await act(() => loadLog(stores, projectId));
+  return entries.map(({ tempC }) => tempC);
+}
+
+it('previews the dates without storing anything', async () => {
+  const app = await renderImport(CLEAN_TEXT);
+  expect(screen.getByText('3 May 2027, 8:00')).toBeOnTheScreen();
+  expect(await loadTemperatures(app)).toEqual([]);
+});
+
+it('shows the imported readings on the batch', async () => {
+  await renderImport(CLEAN_TEXT);
+  await pressButton('Import 2 readings');
+  expect(await screen.findByText(/Peak 61° on day 3/)).toBeOnTheScreen();
+});
+
+it('asks for the date order and the unit', async () => {
+  const app = await renderImport('Date;Temp\n03/05/2027;140');
+  await pressButton('Day first, 3 May 2027');
+  await pressButton(/^Fahrenheit/);
+  await pressButton('Import 1 reading');
+  expect(await loadTemperatures(app)).toEqual([60]);
+});
+
+it('lets the user change an answer in the preview', async () => {
+  await renderImport('Date,Temp\n2027-05-03,68');
+  await pressButton(/^Celsius/);
+  await pressButton('Unit, Celsius');
+  await pressButton(/^Fahrenheit/);
+  expect(screen.getByText('Peak 20°C')).toBeOnTheScreen();
+});
+
+it('lists a skipped row with its reason', async () => {
+  await renderImport(`${CLEAN_TEXT}\n2027-05-05,hot`);
+  expect(screen.getByText('Row 4')).toBeOnTheScreen();
+  expect(
+    screen.getByText('The temperature “hot” isn’t a plain number.'),
+  ).toBeOnTheScreen();
+});
+
+it('omits rows before the start by default', async () => {
+  const app = await renderImport(EARLY_TEXT);
+  await pressButton('Import 2 readings');
+  expect(await loadTemperatures(app)).toEqual([55, 61]);
+});
+
+it('offers to move the start to the first row', async () => {
+  const { stores, projectId } = await renderImport(EARLY_TEXT);
+  await enableSwitch('Move the start to 28 April');
+  await pressButton('Import 3 readings');
+  expect(stores.projects.getProject(projectId).startedAt).toBe('2027-04-28');
+});
+
+it('offers to keep the hourly minimum and maximum of a dense log', async () => {
+  const app = await renderImport(DENSE_TEXT);
+  await enableSwitch('Keep each hour’s low and high');
+  await pressButton('Import 2 readings');
+  expect(await loadTemperatures(app)).toEqual([50, 59]);
+});
+
+it('adds nothing from the same file twice', async () => {
+  await renderImport(CLEAN_TEXT);
+  await pressButton('Import 2 readings');
+  await selectFile();
+  expect(screen.getByText('Nothing new in this file')).toBeOnTheScreen();
+});
+
+it('adds nothing from a file that was imported hourly', async () => {
+  await renderImport(DENSE_TEXT);
+  await enableSwitch('Keep each hour’s low and high');
+  await pressButton('Import 2 readings');
+  await selectFile();
+  expect(screen.getByText('Nothing new in this file')).toBeOnTheScreen();
+});
+
+it('imports again after Undo', async () => {
+  const app = await renderImport(CLEAN_TEXT);
+  await pressButton('Import 2 readings');
+  await pressButton('Undo');
+  await selectFile();
+  await pressButton('Import 2 readings');
+  expect(await loadTemperatures(app)).toEqual([55, 61]);
+});
+
+it('undoes an import after a restart', async () => {
+  const { services, projectId } = await renderImport(CLEAN_TEXT);
+  await pressButton('Import 2 readings');
+  screen.unmount();
+
+  const { stores } = await renderApp({
+    services: { storage: services.storage },
+  });
+  await pressButton('North bay');
+  await openImportScreen();
+  await pressButton('Undo the import of log.csv');
+  await pressButton('Remove');
+  expect(await loadTemperatures({ stores, projectId })).toEqual([]);
+});
+
+it('keeps the preview after a failed save, so that it can be retried', async () => {
+  const app = await renderImport(CLEAN_TEXT);
+  app.services.storage.remainingWriteCount = 0;
+  await pressButton('Import 2 readings');
+  expect(screen.getByText(/couldn’t save this/)).toBeOnTheScreen();
+
+  app.services.storage.remainingWriteCount = Infinity;
+  await pressButton('Import 2 readings');
+  expect(await loadTemperatures(app)).toEqual([55, 61]);
+});
+
+it('refuses a file above 20 MB', async () => {
+  await renderImport('x'.repeat(20_000_001));
+  expect(screen.getByText(/larger than the 20 MB limit/)).toBeOnTheScreen();
+});
+
+it('stays on the first step if the picker is cancelled', async () => {
+  await renderProjectDetail();
+  await selectFile();
+  expect(screen.getByText('Bring in a CSV file')).toBeOnTheScreen();
+});
