@@ -149,6 +149,7 @@ describe('the pin button', () => {
   it('unpins the project', async () => {
     const { services } = await renderProjectDetail();
     await pressAndReconcile('Pin to lock screen');
+    await act(async () => services.clock.advanceTime(1000));
     await pressAndReconcile('Unpin from lock screen');
 
     expect(services.liveActivity.state).toBeUndefined();
