@@ -115,5 +115,5 @@ defineImportScene('saving', LOGGER_TEXT, async (page) => {
   await page.evaluate(() => {
     window.tilthPreview.stores.writer.saveEdits = () => new Promise(() => {});
   });
-  await clickButton(page, /^Import \d+ readings/);
+  await clickButton(page, /^Import [\d,]+ readings/);
 });

@@ -5,7 +5,7 @@ import type { ImportedReading, ParsedCsv } from './csvTypes';
 
 /** A log with four readings an hour keeps about half of them. */
 const MAX_DENSE_KEPT_FRACTION = 0.6;
-/** Above this count, a dense log starts with the hourly option on. */
+/** Above this count, the chart is drawn from the hourly extremes. */
 const LARGE_LOG_READING_COUNT = 10_000;
 
 export interface ImportPreview extends ParsedCsv {
@@ -52,7 +52,7 @@ export function* buildPreview(
     ...parsed,
     candidates,
     hourlyCount: isDense ? hourlyCandidates.length : undefined,
-    isHourlySuggested: isDense && (isLarge || wasImportedHourly(candidates)),
+    isHourlySuggested: isDense && wasImportedHourly(candidates),
     temperatures: listMeasurements(plottedCandidates, 'tempC'),
     moistures: listMeasurements(plottedCandidates, 'moisturePct'),
   };

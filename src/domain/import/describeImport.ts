@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import type { Timestamp } from '../../types/compost';
+import { getLocalDate, getStartOfDay } from '../calendar';
 import type { DisplayFormat } from '../format/displayFormat';
 import { formatClockTime } from '../format/formatDates';
 import {
@@ -25,7 +26,8 @@ export function formatFullTimestamp(
   const date = dayjs(timestamp).format(
     format.isMonthFirst ? 'MMM D, YYYY' : 'D MMM YYYY',
   );
-  return `${date}, ${formatClockTime(timestamp, format)}`;
+  const hasTime = timestamp !== getStartOfDay(getLocalDate(timestamp));
+  return hasTime ? `${date}, ${formatClockTime(timestamp, format)}` : date;
 }
 
 /** Returns "61°C · Damp", or an empty string for a note alone. */

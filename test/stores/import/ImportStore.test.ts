@@ -18,8 +18,7 @@ async function openProject(csvText = CSV_TEXT) {
   return { ...app, projectId: await insertProject(app.stores) };
 }
 
-async function importFile({ stores, projectId }) {
-  await stores.csvImport.selectFile(projectId);
+async function savePreview({ stores, projectId }) {
   const { source, preview } = stores.csvImport.state;
   const { startedAt } = stores.projects.getProject(projectId);
   await stores.csvImport.saveImport(
@@ -31,18 +30,24 @@ async function importFile({ stores, projectId }) {
   );
 }
 
+async function importFile(app) {
+  await app.stores.csvImport.selectFile(app.projectId);
+  await savePreview(app);
+}
+
 function undoLatestImport({ importHistory }) {
   return importHistory.undoImport(importHistory.receipts[0]);
 }
 
 it('stores all of an import or none of it, whichever write fails', async () => {
+  const app = await openProject(
+    buildLoggerCsv(MULTI_WRITE_ROW_COUNT, FAKE_START_TIME),
+  );
+  await app.stores.csvImport.selectFile(app.projectId);
   const outcomes = [];
   while (outcomes.at(-1)?.status !== 'fulfilled') {
-    const app = await openProject(
-      buildLoggerCsv(MULTI_WRITE_ROW_COUNT, FAKE_START_TIME),
-    );
     app.services.storage.remainingWriteCount = outcomes.length;
-    const [{ status }] = await Promise.allSettled([importFile(app)]);
+    const [{ status }] = await Promise.allSettled([savePreview(app)]);
     const { stores } = await restartApp(app.services);
     await stores.importHistory.loadReceipts();
     const entries = await loadLog(stores, app.projectId);

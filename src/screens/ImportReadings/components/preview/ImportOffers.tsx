@@ -29,7 +29,7 @@ export const ImportOffers = observer(function ImportOffers({
       {earlierStart && (
         <SwitchRow
           title={`Move the start to ${formatCalendarDate(earlierStart.date, time.today, format)}`}
-          detail={`${settings.movesStart ? 'Includes' : 'Needed for'} ${formatReadingCount(earlierStart.readingCount, format)} from before this batch started`}
+          detail={`${settings.movesStart ? 'Adds' : 'Otherwise Tilth skips'} ${formatReadingCount(earlierStart.readingCount, format)} from before this batch started`}
           value={settings.movesStart}
           onChange={(movesStart) => csvImport.updateSettings({ movesStart })}
         />

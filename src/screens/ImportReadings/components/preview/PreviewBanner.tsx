@@ -39,12 +39,15 @@ export function PreviewBanner({
   plan,
   format,
 }: PreviewBannerProps): ReactElement {
+  const earlyCount = plan.startChange
+    ? 0
+    : (plan.earlierStart?.readingCount ?? 0);
   const metrics = [
     { label: 'To add', value: formatNumber(plan.newReadings.length, format) },
     { label: 'Already here', value: formatNumber(plan.duplicateCount, format) },
     {
       label: 'Skipped',
-      value: formatNumber(preview.skippedRows.length, format),
+      value: formatNumber(preview.skippedRows.length + earlyCount, format),
     },
   ];
   return (
