@@ -63,7 +63,7 @@ export class RecordPuller {
     });
     this.discardDetector.confirmPushes();
     this.context.assertActive();
-    await this.context.pullHooks?.confirmPull();
+    await this.context.pullHooks.confirmPull();
   }
 
   private async mergePages(
@@ -92,7 +92,7 @@ export class RecordPuller {
     const tombstones = envelopes.filter((envelope) => envelope.deleted);
     if (tombstones.length > 0) {
       this.context.assertActive();
-      await pullHooks?.prepareDeletions(tombstones);
+      await pullHooks.prepareDeletions(tombstones);
     }
     this.context.assertActive();
     return repository.writeRecords('sync', envelopes, (pulled, local) => {

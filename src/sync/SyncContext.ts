@@ -10,7 +10,7 @@ export interface SyncContext extends Credentials {
   clock: Clock;
   fileStore: FileStore;
   repository: RecordRepository;
-  pullHooks?: PullHooks;
+  pullHooks: PullHooks;
   /**
    * Throws if the session has ended. Call it before each request and write,
    * so that no data moves after a sign-out or an erasure.

@@ -33,7 +33,7 @@ export class SyncEngine {
     repository: RecordRepository,
     credentials: Credentials,
     private readonly listener: SyncListener,
-    pullHooks?: PullHooks,
+    pullHooks: PullHooks,
   ) {
     const { api, clock, fileStore } = services;
     const assertActive = (): void => this.assertActive();

@@ -54,7 +54,7 @@ export class SyncStore {
     database: DatabaseStore,
     private readonly catalog: CatalogStore,
     private readonly session: SessionStore,
-    private readonly pullHooks?: PullHooks,
+    private readonly pullHooks: PullHooks,
   ) {
     this.repository = database.repository;
     makeObservable<

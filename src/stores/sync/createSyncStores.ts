@@ -18,7 +18,7 @@ export interface SyncStores {
 export function createSyncStores(
   core: CoreStores,
   photoFiles: PhotoFileStore,
-  pullHooks?: PullHooks,
+  pullHooks: PullHooks,
 ): SyncStores {
   const { services, database, catalog } = core;
   const { repository } = database;
