@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { getChromiumPath } from './scripts/getChromiumPath';
+import { getChromiumPath } from './scripts/getChromiumPath.mts';
 import { PREVIEW_PORT, SERVER_PORT } from './test/helpers/browserPorts';
 
 const baseURL = `http://127.0.0.1:${PREVIEW_PORT}`;

@@ -2,7 +2,7 @@ import path from 'node:path';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
-import { pdfPlugin } from './dev/preview/pdf/pdfPlugin';
+import { pdfPlugin } from './dev/preview/pdf/pdfPlugin.mts';
 
 // Libraries ship their browser code in `.web` files. The app has none.
 const extensions = [

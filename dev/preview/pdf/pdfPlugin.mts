@@ -1,9 +1,9 @@
 import { json } from 'node:stream/consumers';
 import { chromium } from '@playwright/test';
 import type { Connect, Plugin } from 'vite';
-import { getChromiumPath } from '../../../scripts/getChromiumPath';
+import { getChromiumPath } from '../../../scripts/getChromiumPath.mts';
 import type { HtmlDocument } from '../../../src/services/pdf/PdfRenderer';
-import { PDF_ROUTE } from './pdfRoute';
+import { PDF_ROUTE } from './pdfRoute.mts';
 
 const POINTS_PER_INCH = 72;
 
