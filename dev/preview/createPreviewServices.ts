@@ -5,9 +5,9 @@ import { systemClock } from '../../src/adapters/device/systemClock';
 import type { AppServices } from '../../src/services/AppServices';
 import { FakeLifecycle } from '../fakes/FakeLifecycle';
 import { FakeLocationProvider } from '../fakes/FakeLocationProvider';
-import { createFakeReminderServices } from '../fakes/reminders/createFakeReminderServices';
 import { createPreviewFileServices } from './files/createPreviewFileServices';
 import { browserPdfRenderer } from './pdf/browserPdfRenderer';
+import { createPreviewReminderServices } from './reminders/createPreviewReminderServices';
 import { createPreviewSyncServices } from './sync/createPreviewSyncServices';
 import { BrowserDatePicker } from './views/BrowserDatePicker';
 import { BrowserGradient } from './views/BrowserGradient';
@@ -26,7 +26,7 @@ export function createPreviewServices(): AppServices {
     views: { Gradient: BrowserGradient, DatePicker: BrowserDatePicker },
     getLocaleFormat,
     ...syncServices,
-    ...createFakeReminderServices(
+    ...createPreviewReminderServices(
       systemClock,
       syncServices.api.subscribeToChangeHints,
     ),

@@ -3,6 +3,9 @@ import type { SampleName } from '../../dev/preview/previewControls';
 
 /** Opens the app without the preview's phone frame. */
 export async function openApp(page: Page, sample?: SampleName) {
+  await page.addInitScript(() =>
+    localStorage.setItem('isNotificationPermissionGranted', 'true'),
+  );
   await page.goto('/app.html');
   await page.getByRole('heading', { name: 'Batches' }).waitFor();
   if (sample) {
