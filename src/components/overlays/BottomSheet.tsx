@@ -119,6 +119,7 @@ export function BottomSheet({
             </View>
           </GestureDetector>
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}
