@@ -14,6 +14,7 @@ import {
   type SyncCheckpoint,
   syncCheckpointSchema,
 } from './syncCheckpoint';
+import { type ProgressReporter, WriteProgress } from './WriteProgress';
 import {
   type DeletedProject,
   type RecordWrite,
@@ -111,6 +112,7 @@ export class RecordRepository {
     origin: 'local' | 'sync',
     writes: readonly Write[],
     resolveWrite: WriteResolver<Write>,
+    reportProgress?: ProgressReporter,
   ): Promise<void> {
     return this.runOperation(async () => {
       const catalog = await this.cache.loadPartition(CATALOG_PARTITION_ID);
@@ -118,6 +120,7 @@ export class RecordRepository {
         this.cache,
         catalog,
         resolveWrite,
+        new WriteProgress(writes.length, reportProgress),
       );
       await transaction.applyWrites(writes);
       if (origin === 'local' && transaction.droppedWriteCount > 0) {

@@ -9,6 +9,7 @@ import type { Clock } from '../services/Clock';
 import type { Timestamp } from '../types/compost';
 import type { RecordRepository } from './RecordRepository';
 import type { StoredRecord } from './storedRecord';
+import type { ProgressReporter } from './WriteProgress';
 import type { RecordWrite } from './WriteTransaction';
 
 interface EditTarget<Kind extends RecordKind> {
@@ -103,10 +104,16 @@ export class RecordWriter {
   ) {}
 
   /** Resolves once all of `edits` are stored. On rejection, none is. */
-  saveEdits(edits: readonly RecordEdit[]): Promise<void> {
+  saveEdits(
+    edits: readonly RecordEdit[],
+    reportProgress?: ProgressReporter,
+  ): Promise<void> {
     const now = this.clock.getCurrentTime();
-    return this.repository.writeRecords('local', edits, (edit, existing) =>
-      applyEdit(edit, existing, now),
+    return this.repository.writeRecords(
+      'local',
+      edits,
+      (edit, existing) => applyEdit(edit, existing, now),
+      reportProgress,
     );
   }
 }

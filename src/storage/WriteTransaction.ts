@@ -2,6 +2,7 @@ import { group } from 'd3-array';
 import { getEntryTime } from '../domain/log/logEntry';
 import { extendSummary, summarizeLog } from '../domain/log/logSummary';
 import type { Timestamp } from '../types/compost';
+import { splitIntoChunks } from '../utils/splitIntoChunks';
 import { convertToLog } from './partitions/convertToLog';
 import type { Partition } from './partitions/Partition';
 import type { PartitionCache } from './partitions/PartitionCache';
@@ -12,6 +13,7 @@ import {
   type RecordReference,
   type StoredRecord,
 } from './storedRecord';
+import { STEPS_PER_REPORT, type WriteProgress } from './WriteProgress';
 
 export interface RecordWrite extends RecordReference {
   /** The id was just generated, so the log need not be searched for it. */
@@ -38,11 +40,13 @@ export class WriteTransaction<Write extends RecordWrite> {
   /** Writes that were ignored because their project is deleted. */
   droppedWriteCount = 0;
   private readonly changedLogs: Partition[] = [];
+  private readonly recordCountsByLogId = new Map<string, number>();
 
   constructor(
     private readonly cache: PartitionCache,
     private readonly catalog: Partition,
     private readonly resolveWrite: WriteResolver<Write>,
+    private readonly progress: WriteProgress,
   ) {}
 
   async applyWrites(writes: readonly Write[]): Promise<void> {
@@ -72,7 +76,9 @@ export class WriteTransaction<Write extends RecordWrite> {
       ? [this.catalog, ...this.changedLogs]
       : this.changedLogs;
     if (partitions.length > 0) {
-      await this.cache.commitPartitions(partitions);
+      await this.cache.commitPartitions(partitions, ({ id }) =>
+        this.progress.addSteps(this.recordCountsByLogId.get(id) ?? 0),
+      );
     }
   }
 
@@ -131,18 +137,22 @@ export class WriteTransaction<Write extends RecordWrite> {
     const records: StoredRecord[] = [];
     const insertedRecords: StoredRecord[] = [];
     let hasEditedBody = false;
-    for (const write of writes) {
-      const existing = log.findRecord(write);
-      const record = this.resolveWrite(write, existing);
-      if (record) {
-        records.push(record);
-        if (existing) {
-          hasEditedBody ||= record.body !== existing.body;
-        } else {
-          insertedRecords.push(record);
+    for (const chunk of splitIntoChunks(writes, STEPS_PER_REPORT)) {
+      for (const write of chunk) {
+        const existing = log.findRecord(write);
+        const record = this.resolveWrite(write, existing);
+        if (record) {
+          records.push(record);
+          if (existing) {
+            hasEditedBody ||= record.body !== existing.body;
+          } else {
+            insertedRecords.push(record);
+          }
         }
       }
+      await this.progress.addSteps(chunk.length);
     }
+    this.recordCountsByLogId.set(projectId, records.length);
 
     // Entries and a phase change that follow the whole log extend its summary.
     // Any other change requires the summary to be computed from every page.
@@ -159,9 +169,12 @@ export class WriteTransaction<Write extends RecordWrite> {
     if (needsFullSummary) {
       await this.cache.loadPages(log, 'all');
     }
-    for (const record of records) {
-      log.putRecord(record);
-      this.writtenRecords.push(record);
+    for (const chunk of splitIntoChunks(records, STEPS_PER_REPORT)) {
+      for (const record of chunk) {
+        log.putRecord(record);
+        this.writtenRecords.push(record);
+      }
+      await this.progress.addSteps(chunk.length);
     }
     if (needsFullSummary) {
       log.header.summary = summarizeLog(

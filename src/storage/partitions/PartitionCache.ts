@@ -10,7 +10,7 @@ import {
   createEmptyHeader,
   type PartitionHeader,
 } from './partitionHeader';
-import type { PartitionStorage } from './PartitionStorage';
+import type { PartitionStorage, PartitionWrite } from './PartitionStorage';
 
 const MAX_CACHED_RECORD_COUNT = 50_000;
 
@@ -86,14 +86,21 @@ export class PartitionCache {
   }
 
   /** Stores the headers and dirty pages of `partitions` in one atomic write. */
-  async commitPartitions(partitions: Partition[]): Promise<void> {
-    const writes = partitions.map((partition) => ({
-      partitionId: partition.id,
-      storedPageCount: this.storedHeaders.get(partition.id)?.pageCount ?? 0,
-      // Precedes the header, because flushing can split a page.
-      pageTexts: partition.flushDirtyPages(),
-      header: { ...partition.header, outbox: { ...partition.header.outbox } },
-    }));
+  async commitPartitions(
+    partitions: Partition[],
+    onSerialized?: (partition: Partition) => Promise<void>,
+  ): Promise<void> {
+    const writes: PartitionWrite[] = [];
+    for (const partition of partitions) {
+      writes.push({
+        partitionId: partition.id,
+        storedPageCount: this.storedHeaders.get(partition.id)?.pageCount ?? 0,
+        // Precedes the header, because flushing can split a page.
+        pageTexts: partition.flushDirtyPages(),
+        header: { ...partition.header, outbox: { ...partition.header.outbox } },
+      });
+      await onSerialized?.(partition);
+    }
     await this.storage.writePartitions(writes);
     for (const { partitionId, header } of writes) {
       this.setStoredHeader(partitionId, header);
