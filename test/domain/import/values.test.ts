@@ -73,3 +73,12 @@ it.each([
     { rowNumber: 2, reason: expect.stringContaining(expectedReason) },
   ]);
 });
+
+it('treats batch names that differ in case or Unicode form as one batch', () => {
+  const { readings } = parseLines([
+    'Date,Pile,Temp °C',
+    '2027-05-01,Caf\u00e9,55',
+    '2027-05-02,CAFE\u0301,61',
+  ]);
+  expect(readings).toHaveLength(2);
+});

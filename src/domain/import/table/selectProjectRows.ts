@@ -29,7 +29,7 @@ export function* selectProjectRows(
 
   const rowsByKey = new Map<string, [CsvRow, ...CsvRow[]]>();
   yield* visitInSteps(table.rows, (row) => {
-    const key = getCell(row, keyColumn).toLowerCase();
+    const key = getCell(row, keyColumn).normalize('NFKC').toLowerCase();
     const rows = rowsByKey.get(key);
     if (rows) {
       rows.push(row);
