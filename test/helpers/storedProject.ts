@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { range } from 'd3-array';
 import { FAKE_START_TIME } from '../../dev/fakes/createFakeServices';
 import { DAY_MS } from '../../src/domain/calendar';
@@ -28,6 +29,8 @@ export async function openStoredProject(readingCount: number) {
     startedAt: getDateDaysAgo(LOG_DURATION_DAYS),
   });
   await stores.writer.saveEdits(buildReadingInserts(projectId, readingCount));
+  // Lets background writes finish, so that a test can count the later ones.
+  await setImmediate();
   const { storage } = services;
   const restartApp = async () => (await openStores({ storage })).stores;
   return { stores, storage, projectId, restartApp };
