@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { METRIC_FORMAT } from '../../dev/fakes/createFakeServices';
 import { getDateDaysAgo, insertProject, TODAY } from '../helpers/openStores';
 import { renderApp, renderProjectDetail } from '../helpers/renderApp';
@@ -111,10 +111,23 @@ describe('a failed save', () => {
 });
 
 describe('a stored reading', () => {
+  let app;
+
   beforeEach(async () => {
-    await renderProjectDetail();
+    app = await renderProjectDetail();
     await submitReading({ temperature: '60' });
     await pressButton(/^60°C/);
+  });
+
+  it('keeps a field that changed while its sheet was open', async () => {
+    const { stores, projectId } = app;
+    const [reading] = await loadLog(stores, projectId);
+    await act(() => stores.logs.updateEntry(reading, { note: 'Synced note' }));
+    await typeOnKeypad('58');
+    await pressButton('Save');
+    expect(await loadLog(stores, projectId)).toMatchObject([
+      { tempC: 58, note: 'Synced note' },
+    ]);
   });
 
   it('can be edited', async () => {
@@ -122,6 +135,16 @@ describe('a stored reading', () => {
     await typeOnKeypad('4');
     await pressButton('Save');
     expect(screen.getByRole('button', { name: /^64°C/ })).toBeOnTheScreen();
+  });
+
+  it('has its value replaced by the first typed number', async () => {
+    await typeOnKeypad('58');
+    await pressButton('Save');
+    expect(screen.getByRole('button', { name: /^58°C/ })).toBeOnTheScreen();
+  });
+
+  it('opens without the Undo of the previous save', () => {
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
   it('can be deleted', async () => {
