@@ -1,5 +1,5 @@
 import { act, configure, render } from '@testing-library/react-native';
-import { FlatList } from 'react-native';
+import { VirtualizedList } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { App } from '../../App';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
@@ -12,7 +12,7 @@ setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 // A list's batching timer would fire outside `act`. Without layout events it
 // renders no further rows, so it is postponed beyond any test's duration.
-FlatList.defaultProps = { updateCellsBatchingPeriod: 3_600_000 };
+VirtualizedList.defaultProps = { updateCellsBatchingPeriod: 3_600_000 };
 
 interface RenderOptions {
   services?: Partial<FakeServices>;
