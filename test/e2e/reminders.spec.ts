@@ -1,0 +1,27 @@
+import { expect, test } from '@playwright/test';
+import { clickButton } from '../helpers/browser';
+
+test.beforeEach(async ({ page }) => {
+  // Not `openApp`, which grants notification permission.
+  await page.goto('/app.html');
+  await clickButton(page, 'New batch');
+  await page.getByLabel('Name').fill('North bay');
+  await clickButton(page, 'Save');
+});
+
+test('the first batch asks for notification permission', async ({ page }) => {
+  await expect(
+    page.getByRole('button', { name: 'Allow reminders' }),
+  ).toBeVisible();
+});
+
+test('notification permission persists across a reload', async ({ page }) => {
+  const getStatus = () =>
+    page.evaluate(
+      () => window.tilthPreview?.stores.notificationPermission.status,
+    );
+  await clickButton(page, 'Allow reminders');
+  await page.reload();
+
+  await expect.poll(getStatus).toBe('granted');
+});
