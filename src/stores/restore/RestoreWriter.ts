@@ -20,6 +20,12 @@ import { isCopiedIfDeleted, shouldStoreRecord } from './restoreRules';
 /** Copying a photo counts as this many records in the reported progress. */
 const PHOTO_PROGRESS_WEIGHT = 100;
 
+interface ApplyOptions {
+  /** Called for each photo and record. Throwing undoes the whole write. */
+  assertCanContinue: () => void;
+  onProgress?: (fraction: number) => void;
+}
+
 /**
  * Stores restored records. Until a complete pull has followed, the server may
  * hold a deletion that this device has not seen, so the restored roots count
@@ -56,9 +62,9 @@ export class RestoreWriter implements PullHooks {
   ): Promise<MergePlan[]> {
     return this.queue.runTask(async () => {
       const plans = await planMerge(this.core, source);
-      await this.applyPlans(plans, [], (fraction) => {
-        throwIfAborted(signal);
-        onProgress(fraction);
+      await this.applyPlans(plans, [], {
+        assertCanContinue: () => throwIfAborted(signal),
+        onProgress,
       });
       return plans;
     });
@@ -105,11 +111,13 @@ export class RestoreWriter implements PullHooks {
         records: await this.loadAffectedRecords(tombstone),
       };
       const plans = await planMerge(this.core, source, pulledTombstones);
-      await this.applyPlans(plans, [tombstone], () => {
-        if (hasConcurrentEdit) {
-          // The copy would lack the edit. Sync retries the pull.
-          throw new Error(`Records changed while copying ${tombstone.id}`);
-        }
+      await this.applyPlans(plans, [tombstone], {
+        assertCanContinue() {
+          if (hasConcurrentEdit) {
+            // The copy would lack the edit. Sync retries the pull.
+            throw new Error(`Records changed while copying ${tombstone.id}`);
+          }
+        },
       });
     } finally {
       unsubscribe();
@@ -129,11 +137,10 @@ export class RestoreWriter implements PullHooks {
       .concat(log);
   }
 
-  /** `onProgress` may throw, which undoes the whole write. */
   private async applyPlans(
     plans: MergePlan[],
     tombstones: StoredRecord[],
-    onProgress: (fraction: number) => void,
+    { assertCanContinue, onProgress }: ApplyOptions,
   ): Promise<void> {
     const writes = tombstones.concat(...plans.map((plan) => plan.writes));
     const photoCopies = plans.flatMap((plan) => plan.photoCopies);
@@ -143,18 +150,27 @@ export class RestoreWriter implements PullHooks {
     const copiedPhotoIds = new Set(photoCopies.map(({ target }) => target.id));
     const totalWeight =
       writes.length + photoCopies.length * PHOTO_PROGRESS_WEIGHT;
-    let completedWeight = 0;
+    const { clock } = this.core.services;
+    let copiedPhotoWeight = 0;
 
-    function advanceProgress(weight: number): void {
-      completedWeight += weight;
-      onProgress(completedWeight / totalWeight);
+    function reportCopiedPhoto(): void {
+      assertCanContinue();
+      copiedPhotoWeight += PHOTO_PROGRESS_WEIGHT;
+      onProgress?.(copiedPhotoWeight / totalWeight);
+    }
+
+    function reportWriteProgress(fraction: number): Promise<void> {
+      onProgress?.(
+        (copiedPhotoWeight + fraction * writes.length) / totalWeight,
+      );
+      return clock.yieldToEventLoop();
     }
 
     function resolveWrite(
       record: StoredRecord,
       stored: StoredRecord | undefined,
     ): StoredRecord | undefined {
-      advanceProgress(1);
+      assertCanContinue();
       if (shouldStoreRecord(record, stored)) {
         return record;
       }
@@ -167,8 +183,14 @@ export class RestoreWriter implements PullHooks {
     await this.markUnconfirmed(plans);
     await this.photoDirectory.addFiles(
       photoCopies,
-      () => this.repository.writeRecords('local', writes, resolveWrite),
-      () => advanceProgress(PHOTO_PROGRESS_WEIGHT),
+      () =>
+        this.repository.writeRecords(
+          'local',
+          writes,
+          resolveWrite,
+          reportWriteProgress,
+        ),
+      reportCopiedPhoto,
     );
   }
 
