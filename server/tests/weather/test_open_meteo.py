@@ -67,6 +67,14 @@ def test_single_null_hour_is_skipped(fetch_weather, forecast_server):
         pytest.param(
             build_open_meteo_body(temperatures=[None] * 25), id="null temperatures"
         ),
+        pytest.param(
+            build_open_meteo_body(precipitation=[None] * 8 + [0] * 17),
+            id="17 rain values",
+        ),
+        pytest.param(
+            build_open_meteo_body(temperatures=[None] * 8 + [10] * 17),
+            id="17 temperatures",
+        ),
         pytest.param(build_open_meteo_body(precipitation=[0, 0]), id="too few hours"),
         pytest.param(build_open_meteo_body() + "Stream failed", id="invalid JSON"),
         pytest.param("{}", id="no hourly data"),

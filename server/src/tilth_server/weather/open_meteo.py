@@ -13,6 +13,8 @@ from tilth_server.weather.schemas import Forecast
 REQUEST_TIMEOUT_SECONDS = 5
 # The start of the current hour, and the 24 hours that follow.
 FORECAST_HOURS = 25
+# With fewer non-null hours, a sum or an extreme misrepresents the period.
+MIN_HOURLY_VALUE_COUNT = 18
 
 HourlyValues = Annotated[
     list[FiniteFloat | None],
@@ -65,7 +67,7 @@ def _summarize_series(series: HourlySeries) -> Forecast:
     temperatures = [value for value in series.temperature_2m if value is not None]
     # Precipitation covers the hour that ends at its timestamp, so index 0 is past.
     rain_amounts = [value for value in series.precipitation[1:] if value is not None]
-    if not temperatures or not rain_amounts:
+    if min(len(temperatures), len(rain_amounts)) < MIN_HOURLY_VALUE_COUNT:
         raise ForecastUnavailableError
     return Forecast(
         rain_mm=round(sum(rain_amounts), 2),
