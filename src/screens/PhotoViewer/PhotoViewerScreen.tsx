@@ -43,7 +43,7 @@ const PhotoViewer = observer(function PhotoViewer({
     setPhotoId(photos[nextIndex]?.id);
   }
 
-  function leaveDeletedPhoto(): void {
+  function handlePhotoDeleted(): void {
     if (photos.length === 1) {
       navigation.goBack();
     } else {
@@ -79,7 +79,7 @@ const PhotoViewer = observer(function PhotoViewer({
                 entry={photo}
                 noun="photo"
                 emphasis="plain"
-                onDeleted={leaveDeletedPhoto}
+                onDeleted={handlePhotoDeleted}
               />
             )
           }

@@ -32,7 +32,7 @@ class ChangeListener:
         self._events_by_account: dict[UUID, set[asyncio.Event]] = {}
 
     @contextmanager
-    def subscribe(self, account_id: UUID) -> Iterator[asyncio.Event]:
+    def subscribe_to_account(self, account_id: UUID) -> Iterator[asyncio.Event]:
         """Yield an event that is set whenever `account_id` may have changed."""
         event = asyncio.Event()
         events = self._events_by_account.setdefault(account_id, set())

@@ -47,7 +47,7 @@ async def _send_until_error(
 
 async def _send_events(context: AppContext, websocket: WebSocket, token: str) -> None:
     session = await authenticate_token(context, token)
-    with context.change_listener.subscribe(session.account_id) as changed:
+    with context.change_listener.subscribe_to_account(session.account_id) as changed:
         await websocket.send_text(SyncEvent(type="ready").model_dump_json())
         while True:
             event = await _wait_for_event(changed)

@@ -16,7 +16,7 @@ IS_NEWER = (
 )
 
 # A pushed version that loses still gives the stored version a new sequence. The
-# device that pushed it then pulls the winner even if its cursor had passed it.
+# device that pushed it then pulls the latest even if its cursor had passed it.
 # An identical version, such as a retry, changes nothing.
 UPSERT_RECORDS = text(f"""
     INSERT INTO records AS stored
@@ -97,14 +97,14 @@ async def merge_records(
 
 
 def _deduplicate_records(records: list[RecordEnvelope]) -> list[RecordEnvelope]:
-    """Keep the winning version of each record; a repeated key aborts an upsert."""
-    winners: dict[tuple[str, str], RecordEnvelope] = {}
+    """Keep the latest version of each record; a repeated key aborts an upsert."""
+    latest_records_by_key: dict[tuple[str, str], RecordEnvelope] = {}
     for record in records:
         key = (record.kind, record.id)
-        winner = winners.setdefault(key, record)
-        if (record.deleted, record.updated_at) > (winner.deleted, winner.updated_at):
-            winners[key] = record
-    return list(winners.values())
+        latest = latest_records_by_key.setdefault(key, record)
+        if (record.deleted, record.updated_at) > (latest.deleted, latest.updated_at):
+            latest_records_by_key[key] = record
+    return list(latest_records_by_key.values())
 
 
 async def _allocate_sequences(

@@ -21,35 +21,35 @@ async def store_batch(
             f"records has {len(records)} items; the limit is {MAX_PUSH_RECORDS}."
         )
 
-    accepted: list[RecordEnvelope] = []
-    rejected: list[RejectedRecord] = []
+    accepted_records: list[RecordEnvelope] = []
+    rejected_records: list[RejectedRecord] = []
     for record in records:
         if error := find_record_error(record):
-            rejected.append(_reject_record(record, error))
+            rejected_records.append(_reject_record(record, error))
         else:
-            accepted.append(record)
-    if not accepted:
-        return rejected
+            accepted_records.append(record)
+    if not accepted_records:
+        return rejected_records
 
     size_bytes = sum(
         len(record.body.encode()) + RECORD_OVERHEAD_BYTES
-        for record in accepted
+        for record in accepted_records
         if record.body is not None
     )
     limit_bytes = context.config.account_storage_limit_bytes
     async with context.engine.begin() as connection:
         if not await reserve_storage(connection, account_id, size_bytes, limit_bytes):
             # Tombstones are still accepted, because they free storage.
-            rejected += [
+            rejected_records += [
                 _reject_record(record, StorageFullError())
-                for record in accepted
+                for record in accepted_records
                 if not record.deleted
             ]
-            accepted = [record for record in accepted if record.deleted]
-        if accepted:
-            await merge_records(connection, account_id, accepted)
+            accepted_records = [record for record in accepted_records if record.deleted]
+        if accepted_records:
+            await merge_records(connection, account_id, accepted_records)
             await publish_change(connection, account_id)
-    return rejected
+    return rejected_records
 
 
 def _reject_record(record: RecordEnvelope, error: ApiError) -> RejectedRecord:

@@ -28,7 +28,7 @@ export const IngredientRow = observer(function IngredientRow({
   const { format } = preferences;
   const navigation = useAppNavigation();
   const { ingredientId, name, moisturePct } = ingredient;
-  const facts = [
+  const textSegments = [
     describeIngredient(ingredient, format),
     moisturePct !== undefined && formatMoisture(moisturePct, undefined, format),
   ];
@@ -39,7 +39,7 @@ export const IngredientRow = observer(function IngredientRow({
   return (
     <ListRow
       title={name}
-      detail={facts.filter(Boolean).join(' · ') + amountLine}
+      detail={textSegments.filter(Boolean).join(' · ') + amountLine}
       leading={<IngredientTile ingredient={ingredient} />}
       trailing={
         customRecord && (
