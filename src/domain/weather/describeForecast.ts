@@ -1,11 +1,18 @@
-import type { Forecast } from '../../services/sync/ApiClient';
+import type { Timestamp } from '../../types/compost';
+import { getDayIndex, getLocalDate } from '../calendar';
 import type { DisplayFormat, UnitSystem } from '../format/displayFormat';
+import { formatClockTime } from '../format/formatDates';
 import {
   formatDegrees,
   formatNumber,
   roundNumber,
 } from '../format/formatQuantities';
 import { RAINFALL_UNITS } from '../format/units';
+import {
+  FORECAST_PERIOD_MS,
+  getFreshness,
+  type WeatherSnapshot,
+} from './forecast';
 
 const RAINFALL_DECIMAL_COUNTS: Record<UnitSystem, number> = {
   metric: 1,
@@ -25,13 +32,29 @@ export function describeRainfall(
     : `${formatNumber(amount, format, decimalCount)} ${unit.symbol} of rain`;
 }
 
-/** Returns "15 mm of rain in the next 24 hours · 9° to 17°". */
-export function describeForecast(
-  forecast: Forecast,
+/** Part of a stale snapshot's period has passed, so this names its end. */
+function describePeriod(
+  snapshot: WeatherSnapshot,
+  now: Timestamp,
   format: DisplayFormat,
 ): string {
-  const rainfall = describeRainfall(forecast.rainNext24hMm, format);
-  const minimum = formatDegrees(forecast.minTempNext24hC, format);
-  const maximum = formatDegrees(forecast.maxTempNext24hC, format);
-  return `${rainfall} in the next 24 hours · ${minimum}\u00A0to\u00A0${maximum}`;
+  if (getFreshness(snapshot, now) === 'fresh') {
+    return 'in the next 24 hours';
+  }
+  const endTime = snapshot.fetchedAt + FORECAST_PERIOD_MS;
+  const day =
+    getDayIndex(getLocalDate(now), endTime) === 0 ? 'today' : 'tomorrow';
+  return `by ${formatClockTime(endTime, format)} ${day}`;
+}
+
+/** Returns "15 mm of rain in the next 24 hours · 9° to 17°". */
+export function describeForecast(
+  snapshot: WeatherSnapshot,
+  now: Timestamp,
+  format: DisplayFormat,
+): string {
+  const rainfall = describeRainfall(snapshot.rainNext24hMm, format);
+  const minimum = formatDegrees(snapshot.minTempNext24hC, format);
+  const maximum = formatDegrees(snapshot.maxTempNext24hC, format);
+  return `${rainfall} ${describePeriod(snapshot, now, format)} · ${minimum}\u00A0to\u00A0${maximum}`;
 }

@@ -6,7 +6,7 @@ import type { Project } from '../project/project';
 import { timestampSchema } from '../records/valueSchemas';
 
 const STALE_AFTER_MS = 3 * HOUR_MS;
-const EXPIRED_AFTER_MS = 24 * HOUR_MS;
+export const FORECAST_PERIOD_MS = 24 * HOUR_MS;
 /** A cell of 0.1° is about 11 km across, so it does not identify an address. */
 const CELL_DECIMAL_COUNT = 1;
 
@@ -55,7 +55,7 @@ export function getFreshness(
 ): 'fresh' | 'stale' | 'expired' {
   // Absolute, so that a snapshot also ages when the device's clock is set back.
   const ageMs = Math.abs(now - fetchedAt);
-  if (ageMs >= EXPIRED_AFTER_MS) {
+  if (ageMs >= FORECAST_PERIOD_MS) {
     return 'expired';
   }
   return ageMs >= STALE_AFTER_MS ? 'stale' : 'fresh';

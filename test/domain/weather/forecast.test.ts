@@ -63,12 +63,27 @@ describe('describeRainfall', () => {
 });
 
 describe('describeForecast', () => {
+  const snapshot = {
+    fetchedAt: new Date(2026, 4, 10, 10, 30).getTime(),
+    rainNext24hMm: 0,
+    minTempNext24hC: 0,
+    maxTempNext24hC: 10,
+  };
+
+  it.each([
+    [3, 'No rain by 10:30 tomorrow'],
+    [23, 'No rain by 10:30 today'],
+  ])('names the end of the period after %d hours', (hourCount, expected) => {
+    const now = snapshot.fetchedAt + hourCount * HOUR_MS;
+    expect(describeForecast(snapshot, now, METRIC_FORMAT)).toContain(expected);
+  });
+
   it('converts the temperatures to the user’s unit', () => {
     expect(
-      describeForecast(
-        { rainNext24hMm: 0, minTempNext24hC: 0, maxTempNext24hC: 10 },
-        { ...METRIC_FORMAT, temperatureUnit: 'F' },
-      ),
+      describeForecast(snapshot, snapshot.fetchedAt, {
+        ...METRIC_FORMAT,
+        temperatureUnit: 'F',
+      }),
     ).toMatch(/^No rain in the next 24 hours · 32°\sto\s50°$/);
   });
 });

@@ -21,7 +21,7 @@ export const WeatherCard = observer(function WeatherCard({
 }: {
   assessment: Assessment;
 }): ReactElement | null {
-  const { forecasts, preferences } = useAppStores();
+  const { forecasts, preferences, time } = useAppStores();
   const navigation = useAppNavigation();
   const { project } = assessment;
 
@@ -46,7 +46,7 @@ export const WeatherCard = observer(function WeatherCard({
   if (!snapshot) {
     return null;
   }
-  const summary = describeForecast(snapshot, preferences.format);
+  const summary = describeForecast(snapshot, time.now, preferences.format);
   const advice = selectWeatherAdvice(assessment, snapshot);
   // The summary starts with the rainfall, so it reads best under that advice.
   const adviceWithSummary =
