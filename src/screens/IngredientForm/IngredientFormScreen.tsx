@@ -46,9 +46,16 @@ export const IngredientFormScreen = observer(function IngredientFormScreen({
       : catalog.findEntity('ingredient', ingredientId),
   );
 
+  const definition = defineIngredientForm(format, initialBody);
   const form = useSchemaForm({
-    definition: defineIngredientForm(format, initialBody),
-    onSave: (body) => recipes.saveIngredient(body, ingredientId),
+    definition,
+    onSave(body) {
+      // The basis conversion makes this differ from `initialBody` by rounding.
+      const untouchedBody = definition.schema.safeParse(
+        definition.initialValues,
+      ).data;
+      return recipes.saveIngredient(body, ingredientId, untouchedBody);
+    },
     onSaved() {
       navigation.goBack();
       feedback.showConfirmation('Ingredient saved');

@@ -36,7 +36,7 @@ export function useRecipeForm({
 
   const form = useSchemaForm({
     definition: defineRecipeForm(initialRecipe),
-    onSave: (fields) => recipes.saveRecipe(fields, recipeId),
+    onSave: (fields) => recipes.saveRecipe(fields, initialRecipe),
     onSaved(recipe) {
       feedback.showConfirmation('Recipe saved');
       if (isForProjectForm) {

@@ -4,6 +4,7 @@ import {
   convertCustomIngredient,
   type Ingredient,
 } from '../../domain/recipes/ingredient';
+import { pickIngredientChanges } from '../../domain/recipes/pickIngredientChanges';
 import type { RecipeFields } from '../../domain/recipes/recipeForm';
 import { hasSameValues, refreshItem } from '../../domain/recipes/recipeItems';
 import type {
@@ -78,25 +79,30 @@ export class RecipeStore {
       : refreshedItems;
   }
 
-  /** Creates a recipe if `recipeId` is undefined or another device deleted it. */
+  /**
+   * Stores the fields that differ from `initialRecipe`, so that an edit from
+   * another device survives. Creates a recipe if there is none to change.
+   */
   async saveRecipe(
     { name, items }: RecipeFields,
-    recipeId?: string,
+    initialRecipe?: RecipeSnapshot,
   ): Promise<RecipeSnapshot> {
-    const existing = this.findRecipe(recipeId);
-    // Rewriting an unchanged recipe would supersede another device's edit.
-    if (existing?.name === name && compareStructural(existing.items, items)) {
-      return existing;
+    const storedRecipe = this.findRecipe(initialRecipe?.recipeId);
+    if (!initialRecipe || !storedRecipe) {
+      const createdAt = this.clock.getCurrentTime();
+      const edit = buildInsert('recipe', { name, items, createdAt });
+      await this.writer.saveEdits([edit]);
+      return { recipeId: edit.id, name, items };
     }
-    const edit = existing
-      ? buildUpsert({ kind: 'recipe', id: existing.recipeId }, { name, items })
-      : buildInsert('recipe', {
-          name,
-          items,
-          createdAt: this.clock.getCurrentTime(),
-        });
-    await this.writer.saveEdits([edit]);
-    return { recipeId: edit.id, name, items };
+    const changes: Partial<RecipeFields> = {};
+    if (name !== initialRecipe.name) {
+      changes.name = name;
+    }
+    if (!compareStructural(items, this.refreshItems(initialRecipe.items))) {
+      changes.items = items;
+    }
+    await this.saveChanges('recipe', storedRecipe.recipeId, changes);
+    return { ...storedRecipe, ...changes };
   }
 
   duplicateRecipe({ name, items }: RecipeFields): Promise<RecipeSnapshot> {
@@ -114,16 +120,22 @@ export class RecipeStore {
     ]);
   }
 
-  /** Creates an ingredient if `ingredientId` is undefined. */
+  /**
+   * Creates an ingredient if `ingredientId` is undefined. With `initialBody`,
+   * stores only the fields that differ from it.
+   */
   saveIngredient(
     body: RecordBody<'ingredient'>,
     ingredientId?: string,
+    initialBody?: RecordBody<'ingredient'>,
   ): Promise<void> {
-    return this.writer.saveEdits([
-      ingredientId === undefined
-        ? buildInsert('ingredient', body)
-        : buildUpsert({ kind: 'ingredient', id: ingredientId }, body),
-    ]);
+    if (ingredientId === undefined) {
+      return this.writer.saveEdits([buildInsert('ingredient', body)]);
+    }
+    const changes = initialBody
+      ? pickIngredientChanges(body, initialBody)
+      : body;
+    return this.saveChanges('ingredient', ingredientId, changes);
   }
 
   /** Also stores the ingredient's last values in recipes that hold older ones. */
@@ -145,5 +157,16 @@ export class RecipeStore {
       ...recipeEdits,
       buildDeletion({ kind: 'ingredient', id: ingredientId }),
     ]);
+  }
+
+  private async saveChanges<Kind extends 'recipe' | 'ingredient'>(
+    kind: Kind,
+    id: string,
+    changes: Partial<RecordBody<Kind>>,
+  ): Promise<void> {
+    // Rewriting an unchanged record would supersede another device's edit.
+    if (Object.keys(changes).length > 0) {
+      await this.writer.saveEdits([buildUpsert({ kind, id }, changes)]);
+    }
   }
 }

@@ -74,14 +74,14 @@ it('starts a project from the builder with the unsaved changes', async () => {
 describe('a project’s copy', () => {
   it('is unchanged by a later edit of the recipe', async () => {
     const { stores } = await renderAppWithRecipe();
-    const { recipeId } = stores.recipes.savedRecipes[0];
+    const [recipe] = stores.recipes.savedRecipes;
     await pressControl('tab', 'Recipes');
     await pressButton('Start a batch from Autumn mix');
     await pressButton('Save');
     await act(() =>
       stores.recipes.saveRecipe(
         { name: 'Hay only', items: [createPresetItem('hay', 9)] },
-        recipeId,
+        recipe,
       ),
     );
     await pressButton('Recipe, Autumn mix');

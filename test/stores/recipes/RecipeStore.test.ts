@@ -63,14 +63,43 @@ it('does not rewrite a recipe that is saved unchanged', async () => {
     .stores;
   const [{ id, updatedAt }] = catalog.listEntities('recipe');
   const { schema, initialValues } = defineRecipeForm(recipes.findRecipe(id));
-  await recipes.saveRecipe(schema.parse(initialValues), id);
+  await recipes.saveRecipe(schema.parse(initialValues), recipes.findRecipe(id));
   expect(catalog.findEntity('recipe', id).updatedAt).toBe(updatedAt);
+});
+
+describe('an edit that arrives while a form is open', () => {
+  it('is returned by the save of an untouched recipe', async () => {
+    const { recipes, recipe } = await openStoresWithRecipe();
+    await recipes.saveRecipe({ ...recipe, name: 'Mix v2' }, recipe);
+    const savedRecipe = await recipes.saveRecipe(recipe, recipe);
+    expect([savedRecipe, ...recipes.savedRecipes]).toMatchObject([
+      { name: 'Mix v2' },
+      { name: 'Mix v2' },
+    ]);
+  });
+
+  it('keeps its amounts when the recipe is renamed', async () => {
+    const { recipes, recipe } = await openStoresWithRecipe();
+    const items = [{ ...recipe.items[0], massKg: 99 }];
+    await recipes.saveRecipe({ ...recipe, items }, recipe);
+    await recipes.saveRecipe({ ...recipe, name: 'Mix v2' }, recipe);
+    expect(recipes.savedRecipes).toMatchObject([{ name: 'Mix v2', items }]);
+  });
+
+  it('keeps its percentages when the ingredient is renamed', async () => {
+    const { recipes, ingredientId } = await openStoresWithRecipe();
+    await recipes.saveIngredient({ ...HOPS, nitrogenPct: 1 }, ingredientId);
+    await recipes.saveIngredient({ ...HOPS, name: 'Hops' }, ingredientId, HOPS);
+    expect(recipes.customIngredients).toMatchObject([
+      { name: 'Hops', nitrogenPct: 1 },
+    ]);
+  });
 });
 
 it('saves the draft of a deleted recipe as a new recipe', async () => {
   const { recipes, recipe } = await openStoresWithRecipe();
   await recipes.deleteRecipe(recipe.recipeId);
-  await recipes.saveRecipe(recipe, recipe.recipeId);
+  await recipes.saveRecipe(recipe, recipe);
   expect(recipes.savedRecipes).toMatchObject([{ name: 'Brewery mix' }]);
 });
 
