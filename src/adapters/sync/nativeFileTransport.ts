@@ -15,14 +15,18 @@ export const nativeFileTransport: FileTransport = {
     });
   },
 
-  async downloadFile(url, headers, path) {
-    const { statusCode } = await RNFS.downloadFile({
-      fromUrl: url,
-      toFile: path,
-      headers,
-      connectionTimeout: DOWNLOAD_TIMEOUT_MS,
-      readTimeout: DOWNLOAD_TIMEOUT_MS,
-    }).promise;
-    return statusCode;
+  downloadFile(url, headers, path) {
+    return new Promise((resolve, reject) => {
+      RNFS.downloadFile({
+        fromUrl: url,
+        toFile: path,
+        headers,
+        connectionTimeout: DOWNLOAD_TIMEOUT_MS,
+        readTimeout: DOWNLOAD_TIMEOUT_MS,
+        // On iOS, a failure with resume data never settles the library's promise.
+        resumable: () =>
+          reject(new Error(`The download to ${path} was interrupted`)),
+      }).promise.then(({ statusCode }) => resolve(statusCode), reject);
+    });
   },
 };

@@ -42,3 +42,14 @@ test('a download sends its headers and resolves to the HTTP status', async () =>
     expect.objectContaining({ fromUrl, headers, toFile: '/cache/a.jpg' }),
   );
 });
+
+test('an interrupted download rejects although the library’s promise never settles', async () => {
+  RNFS.downloadFile.mockImplementationOnce(({ resumable }) => {
+    queueMicrotask(resumable);
+    return { promise: new Promise(() => undefined) };
+  });
+
+  await expect(
+    nativeFileTransport.downloadFile('http://127.0.0.1/media/a', {}, '/a.jpg'),
+  ).rejects.toThrow('interrupted');
+});
