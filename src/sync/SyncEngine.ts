@@ -24,6 +24,7 @@ export class SyncEngine {
   private readonly task: RetryingTask;
   private readonly puller: RecordPuller;
   private readonly discardDetector = new DiscardDetector();
+  private readonly uploadFailureCountsById = new Map<string, number>();
   private unsubscribeFromChanges?: () => void;
   private unsubscribeFromHints?: () => void;
   private mayHaveMissedChanges = true;
@@ -100,7 +101,11 @@ export class SyncEngine {
       await pushChanges(this.context, this.discardDetector);
     } while ((await this.puller.pullChanges()) === 'restarted');
     this.mayHaveMissedChanges = false;
-    await uploadPhotos(this.context, () => this.task.isRunRequested);
+    await uploadPhotos(
+      this.context,
+      this.uploadFailureCountsById,
+      () => this.task.isRunRequested,
+    );
   }
 
   private handleChange(change: RepositoryChange): void {

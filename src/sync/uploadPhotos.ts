@@ -1,8 +1,10 @@
+import { sort } from 'd3-array';
 import type { Photo } from '../domain/log/logEntry';
 import { listPhotos } from '../domain/photos/photoEntries';
 import { getPhotoPath, PHOTO_MIME_TYPES } from '../domain/photos/photoPaths';
 import type { OutboxState } from '../domain/records/recordKinds';
 import { hasStatus } from '../services/sync/ApiError';
+import type { RecordRepository } from '../storage/RecordRepository';
 import { listPartitionIds } from './outbox';
 import { getRefusalMessage } from './refusals';
 import type { SyncContext } from './SyncContext';
@@ -12,32 +14,51 @@ type UploadResult = Omit<OutboxState, 'syncState'>;
 /**
  * Uploads the pending photos whose records the server has accepted. Returns
  * early once `shouldYield` is true, so that records wait for one photo at most.
+ * A failed attempt is counted in `failureCountsById` and ends the call.
  */
 export async function uploadPhotos(
   context: SyncContext,
+  failureCountsById: Map<string, number>,
   shouldYield: () => boolean,
 ): Promise<void> {
   const { repository } = context;
+  for await (const photo of generateUploads(repository, failureCountsById)) {
+    if (shouldYield()) {
+      return;
+    }
+    const result = await uploadPhoto(context, photo).catch((error: unknown) => {
+      failureCountsById.set(
+        photo.id,
+        (failureCountsById.get(photo.id) ?? 0) + 1,
+      );
+      throw error;
+    });
+    context.assertActive();
+    await repository.writeRecords('sync', [photo], (_, local) =>
+      local?.uploadState === 'pending' ? { ...local, ...result } : undefined,
+    );
+  }
+}
+
+/** Yields the photos with the fewest failures first, so that none blocks the rest. */
+async function* generateUploads(
+  repository: RecordRepository,
+  failureCountsById: ReadonlyMap<string, number>,
+): AsyncGenerator<Photo> {
   const projectIds = listPartitionIds(
     repository,
     (outbox) => outbox.pendingUploadCount > 0,
   );
+  const failedPhotos: Photo[] = [];
   for (const projectId of projectIds) {
     const photos = listPhotos(await repository.loadLog(projectId)).filter(
       (photo) =>
         photo.uploadState === 'pending' && photo.syncState === 'synced',
     );
-    for (const photo of photos) {
-      if (shouldYield()) {
-        return;
-      }
-      const result = await uploadPhoto(context, photo);
-      context.assertActive();
-      await repository.writeRecords('sync', [photo], (_, local) =>
-        local?.uploadState === 'pending' ? { ...local, ...result } : undefined,
-      );
-    }
+    failedPhotos.push(...photos.filter(({ id }) => failureCountsById.has(id)));
+    yield* photos.filter(({ id }) => !failureCountsById.has(id));
   }
+  yield* sort(failedPhotos, ({ id }) => failureCountsById.get(id));
 }
 
 /** Rejects if the upload should be retried. */
