@@ -10,6 +10,7 @@ import {
   CATALOG_PARTITION_ID,
   convertToEntity,
   getPartitionId,
+  hasUnsyncedChange,
   type RecordReference,
   type StoredRecord,
 } from './storedRecord';
@@ -106,19 +107,22 @@ export class WriteTransaction<Write extends RecordWrite> {
     projectId: string,
     project: StoredRecord | undefined,
   ): Promise<void> {
-    const { outbox } = (await this.cache.openPartition(projectId)).header;
+    const log = await this.cache.openPartition(projectId);
+    const { pendingCount, failedCount } = log.header.outbox;
+    if (pendingCount + failedCount > 0) {
+      await this.cache.loadPages(log, 'all');
+    }
     const children = this.catalog
       .listRecords()
       .filter((record) => record.projectId === projectId);
     children.forEach((child) => this.catalog.removeRecord(child));
-    const unsyncedRecords = [project, ...children].filter(
-      (record) => record && record.syncState !== 'synced',
+    const unsyncedRecords = [project, ...children, ...log.listRecords()].filter(
+      (record) => record && hasUnsyncedChange(record),
     );
     this.deletedProjects.push({
       projectId,
       name: convertToEntity<'project'>(project)?.name,
-      unsyncedRecordCount:
-        unsyncedRecords.length + outbox.pendingCount + outbox.failedCount,
+      unsyncedRecordCount: unsyncedRecords.length,
     });
   }
 

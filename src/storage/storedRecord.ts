@@ -24,6 +24,13 @@ export interface StoredRecord extends RecordReference, OutboxState {
   body: object | null;
   /** The text of a synced body that this version cannot validate. */
   unsupportedBody?: string;
+  /** The server accepted this version, and was then restored from a backup. */
+  wasSynced?: boolean;
+}
+
+/** True if `record` holds a change that the server has never accepted. */
+export function hasUnsyncedChange(record: StoredRecord): boolean {
+  return record.syncState !== 'synced' && !record.wasSynced;
 }
 
 export function getRecordKey({ kind, id }: RecordReference): string {

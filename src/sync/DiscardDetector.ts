@@ -1,6 +1,5 @@
-import type { RecordEnvelope } from '../services/sync/ApiClient';
 import type { RepositoryChange } from '../storage/RecordRepository';
-import type { StoredRecord } from '../storage/storedRecord';
+import { hasUnsyncedChange, type StoredRecord } from '../storage/storedRecord';
 
 /** A record whose deletion elsewhere discarded changes made on this device. */
 export interface DiscardedChange {
@@ -20,18 +19,18 @@ export class DiscardDetector {
   /** Changes that the merge in progress discards, if its write succeeds. */
   private readonly candidatesById = new Map<string, DiscardedChange>();
 
-  trackPush(envelopes: RecordEnvelope[]): void {
-    for (const { id, projectId, deleted } of envelopes) {
-      if (!deleted) {
-        this.unconfirmedIds.add(id).add(projectId ?? id);
+  trackPush(records: StoredRecord[]): void {
+    for (const record of records) {
+      if (!record.deleted && hasUnsyncedChange(record)) {
+        this.unconfirmedIds.add(record.id).add(record.projectId ?? record.id);
       }
     }
   }
 
   /** Call when a pulled tombstone is about to replace `local`. */
   trackDeletion(local: StoredRecord): void {
-    const { kind, id, body, syncState } = local;
-    if (body && (syncState !== 'synced' || this.unconfirmedIds.has(id))) {
+    const { kind, id, body } = local;
+    if (body && (hasUnsyncedChange(local) || this.unconfirmedIds.has(id))) {
       const name = 'name' in body ? String(body.name) : undefined;
       this.candidatesById.set(id, { kind, id, name });
     }

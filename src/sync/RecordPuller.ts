@@ -4,7 +4,7 @@ import type { SyncCheckpoint } from '../storage/syncCheckpoint';
 import type { Timestamp } from '../types/compost';
 import type { DiscardDetector } from './DiscardDetector';
 import { mergePulledRecord } from './mergeRules';
-import { markAllPending } from './outbox';
+import { markAllPending, markUnknownUploadsPending } from './outbox';
 import type { SyncContext } from './SyncContext';
 
 export interface PullProgress {
@@ -29,11 +29,13 @@ export class RecordPuller {
     const { repository, accountId } = this.context;
     const checkpoint = await repository.readSyncCheckpoint();
     const dataLossId = await repository.readDataLossId();
-    if (checkpoint?.accountId === accountId) {
+    const isKnownAccount = checkpoint?.accountId === accountId;
+    if (isKnownAccount) {
       try {
         if (checkpoint.dataLossId !== dataLossId) {
           // The stored cursor is kept, because only it can reveal a restore.
           await this.mergePages(undefined);
+          await markUnknownUploadsPending(this.context);
         }
         await this.advanceCheckpoint({ ...checkpoint, dataLossId });
         return 'continued';
@@ -43,9 +45,11 @@ export class RecordPuller {
         }
       }
     }
-    // The account is new to this device, or the server was restored. An
-    // interruption repeats this step, because the checkpoint is replaced last.
-    await markAllPending(this.context);
+    // An interruption repeats this step, since the checkpoint is replaced last.
+    await markAllPending(
+      this.context,
+      isKnownAccount ? 'serverRestore' : 'newAccount',
+    );
     await this.advanceCheckpoint({ accountId, dataLossId });
     return 'restarted';
   }

@@ -55,5 +55,10 @@ export function applyPushResult(
 }
 
 function markSynced(record: StoredRecord): StoredRecord {
-  return { ...record, syncState: 'synced', syncError: undefined };
+  return {
+    ...record,
+    syncState: 'synced',
+    syncError: undefined,
+    wasSynced: undefined,
+  };
 }

@@ -2,6 +2,7 @@ import type { OutboxCounts } from '../storage/partitions/partitionHeader';
 import type { RecordRepository } from '../storage/RecordRepository';
 import {
   CATALOG_PARTITION_ID,
+  hasUnsyncedChange,
   type RecordReference,
   type StoredRecord,
 } from '../storage/storedRecord';
@@ -27,26 +28,35 @@ export function listPartitionIds(
 }
 
 /** Queues every record and photo for a server that may have none of them. */
-export async function markAllPending(context: SyncContext): Promise<void> {
-  const { repository } = context;
-  for (const partitionId of listPartitionIds(repository, () => true)) {
-    const records = await repository.loadRecords(partitionId);
-    context.assertActive();
-    await repository.writeRecords(
-      'sync',
-      records.filter(
-        (record) => record.syncState !== 'pending' || isLivePhoto(record),
-      ),
-      (_, local) =>
-        local && {
-          ...local,
-          syncState: 'pending',
-          syncError: undefined,
-          uploadState: isLivePhoto(local) ? 'pending' : undefined,
-          cloudRef: undefined,
-        },
-    );
-  }
+export function markAllPending(
+  context: SyncContext,
+  reason: 'newAccount' | 'serverRestore',
+): Promise<void> {
+  return updateMatchingRecords(
+    context,
+    (record) =>
+      record.syncState !== 'pending' || record.wasSynced || isLivePhoto(record),
+    (record) => ({
+      ...record,
+      syncState: 'pending',
+      syncError: undefined,
+      wasSynced: reason === 'serverRestore' && !hasUnsyncedChange(record),
+      uploadState: isLivePhoto(record) ? 'pending' : undefined,
+      cloudRef: undefined,
+    }),
+  );
+}
+
+/**
+ * Queues the photos without an `uploadState`. A record that a pull recovered
+ * has none, although its file may exist only on this device.
+ */
+export function markUnknownUploadsPending(context: SyncContext): Promise<void> {
+  return updateMatchingRecords(
+    context,
+    (record) => isLivePhoto(record) && !record.uploadState,
+    (record) => ({ ...record, uploadState: 'pending' }),
+  );
 }
 
 /** Returns the records whose push or upload was refused. */
@@ -82,6 +92,23 @@ export function requeueRecords(
       uploadState: uploadState === 'failed' ? 'pending' : uploadState,
     };
   });
+}
+
+async function updateMatchingRecords(
+  context: SyncContext,
+  isMatch: (record: StoredRecord) => boolean,
+  updateRecord: (record: StoredRecord) => StoredRecord,
+): Promise<void> {
+  const { repository } = context;
+  for (const partitionId of listPartitionIds(repository, () => true)) {
+    const records = await repository.loadRecords(partitionId);
+    context.assertActive();
+    await repository.writeRecords(
+      'sync',
+      records.filter(isMatch),
+      (_, local) => (local && isMatch(local) ? updateRecord(local) : undefined),
+    );
+  }
 }
 
 function hasFailed(record: StoredRecord): boolean {

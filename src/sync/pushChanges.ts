@@ -20,12 +20,11 @@ export async function pushChanges(
   context: SyncContext,
   discardDetector: DiscardDetector,
 ): Promise<void> {
-  const batches = generateBatches(context.repository);
+  const batches = generateBatches(context.repository, discardDetector);
 
   // The loops share one generator, so a failure in one of them ends them all.
   async function pushRemainingBatches(): Promise<void> {
     for await (const batch of batches) {
-      discardDetector.trackPush(batch);
       await pushBatch(context, batch);
     }
   }
@@ -43,6 +42,7 @@ export async function pushChanges(
 
 async function* generateBatches(
   repository: RecordRepository,
+  discardDetector: DiscardDetector,
 ): AsyncGenerator<RecordEnvelope[]> {
   const partitionIds = listPartitionIds(
     repository,
@@ -51,10 +51,11 @@ async function* generateBatches(
   let batch: RecordEnvelope[] = [];
   let batchBodyLength = 0;
   for (const partitionId of partitionIds) {
-    const envelopes = (await repository.loadRecords(partitionId))
-      .filter((record) => record.syncState === 'pending')
-      .map(convertToEnvelope);
-    for (const envelope of envelopes) {
+    const pendingRecords = (await repository.loadRecords(partitionId)).filter(
+      (record) => record.syncState === 'pending',
+    );
+    discardDetector.trackPush(pendingRecords);
+    for (const envelope of pendingRecords.map(convertToEnvelope)) {
       const bodyLength = envelope.body?.length ?? 0;
       if (
         batch.length === MAX_BATCH_RECORD_COUNT ||

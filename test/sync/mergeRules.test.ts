@@ -384,6 +384,33 @@ describe('a server restore', () => {
     expect(listProjectNames(await openSignedInDevice({ server }))).toEqual([]);
   });
 
+  test('a deletion of synced records is not reported as discarding changes', async () => {
+    const { phone, tablet, account, projectId } = await openDevicePair();
+    await insertReading(tablet, projectId);
+    disconnectDevices(tablet);
+    account.restoreBackup(account.createBackup());
+    await phone.stores.projects.deleteProject(projectId);
+
+    await reconnectDevices(tablet);
+
+    expect(listProjectNames(tablet)).toEqual([]);
+    expect(tablet.stores.sync.discardedChanges).toEqual([]);
+  });
+
+  test('a deletion that discards a pending change is still reported', async () => {
+    const { phone, tablet, account, projectId } = await openDevicePair();
+    disconnectDevices(tablet);
+    await insertReading(tablet, projectId);
+    account.restoreBackup(account.createBackup());
+    await phone.stores.projects.deleteProject(projectId);
+
+    await reconnectDevices(tablet);
+
+    expect(tablet.stores.sync.discardedChanges).toMatchObject([
+      { id: projectId },
+    ]);
+  });
+
   test('a restore directly after a device’s first push is detected', async () => {
     const { phone, tablet, server, account } = await openDevicePair();
     const backup = account.createBackup();

@@ -1,14 +1,19 @@
 import { autorun } from 'mobx';
-import { createServerError } from '../../dev/fakes/sync/serverErrors';
+import {
+  createNetworkError,
+  createServerError,
+} from '../../dev/fakes/sync/serverErrors';
 import type { Photo } from '../../src/domain/log/logEntry';
 import { getPhotoPath } from '../../src/domain/photos/photoPaths';
 import {
   type Device,
+  disconnectDevices,
   insertPhoto,
   insertReading,
   loadLog,
   openDevicePair,
   reconnectDevices,
+  restartDevice,
   waitForIdle,
 } from '../helpers/syncDevices';
 
@@ -95,4 +100,34 @@ test('after a server restore, the device that has the file uploads it again', as
 
   expect(account.media.has(photo.id)).toBe(true);
   expect(tablet.stores.sync.outbox.pendingUploadCount).toBe(0);
+});
+
+test('a photo that keeps timing out does not block a later one', async () => {
+  const { phone, account, projectId } = await openDevicePair();
+  const { api, clock } = phone.services;
+  disconnectDevices(phone);
+  const failingPhoto = await insertPhoto(phone, projectId);
+  const laterPhoto = await insertPhoto(phone, projectId);
+  const uploadPhoto = api.uploadPhoto.bind(api);
+  api.uploadPhoto = (token, photoId, file) =>
+    photoId === failingPhoto.id
+      ? Promise.reject(createNetworkError())
+      : uploadPhoto(token, photoId, file);
+  await reconnectDevices(phone);
+
+  clock.advanceTime(60_000);
+  await waitForIdle();
+
+  expect([...account.media.keys()]).toEqual([laterPhoto.id]);
+});
+
+test('a pending upload survives the loss of its record’s page', async () => {
+  const { phone, account, projectId } = await openDevicePair();
+  phone.services.api.errors.uploadPhoto = createNetworkError();
+  const photo = await insertPhoto(phone, projectId);
+  phone.services.storage.values.delete(`page/${projectId}/0`);
+
+  await restartDevice(phone);
+
+  expect(account.media.has(photo.id)).toBe(true);
 });
