@@ -32,9 +32,10 @@ export class DeviceValue<Value> {
     });
   }
 
-  writeValue(value: Value): Promise<void> {
+  /** `entries` join the same atomic write. */
+  writeValue(value: Value, entries: [string, string][] = []): Promise<void> {
     return this.queue.runTask(() =>
-      this.storage.writeTexts([[this.key, JSON.stringify(value)]]),
+      this.storage.writeTexts([[this.key, JSON.stringify(value)], ...entries]),
     );
   }
 

@@ -61,6 +61,11 @@ export class JsonStorage {
     }
   }
 
+  async hasKey(key: string): Promise<boolean> {
+    const texts = await this.storage.getMany([key]);
+    return Boolean(texts[key]);
+  }
+
   async listKeys(prefix: string): Promise<string[]> {
     const keys = await this.storage.getAllKeys();
     return keys.filter((key) => key.startsWith(prefix));
@@ -82,9 +87,8 @@ export class JsonStorage {
     return texts[DATA_LOSS_KEY] ?? undefined;
   }
 
-  async hasUnacknowledgedDataLoss(): Promise<boolean> {
-    const texts = await this.storage.getMany([UNACKNOWLEDGED_LOSS_KEY]);
-    return Boolean(texts[UNACKNOWLEDGED_LOSS_KEY]);
+  hasUnacknowledgedDataLoss(): Promise<boolean> {
+    return this.hasKey(UNACKNOWLEDGED_LOSS_KEY);
   }
 
   acknowledgeDataLoss(): Promise<void> {

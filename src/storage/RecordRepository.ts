@@ -2,6 +2,7 @@ import { UserFacingError } from '../domain/errors';
 import type { LogEntry } from '../domain/log/logEntry';
 import { SerialQueue } from '../utils/SerialQueue';
 import { DeviceValue } from './DeviceValue';
+import { ERASURE_MARKER, ERASURE_MARKER_KEY } from './erasureMarker';
 import { checkFormatVersion } from './formatVersion';
 import type { JsonStorage } from './JsonStorage';
 import { convertToLog } from './partitions/convertToLog';
@@ -33,6 +34,15 @@ export interface RepositoryChange {
 
 type ChangeListener = (change: RepositoryChange) => void;
 
+function listProjectIds(
+  records: StoredRecord[],
+  { deleted }: Pick<StoredRecord, 'deleted'>,
+): string[] {
+  return records
+    .filter((record) => record.kind === 'project' && record.deleted === deleted)
+    .map((record) => record.id);
+}
+
 /**
  * The device's record database. Operations run one at a time, and listeners
  * are told of a change only after it is stored.
@@ -43,6 +53,7 @@ export class RecordRepository {
   private readonly partitionStorage: PartitionStorage;
   private readonly syncCheckpoint: DeviceValue<SyncCheckpoint>;
   private cache: PartitionCache;
+  private isErasurePending = false;
 
   constructor(private readonly storage: JsonStorage) {
     this.partitionStorage = new PartitionStorage(storage);
@@ -69,16 +80,13 @@ export class RecordRepository {
   openDatabase(): Promise<void> {
     return this.runOperation(async () => {
       await checkFormatVersion(this.storage);
+      if (await this.storage.hasKey(ERASURE_MARKER_KEY)) {
+        await this.runErasure();
+      }
       const catalog = await this.cache.loadPartition(CATALOG_PARTITION_ID);
       const records = catalog.listRecords();
-      const listProjectIds = (deleted: boolean): string[] =>
-        records
-          .filter(
-            (record) => record.kind === 'project' && record.deleted === deleted,
-          )
-          .map((record) => record.id);
-      await this.cache.loadHeaders(listProjectIds(false));
-      await this.removeDeletedLogs(listProjectIds(true));
+      await this.cache.loadHeaders(listProjectIds(records, { deleted: false }));
+      await this.removeDeletedLogs(listProjectIds(records, { deleted: true }));
       this.emitChange('load', records);
     });
   }
@@ -149,13 +157,51 @@ export class RecordRepository {
   }
 
   /** Removes every record and quarantined value, leaving no tombstones. */
-  eraseAllRecords(): Promise<void> {
+  async eraseAllRecords(): Promise<void> {
+    await this.storage.writeTexts([ERASURE_MARKER]);
+    await this.applyErasureMarker();
+  }
+
+  /** Like `eraseAllRecords`, for a caller that has stored `ERASURE_MARKER`. */
+  applyErasureMarker(): Promise<void> {
+    return this.queue.runTask(() => this.runErasure());
+  }
+
+  /** Removes every tombstone, and the sync checkpoint that accounts for them. */
+  removeTombstones(): Promise<void> {
     return this.runOperation(async () => {
-      await this.partitionStorage.removeCatalogHeader();
-      this.cache = new PartitionCache(this.partitionStorage);
-      this.emitChange('erase');
-      await this.partitionStorage.removeAllPartitions();
+      await this.syncCheckpoint.removeValue();
+      const catalog = await this.cache.loadPartition(CATALOG_PARTITION_ID);
+      await this.cache.removePartitions(
+        listProjectIds(catalog.listRecords(), { deleted: true }),
+      );
+      for (const partitionId of Array.from(this.headers.keys())) {
+        const partition = await this.cache.loadPartition(partitionId);
+        partition
+          .listRecords()
+          .filter((record) => record.deleted)
+          .forEach((tombstone) => partition.removeRecord(tombstone));
+        if (partition.isDirty) {
+          await this.cache.commitPartitions([partition]);
+        }
+        this.cache.evictExcessPartitions();
+      }
+      this.emitChange('load');
     });
+  }
+
+  private runErasure(): Promise<void> {
+    this.isErasurePending = true;
+    this.cache = new PartitionCache(this.partitionStorage);
+    this.emitChange('erase');
+    return this.finishPendingErasure();
+  }
+
+  private async finishPendingErasure(): Promise<void> {
+    if (this.isErasurePending) {
+      await this.partitionStorage.removeAllPartitions();
+      this.isErasurePending = false;
+    }
   }
 
   private async removeDeletedLogs(projectIds: string[]): Promise<void> {
@@ -171,6 +217,8 @@ export class RecordRepository {
   ): Promise<Result> {
     return this.queue.runTask(async () => {
       try {
+        // A record stored beside the marker would be erased at the next launch.
+        await this.finishPendingErasure();
         return await operation();
       } catch (error) {
         this.cache.discardPartitions();

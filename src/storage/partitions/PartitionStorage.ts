@@ -2,6 +2,7 @@ import { range } from 'd3-array';
 import { BODY_SCHEMAS, isRecordKind } from '../../domain/records/recordKinds';
 import { splitIntoChunks } from '../../utils/splitIntoChunks';
 import { getDeviceValueKey } from '../DeviceValue';
+import { ERASURE_MARKER_KEY } from '../erasureMarker';
 import {
   DATA_LOSS_KEYS,
   type JsonStorage,
@@ -155,21 +156,18 @@ export class PartitionStorage {
   }
 
   /**
-   * Hides every project in one step, because logs are found by the catalog.
-   * The sync checkpoint describes those records, so it is removed with them.
+   * Also removes the values that describe the records. The erasure marker is
+   * last, so that an interrupted removal is found again.
    */
-  removeCatalogHeader(): Promise<void> {
-    return this.storage.removeKeys([
-      getDeviceValueKey(SYNC_CHECKPOINT_NAME),
-      ...DATA_LOSS_KEYS,
-      HEADER_PREFIX + CATALOG_PARTITION_ID,
-    ]);
-  }
-
   async removeAllPartitions(): Promise<void> {
     for (const prefix of [HEADER_PREFIX, PAGE_PREFIX, QUARANTINE_PREFIX]) {
       await this.storage.removeKeys(await this.storage.listKeys(prefix));
     }
+    await this.storage.removeKeys([
+      getDeviceValueKey(SYNC_CHECKPOINT_NAME),
+      ...DATA_LOSS_KEYS,
+      ERASURE_MARKER_KEY,
+    ]);
   }
 
   private async quarantineInvalidRecords(

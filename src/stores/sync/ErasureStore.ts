@@ -52,7 +52,7 @@ export class ErasureStore {
     // Sync stops first, so that no pull writes records after the erasure.
     await this.session.startAccountDeletion();
     await Promise.all([
-      this.repository.eraseAllRecords(),
+      this.repository.applyErasureMarker(),
       this.deletionTask.requestRun(),
     ]);
     return this.serverErasure;

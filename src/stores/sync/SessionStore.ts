@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Credentials } from '../../services/sync/ApiClient';
 import type { SyncServices } from '../../services/sync/SyncServices';
 import { DeviceValue } from '../../storage/DeviceValue';
+import { ERASURE_MARKER } from '../../storage/erasureMarker';
 import { SerialQueue } from '../../utils/SerialQueue';
 import type { DatabaseStore } from '../DatabaseStore';
 
@@ -105,16 +106,22 @@ export class SessionStore {
     this.services.api.deleteSession(token).catch(() => undefined);
   }
 
-  /** Stops sync and forgets the owner. Any token becomes the deletion token. */
+  /**
+   * Stops sync and removes the owner. Any token becomes the deletion token. The
+   * same write stores `ERASURE_MARKER`, so that no record outlives its owner.
+   */
   startAccountDeletion(): Promise<void> {
-    return this.queue.runTask(() => {
+    return this.queue.runTask(async () => {
       const credentials = this.state?.credentials;
-      return credentials
-        ? this.saveSession(
-            { deletedAccountId: credentials.accountId },
-            credentials,
-          )
-        : this.removeSession();
+      const session = { deletedAccountId: credentials?.accountId };
+      await this.storedSession.writeValue(session, [ERASURE_MARKER]);
+      this.setState(session, credentials);
+      if (!credentials) {
+        // After a failure, the next launch removes an expired token.
+        await this.services.tokenStore
+          .removeCredentials()
+          .catch(() => undefined);
+      }
     });
   }
 

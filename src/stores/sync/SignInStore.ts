@@ -1,6 +1,9 @@
 import { action, makeObservable, observableRef } from 'mobx';
-import type { ApiClient, Credentials } from '../../services/sync/ApiClient';
+import type { AppServices } from '../../services/AppServices';
+import type { Credentials } from '../../services/sync/ApiClient';
 import type { RecordRepository } from '../../storage/RecordRepository';
+import { CATALOG_PARTITION_ID } from '../../storage/storedRecord';
+import { countAbsentPhotos } from './countAbsentPhotos';
 import type { ErasureStore } from './ErasureStore';
 import type { SessionStore } from './SessionStore';
 import { throwSignInError } from './SignInError';
@@ -11,6 +14,8 @@ export interface AccountSwitch {
   /** Equals `email` if that address's earlier account has been deleted. */
   previousEmail: string;
   credentials: Credentials;
+  /** Photos that a copy lacks, because their files are not on this device. */
+  absentPhotoCount: number;
 }
 
 /** The sign-in flow. A failed request rejects with a `SignInError`. */
@@ -18,7 +23,7 @@ export class SignInStore {
   accountSwitch: AccountSwitch | undefined = undefined;
 
   constructor(
-    private readonly api: ApiClient,
+    private readonly services: AppServices,
     private readonly repository: RecordRepository,
     private readonly session: SessionStore,
     private readonly erasure: ErasureStore,
@@ -30,7 +35,7 @@ export class SignInStore {
   }
 
   requestCode(email: string): Promise<void> {
-    return this.api.requestCode(email).catch(throwSignInError);
+    return this.services.api.requestCode(email).catch(throwSignInError);
   }
 
   /** After `accountSwitch`, nothing moves until `confirmAccountSwitch`. */
@@ -40,14 +45,26 @@ export class SignInStore {
   ): Promise<'signedIn' | 'accountSwitch'> {
     // A deletion that ran later could erase the data of the new session.
     await this.erasure.deletePendingAccount().catch(throwSignInError);
-    const credentials = await this.api
+    const hasUserContent = await this.hasUserContent();
+    const credentials = await this.services.api
       .verifyCode(email, code)
       .catch(throwSignInError);
     const { owner } = this.session;
-    const hasLocalData = this.repository.headers.size > 0;
-    if (owner && owner.accountId !== credentials.accountId && hasLocalData) {
-      this.setAccountSwitch({ email, previousEmail: owner.email, credentials });
-      return 'accountSwitch';
+    if (owner && owner.accountId !== credentials.accountId) {
+      if (hasUserContent) {
+        this.setAccountSwitch({
+          email,
+          previousEmail: owner.email,
+          credentials,
+          absentPhotoCount: await countAbsentPhotos(
+            this.repository,
+            this.services.fileStore,
+          ),
+        });
+        return 'accountSwitch';
+      }
+      // The previous owner's settings and tombstones must not reach this account.
+      await this.repository.eraseAllRecords();
     }
     await this.session.startSession(credentials, email);
     return 'signedIn';
@@ -58,10 +75,13 @@ export class SignInStore {
     if (!this.accountSwitch) {
       throw new Error('confirmAccountSwitch requires a pending accountSwitch');
     }
-    const { credentials, email } = this.accountSwitch;
+    const { credentials, email, previousEmail } = this.accountSwitch;
     await this.session.signOut();
     if (localData === 'remove') {
       await this.repository.eraseAllRecords();
+    } else if (email !== previousEmail) {
+      // After an earlier copy, both accounts hold records with the same ids.
+      await this.repository.removeTombstones();
     }
     await this.session.startSession(credentials, email);
     this.setAccountSwitch(undefined);
@@ -72,6 +92,17 @@ export class SignInStore {
       this.session.revokeToken(this.accountSwitch.credentials.token);
       this.setAccountSwitch(undefined);
     }
+  }
+
+  /** False if the device holds only settings and tombstones. */
+  private async hasUserContent(): Promise<boolean> {
+    const records = await this.repository.loadRecords(CATALOG_PARTITION_ID);
+    const mayHaveQuarantine =
+      (await this.repository.readDataLossId()) !== undefined;
+    return (
+      mayHaveQuarantine ||
+      records.some(({ kind, deleted }) => !deleted && kind !== 'setting')
+    );
   }
 
   private setAccountSwitch(accountSwitch: AccountSwitch | undefined): void {

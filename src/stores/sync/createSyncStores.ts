@@ -25,7 +25,7 @@ export function createSyncStores(
   const session = new SessionStore(services, database);
   const sync = new SyncStore(services, database, catalog, session, pullHooks);
   const erasure = new ErasureStore(services, repository, session);
-  const signIn = new SignInStore(services.api, repository, session, erasure);
+  const signIn = new SignInStore(services, repository, session, erasure);
   connectPhotoDownloads(photoFiles, services.api, session, sync);
   persistDiscardedChanges(sync, database);
   return { session, signIn, erasure, sync };

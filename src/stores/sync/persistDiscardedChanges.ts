@@ -36,6 +36,12 @@ export function persistDiscardedChanges(
       : storedChanges.removeValue();
   }
 
+  // An erasure that a launch completes precedes `loadChanges`.
+  database.repository.subscribeToChanges(({ origin }) => {
+    if (origin === 'erase' && !database.isOpen) {
+      saveChanges([]).catch(() => undefined);
+    }
+  });
   when(
     () => database.isOpen,
     () => void loadChanges().catch(() => undefined),

@@ -5,6 +5,7 @@ import {
   runUntilIdle,
   startSession,
 } from '../../helpers/accountActions';
+import { insertRemotePhoto } from '../../helpers/files';
 import { insertProject } from '../../helpers/openStores';
 import { renderApp } from '../../helpers/renderApp';
 import { EMAIL, openSignedInDevice } from '../../helpers/syncDevices';
@@ -69,4 +70,15 @@ it('warns before removing the last copy of a deleted account', async () => {
   await pressButton('Remove them from this phone');
 
   expect(screen.getByText(/this may be the last copy/)).toBeOnTheScreen();
+});
+
+it('states how many photos a copy lacks', async () => {
+  const [projectId] = stores.catalog.listIds('project');
+  await runUntilIdle(() => insertRemotePhoto(stores, projectId));
+  await runUntilIdle(() => stores.session.signOut());
+  await openSignIn();
+
+  await completeSignIn(services, OTHER_EMAIL);
+
+  expect(screen.getByText(/without 1 photo that/)).toBeOnTheScreen();
 });

@@ -3,6 +3,8 @@ import { insertProject, openStores } from '../../helpers/openStores';
 import {
   disconnectDevices,
   EMAIL,
+  insertPhoto,
+  insertReading,
   listProjectNames,
   openDevicePair,
   reconnectDevices,
@@ -121,3 +123,51 @@ test('signing in after a local erasure downloads everything again', async () => 
 
   expect(listProjectNames(phone)).toEqual(['North bay']);
 });
+
+describe.each([1, 2, 3])(
+  'an erasure that fails after %d writes',
+  (writeCount) => {
+    async function interruptErasure() {
+      const pair = await openDevicePair();
+      const { phone, projectId } = pair;
+      await insertReading(phone, projectId, { note: 'Private' });
+      await insertPhoto(phone, projectId);
+      phone.services.storage.remainingWriteCount = writeCount;
+      await expect(phone.stores.erasure.deleteAllData()).rejects.toThrow(
+        'Simulated write failure',
+      );
+      await waitForIdle();
+      phone.services.storage.remainingWriteCount = Infinity;
+      return pair;
+    }
+
+    test('is completed by the next launch', async () => {
+      const { phone } = await interruptErasure();
+
+      const { services } = await restartDevice(phone);
+
+      expect([...services.storage.values].join()).not.toMatch(
+        /North bay|Private|grower@/,
+      );
+      expect(services.fileStore.listFilePaths()).toEqual([]);
+    });
+
+    test('sends nothing to another account', async () => {
+      const { phone, server } = await interruptErasure();
+
+      await signIn(phone, 'neighbour@example.com');
+
+      expect(server.findAccount('neighbour@example.com')?.records).toEqual([]);
+    });
+
+    test('does not erase a project that is saved afterwards', async () => {
+      const { phone } = await interruptErasure();
+
+      await insertProject(phone.stores, { name: 'South bay' });
+
+      expect(listProjectNames(await restartDevice(phone))).toEqual([
+        'South bay',
+      ]);
+    });
+  },
+);

@@ -8,6 +8,7 @@ import {
   insertPhoto,
   insertReading,
   listProjectNames,
+  loadEnvelopes,
   loadLog,
   openDevicePair,
   openSignedInDevice,
@@ -162,6 +163,45 @@ describe('sign-in to another account', () => {
 
     expect(otherAccount.records).toEqual(account.records);
     expect(otherAccount.media.size).toBe(1);
+  });
+
+  test('copy does not carry deletions from one account to the other', async () => {
+    const { phone, tablet, projectId } = await startAccountSwitch();
+    await phone.stores.signIn.confirmAccountSwitch('copy');
+    await insertProject(phone.stores, { name: 'South bay' });
+    await phone.stores.projects.deleteProject(projectId);
+    await phone.stores.session.signOut();
+    await signIn(phone);
+
+    await phone.stores.signIn.confirmAccountSwitch('copy');
+    await waitForIdle();
+
+    expect(listProjectNames(tablet)).toEqual(['North bay', 'South bay']);
+    expect(await loadEnvelopes(phone)).toEqual(await loadEnvelopes(tablet));
+  });
+
+  test('copy does not carry the deletion of a log entry', async () => {
+    const { phone, tablet, projectId } = await startAccountSwitch();
+    await phone.stores.signIn.confirmAccountSwitch('copy');
+    await phone.stores.logs.deleteEntry((await loadLog(phone, projectId))[0]);
+    await phone.stores.session.signOut();
+    await signIn(phone);
+
+    await phone.stores.signIn.confirmAccountSwitch('copy');
+    await waitForIdle();
+
+    expect(await loadLog(tablet, projectId)).toHaveLength(1);
+  });
+
+  test('a device with only settings and tombstones signs in and sends nothing', async () => {
+    const { phone, server, projectId } = await openDevicePair();
+    await phone.stores.preferences.saveSetting('reminderHour', 6);
+    await phone.stores.projects.deleteProject(projectId);
+    await phone.stores.session.signOut();
+
+    expect(await signIn(phone, OTHER_EMAIL)).toBe('signedIn');
+
+    expect(server.findAccount(OTHER_EMAIL)?.records).toEqual([]);
   });
 
   test('remove empties this device only', async () => {

@@ -7,6 +7,7 @@ import { useAppStores } from '../../../hooks/useAppStores';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDialogs } from '../../../hooks/useDialogs';
 import type { AccountSwitch } from '../../../stores/sync/SignInStore';
+import { formatCount } from '../../../utils/formatCount';
 import { StepLayout } from './StepLayout';
 
 interface AccountSwitchStepProps {
@@ -14,12 +15,20 @@ interface AccountSwitchStepProps {
   onSignedIn: () => void;
 }
 
+function describeCopy({ email, absentPhotoCount }: AccountSwitch): string {
+  const text = `They stay here and sync to ${email}`;
+  return absentPhotoCount === 0
+    ? `${text}.`
+    : `${text}, without ${formatCount(absentPhotoCount, 'photo')} that you haven’t opened on this phone.`;
+}
+
 export function AccountSwitchStep({
-  accountSwitch: { email, previousEmail },
+  accountSwitch,
   onSignedIn,
 }: AccountSwitchStepProps): ReactElement {
   const { signIn } = useAppStores();
   const { requestConfirmation } = useDialogs();
+  const { email, previousEmail } = accountSwitch;
   const isPreviousAccountDeleted = previousEmail === email;
 
   const { runAction: switchAccount, isRunning } = useAsyncAction(
@@ -58,7 +67,7 @@ export function AccountSwitchStep({
           <ListRow
             leading={<IconTile icon="content-copy" color="statusOk" />}
             title="Copy them to this account"
-            detail={`They stay here and sync to ${email}.`}
+            detail={describeCopy(accountSwitch)}
             onPress={() => switchAccount('copy')}
           />
           <ListRow
