@@ -66,9 +66,7 @@ export class PhotoFileStore {
   /** Requests each observed photo that has no file yet. */
   retryDownloads(): void {
     for (const photo of this.observedPhotos) {
-      if (this.getStatus(photo) !== 'present') {
-        void this.requestFile(photo);
-      }
+      void this.retryDownload(photo);
     }
   }
 
@@ -86,6 +84,14 @@ export class PhotoFileStore {
       this.requestsById.set(photo.id, request);
     }
     return request;
+  }
+
+  private async retryDownload(photo: Photo): Promise<void> {
+    // A request in flight may have reached the server before the upload did.
+    await this.requestsById.get(photo.id);
+    if (this.getStatus(photo) !== 'present') {
+      await this.requestFile(photo);
+    }
   }
 
   private async resolveFile(photo: Photo): Promise<PhotoFileStatus> {

@@ -85,3 +85,13 @@ describe('retryDownloads', () => {
     expect(downloadPhoto).toHaveBeenCalledTimes(1);
   });
 });
+
+it('repeats a download that was in flight when a retry was requested', async () => {
+  downloadPhoto.mockImplementationOnce(async () => {
+    stores.photoFiles.retryDownloads();
+    return 'notUploaded';
+  });
+  autorun(() => stores.photoFiles.getStatus(remotePhoto));
+  await waitForPendingTasks();
+  expect(stores.photoFiles.getStatus(remotePhoto)).toBe('present');
+});
