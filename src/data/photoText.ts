@@ -5,7 +5,7 @@ export const MISSING_PHOTO_TEXT = {
     icon: 'cloud-clock-outline',
     title: 'Not uploaded yet',
     message:
-      'This photo is still on the phone that took it. It will appear here once Tilth is open and online there.',
+      'The sync server doesn’t have this photo. If it’s still on the phone that took it, open Tilth there while online.',
   },
   unavailable: {
     icon: 'cloud-off-outline',

@@ -12,7 +12,7 @@ function describeErasure({ status, owner }: SessionStore): string {
   const localText =
     'Every batch, photo, recipe and reminder is erased from this phone';
   if (status === 'signedIn') {
-    return `${localText} and from the sync server. Your other phones keep their own copy and are signed out.`;
+    return `${localText} and from the sync server. Your other phones are signed out. They keep their batches, but only the photos they have already shown. To keep everything, use Export first.`;
   }
   return owner
     ? `${localText}. The sync server keeps its copy: to erase that too, sign in first.`
