@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { z } from 'zod';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
@@ -21,12 +21,18 @@ interface NoteEditorProps {
 function NoteEditor({ projectName, record }: NoteEditorProps): ReactElement {
   const { feedback, projects } = useAppStores();
   const navigation = useAppNavigation();
+  // Fixed at mount, so that a sync does not alter what counts as unchanged.
+  const [initialNote] = useState(record.note);
   const form = useSchemaForm({
     definition: {
       schema: noteFormSchema,
-      initialValues: { note: record.note ?? '' },
+      initialValues: { note: initialNote ?? '' },
     },
-    onSave: ({ note }) => projects.updateNote(record, note),
+    async onSave({ note }) {
+      if (note !== initialNote) {
+        await projects.updateNote(record, note);
+      }
+    },
     onSaved() {
       navigation.goBack();
       feedback.showConfirmation('Note saved');

@@ -1,0 +1,15 @@
+import { act } from '@testing-library/react-native';
+import { renderProjectDetail } from '../helpers/renderApp';
+import { pressButton } from '../helpers/userActions';
+
+it('keeps a note that arrived while the untouched form was open', async () => {
+  const { stores, projectId } = await renderProjectDetail({ note: 'Old' });
+  const { projects } = stores;
+  await pressButton('More actions');
+  await pressButton('Edit note');
+  await act(() => projects.updateNote(projects.getProject(projectId), 'New'));
+
+  await pressButton('Save');
+
+  expect(projects.getProject(projectId).note).toBe('New');
+});
