@@ -78,10 +78,10 @@ describe('a comparison of two hot projects', () => {
 
   it('marks only the first to peak', () => {
     expect(
-      screen.getByLabelText('Bay 1: peak 70°C on day 6'),
+      screen.getByLabelText('Bay 1: peak so far 70°C on day 6'),
     ).toBeOnTheScreen();
     expect(
-      screen.getByLabelText('Bay 2: peak 62°C on day 3, first to peak'),
+      screen.getByLabelText('Bay 2: peak so far 62°C on day 3, first to peak'),
     ).toBeOnTheScreen();
   });
 

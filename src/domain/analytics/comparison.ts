@@ -32,6 +32,11 @@ export function listComparableProjects(
     );
 }
 
+/** An active project may still be heating up. */
+export function isPeakFinal({ phase }: Project): boolean {
+  return phase !== 'active';
+}
+
 function findPeak({ project, summary }: ProjectState): Peak | undefined {
   const peak = summary.peakTemperature;
   return (
@@ -48,7 +53,7 @@ export function comparePeaks(
 ): PeakComparison[] {
   const peaks = states.flatMap((state) => findPeak(state) ?? []);
   const earliestDayIndex = min(peaks, (peak) => peak.dayIndex);
-  const winningTempC = max(
+  const maxPeakTempC = max(
     peaks.filter((peak) => peak.dayIndex === earliestDayIndex),
     (peak) => peak.tempC,
   );
@@ -57,7 +62,7 @@ export function comparePeaks(
     const isFirstToPeak =
       peak !== undefined &&
       peak.dayIndex === earliestDayIndex &&
-      isAtLeast(peak.tempC, winningTempC ?? Infinity);
+      isAtLeast(peak.tempC, maxPeakTempC ?? Infinity);
     return { project: state.project, peak, isFirstToPeak };
   });
 }

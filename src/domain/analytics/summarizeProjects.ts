@@ -3,6 +3,7 @@ import { type Method, METHODS } from '../../types/compost';
 import type { ProjectState } from '../assessment/projectState';
 import type { Yield } from '../harvest/formatYield';
 import { listTotalYields } from '../harvest/projectYields';
+import { isPeakFinal } from './comparison';
 
 export interface MethodCount {
   method: Method;
@@ -13,7 +14,7 @@ export interface ProjectStatistics {
   projectCount: number;
   /** Over finished projects. Undefined if there is none. */
   averageDaysToFinish?: number;
-  /** Over projects with a temperature. Undefined if there is none. */
+  /** Over projects with a final peak. Undefined if there is none. */
   averagePeakC?: number;
   /** One per unit in use. Includes the partial harvests of active projects. */
   totalYields: Yield[];
@@ -39,11 +40,16 @@ export function countProjectsByMethod(
 export function summarizeProjects(
   states: readonly ProjectState[],
 ): ProjectStatistics {
-  const finished = states.filter(({ project }) => project.phase === 'finished');
+  const finishedStates = states.filter(
+    ({ project }) => project.phase === 'finished',
+  );
   return {
     projectCount: states.length,
-    averageDaysToFinish: mean(finished, ({ dayCount }) => dayCount),
-    averagePeakC: mean(states, ({ summary }) => summary.peakTemperature?.value),
+    averageDaysToFinish: mean(finishedStates, ({ dayCount }) => dayCount),
+    averagePeakC: mean(
+      states.filter(({ project }) => isPeakFinal(project)),
+      ({ summary }) => summary.peakTemperature?.value,
+    ),
     totalYields: listTotalYields(states),
   };
 }

@@ -28,10 +28,10 @@ export const CompareScreen = observer(function CompareScreen({
 }: CompareScreenProps): ReactElement {
   const selection = useComparisonSelection(route.params.projectId);
   const [isConfirmed, setIsConfirmed] = useState(false);
-  const { method, candidates, selected } = selection;
+  const { method, candidates, selectedStates } = selection;
 
   // A method change or a deletion reopens the list until the next confirmation.
-  if (isConfirmed && selected.length < MIN_COMPARED_COUNT) {
+  if (isConfirmed && selectedStates.length < MIN_COMPARED_COUNT) {
     setIsConfirmed(false);
   }
 
@@ -71,13 +71,13 @@ export const CompareScreen = observer(function CompareScreen({
         <WrappingRow>
           {methodChip}
           <Chip
-            label={`${selected.length} of ${MAX_COMPARED_COUNT} batches`}
+            label={`${selectedStates.length} of ${MAX_COMPARED_COUNT} batches`}
             trailingIcon="chevron-down"
             onPress={() => setIsConfirmed(false)}
           />
         </WrappingRow>
-        <ComparisonCharts method={method} states={selected} />
-        <PeakTable states={selected} />
+        <ComparisonCharts method={method} states={selectedStates} />
+        <PeakTable states={selectedStates} />
       </ScrollContent>
     </ScreenLayout>
   );

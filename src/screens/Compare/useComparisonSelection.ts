@@ -16,7 +16,7 @@ export interface ComparisonSelection {
   methodCounts: MethodCount[];
   candidates: ProjectState[];
   /** In the order of selection. */
-  selected: ProjectState[];
+  selectedStates: ProjectState[];
   /** True from a refused selection until the selection changes. */
   isLimitExceeded: boolean;
   selectMethod: (method: Method) => void;
@@ -43,12 +43,12 @@ export function useComparisonSelection(
 
   const candidates = listComparableProjects(assessments, method);
   // Omits a project that is deleted or has another method.
-  const selected = selectedIds.flatMap(
+  const selectedStates = selectedIds.flatMap(
     (id) => candidates.find(({ project }) => project.id === id) ?? [],
   );
 
   function toggleProject(projectId: string): void {
-    const ids = selected.map(({ project }) => project.id);
+    const ids = selectedStates.map(({ project }) => project.id);
     const nextIds = ids.includes(projectId)
       ? ids.filter((id) => id !== projectId)
       : [...ids, projectId];
@@ -67,7 +67,7 @@ export function useComparisonSelection(
     method,
     methodCounts,
     candidates,
-    selected,
+    selectedStates,
     isLimitExceeded,
     selectMethod,
     toggleProject,

@@ -19,8 +19,9 @@ function createFinishedState({
   };
 }
 
-function createPeakedState(tempC: number) {
-  return assessOnDay(5, { entries: [createReading(3, { tempC })] });
+function createPeakedState(tempC: number, phase = 'curing') {
+  const state = assessOnDay(5, { entries: [createReading(3, { tempC })] });
+  return { ...state, project: { ...state.project, phase } };
 }
 
 it('counts the methods in use, the most frequent first', () => {
@@ -57,6 +58,12 @@ describe('summarizeProjects', () => {
     ];
 
     expect(summarizeProjects(states).averagePeakC).toBe(30);
+  });
+
+  it('omits the peak of an active project', () => {
+    const states = [createPeakedState(68), createPeakedState(8, 'active')];
+
+    expect(summarizeProjects(states).averagePeakC).toBe(68);
   });
 
   it('totals kilograms and litres separately', () => {

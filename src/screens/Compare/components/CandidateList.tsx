@@ -26,13 +26,13 @@ export function CandidateList({
   selection,
   children,
 }: CandidateListProps): ReactElement {
-  const { candidates, selected, toggleProject } = selection;
+  const { candidates, selectedStates, toggleProject } = selection;
   const [query, setQuery] = useState('');
   const searchTerm = query.trim().toLowerCase();
   // Selected projects stay listed during a search, so they can be deselected.
   const rows = candidates.filter(
     (state) =>
-      selected.includes(state) ||
+      selectedStates.includes(state) ||
       state.project.name.toLowerCase().includes(searchTerm),
   );
 
@@ -44,7 +44,7 @@ export function CandidateList({
         <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
           <CandidateRow
             state={item}
-            isSelected={selected.includes(item)}
+            isSelected={selectedStates.includes(item)}
             onToggle={() => toggleProject(item.project.id)}
           />
         </CardSegment>

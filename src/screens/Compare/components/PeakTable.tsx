@@ -10,6 +10,7 @@ import { layoutStyles } from '../../../components/layout/layoutStyles';
 import { WrappingRow } from '../../../components/layout/WrappingRow';
 import {
   comparePeaks,
+  isPeakFinal,
   type PeakComparison,
 } from '../../../domain/analytics/comparison';
 import type { ProjectState } from '../../../domain/assessment/projectState';
@@ -29,7 +30,8 @@ function describeRow(
   if (!peak) {
     return `${project.name}: no temperatures`;
   }
-  const text = `${project.name}: peak ${formatTemperature(peak.tempC, format)} on day ${peak.dayIndex}`;
+  const peakLabel = isPeakFinal(project) ? 'peak' : 'peak so far';
+  const text = `${project.name}: ${peakLabel} ${formatTemperature(peak.tempC, format)} on day ${peak.dayIndex}`;
   return isFirstToPeak ? `${text}, first to peak` : text;
 }
 
@@ -84,11 +86,18 @@ export const PeakTable = observer(function PeakTable({
               />
             )}
           </WrappingRow>
-          <Typography variant="subheading" style={styles.peak}>
-            {row.peak
-              ? `${formatTemperatureValue(row.peak.tempC, format)}°`
-              : '–'}
-          </Typography>
+          <View>
+            <Typography variant="subheading" style={styles.peak}>
+              {row.peak
+                ? `${formatTemperatureValue(row.peak.tempC, format)}°`
+                : '–'}
+            </Typography>
+            {row.peak && !isPeakFinal(row.project) && (
+              <Typography variant="badge" color="mutedText" style={styles.peak}>
+                so far
+              </Typography>
+            )}
+          </View>
           <Typography variant="subheading" style={styles.day}>
             {row.peak?.dayIndex ?? '–'}
           </Typography>

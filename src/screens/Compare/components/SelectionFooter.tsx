@@ -16,7 +16,7 @@ export function SelectionFooter({
   selection,
   onConfirm,
 }: SelectionFooterProps): ReactElement {
-  const selectedCount = selection.selected.length;
+  const selectedCount = selection.selectedStates.length;
   const canCompare = selectedCount >= MIN_COMPARED_COUNT;
   return (
     <>
