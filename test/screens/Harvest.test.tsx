@@ -15,6 +15,16 @@ it('keeps the form and shows the error if the harvest is not stored', async () =
   expect(screen.getByDisplayValue('20')).toBeOnTheScreen();
 });
 
+it('celebrates a same-day harvest without a day count', async () => {
+  await renderProjectDetail();
+  await fillHarvestForm();
+  await pressButton('Finish batch');
+
+  expect(
+    screen.getByText('North bay is ready for the garden.'),
+  ).toBeOnTheScreen();
+});
+
 it('labels each photo of the Run Summary with its day', async () => {
   const { stores, projectId } = await renderProjectDetail({
     startedAt: getDateDaysAgo(12),

@@ -24,7 +24,7 @@ export interface PhaseDuration {
   dayCount: number;
 }
 
-/** Returns "Hot compost · 2 March to 25 April". */
+/** Returns "Hot compost · 2 March to 25 April". Equal dates appear once. */
 export function describeRun(
   { project, today }: ProjectState,
   harvest: Harvest,
@@ -34,7 +34,7 @@ export function describeRun(
   const dates = [project.startedAt, getLocalDate(harvest.harvestedAt)].map(
     (date) => formatCalendarDate(date, today, format).replaceAll(' ', '\u00A0'),
   );
-  return `${PRODUCT_NAMES[project.method]} · ${dates.join(' to ')}`;
+  return `${PRODUCT_NAMES[project.method]} · ${Array.from(new Set(dates)).join(' to ')}`;
 }
 
 /** Returns "12 kg and 4 L from 3 harvests", or undefined if there was only one. */

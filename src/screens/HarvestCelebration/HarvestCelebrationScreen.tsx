@@ -78,7 +78,9 @@ const Celebration = observer(function Celebration({
           </SpringEntrance>
           <SpringEntrance delayMs={1100}>
             <Typography color="mutedText" align="center">
-              {`${project.name} went from scraps to soil in ${formatCount(dayCount, 'day')}.`}
+              {dayCount === 0
+                ? `${project.name} is ready for the garden.`
+                : `${project.name} went from scraps to soil in ${formatCount(dayCount, 'day')}.`}
             </Typography>
           </SpringEntrance>
         </View>

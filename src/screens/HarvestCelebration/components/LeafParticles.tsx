@@ -11,7 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Icon } from '../../../components/display/Icon';
 
-const FLIGHT_DURATION_MS = 2600;
+const ANIMATION_DURATION_MS = 2600;
 const LAUNCH_DELAY_MS = 250;
 const LAUNCH_INTERVAL_MS = 22;
 const FALL_DISTANCE = 260;
@@ -57,7 +57,10 @@ function Particle({
     progress.set(
       withDelay(
         delayMs,
-        withTiming(1, { duration: FLIGHT_DURATION_MS, easing: Easing.linear }),
+        withTiming(1, {
+          duration: ANIMATION_DURATION_MS,
+          easing: Easing.linear,
+        }),
       ),
     );
   }, [delayMs, progress]);
