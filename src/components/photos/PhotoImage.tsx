@@ -16,6 +16,7 @@ import { Icon } from '../display/Icon';
 
 interface PhotoImageProps {
   photo: Photo;
+  onLoadEnd?: () => void;
   /** Must give the image a size. */
   style?: StyleProp<ViewStyle>;
 }
@@ -23,6 +24,7 @@ interface PhotoImageProps {
 /** A photo cropped to its frame, or an icon for why its file is missing. */
 export const PhotoImage = observer(function PhotoImage({
   photo,
+  onLoadEnd,
   style,
 }: PhotoImageProps): ReactElement {
   const { photoFiles } = useAppStores();
@@ -38,6 +40,7 @@ export const PhotoImage = observer(function PhotoImage({
           accessibilityIgnoresInvertColors
           source={{ uri: photoFiles.getUri(photo) }}
           resizeMethod="resize"
+          onLoadEnd={onLoadEnd}
           style={StyleSheet.absoluteFill}
         />
       )}

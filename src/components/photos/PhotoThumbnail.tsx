@@ -11,6 +11,7 @@ import { PhotoImage } from './PhotoImage';
 
 interface PhotoThumbnailProps {
   photo: Photo;
+  onLoadEnd?: () => void;
   /** The default size is that of the minimum touch target. */
   style?: StyleProp<ViewStyle>;
 }
@@ -18,6 +19,7 @@ interface PhotoThumbnailProps {
 /** A small photo that opens the viewer. */
 export const PhotoThumbnail = observer(function PhotoThumbnail({
   photo,
+  onLoadEnd,
   style,
 }: PhotoThumbnailProps): ReactElement {
   const { preferences, time } = useAppStores();
@@ -38,7 +40,11 @@ export const PhotoThumbnail = observer(function PhotoThumbnail({
       }
       style={[styles.thumbnail, style]}
     >
-      <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />
+      <PhotoImage
+        photo={photo}
+        onLoadEnd={onLoadEnd}
+        style={StyleSheet.absoluteFill}
+      />
     </PressableArea>
   );
 });

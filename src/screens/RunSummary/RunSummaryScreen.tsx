@@ -18,6 +18,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { PhotoHighlights, PhotoTimeline } from './components/PhotoTimeline';
 import { SummaryCard } from './components/SummaryCard';
 import { SummaryChart } from './components/SummaryChart';
+import { usePhotoHighlights } from './usePhotoHighlights';
 
 const RunSummary = observer(function RunSummary({
   assessment,
@@ -28,6 +29,8 @@ const RunSummary = observer(function RunSummary({
   const log = logs.getLog(project.id);
   const isLoaded = log.state.status === 'loaded';
   const photos = listPhotos(log.entries);
+  const { highlights, areHighlightsLoading, markPhotoLoaded } =
+    usePhotoHighlights(photos);
   const cardRef = useRef<View>(null);
   const { runAction: shareCard, isRunning: isSharing } = useAsyncAction(
     () => sharing.shareViewAsImage(cardRef, project.name),
@@ -41,8 +44,8 @@ const RunSummary = observer(function RunSummary({
         <ActionButton
           label="Share as image"
           icon="export-variant"
-          isBusy={isSharing}
-          isDisabled={!isLoaded}
+          isBusy={isSharing || areHighlightsLoading}
+          isDisabled={!isLoaded || areHighlightsLoading}
           onPress={shareCard}
         />
       }
@@ -57,9 +60,15 @@ const RunSummary = observer(function RunSummary({
           {isLoaded && (
             <SummaryChart assessment={assessment} entries={log.entries} />
           )}
-          <PhotoHighlights photos={photos} startedAt={project.startedAt} />
+          <PhotoHighlights
+            photos={highlights}
+            startedAt={project.startedAt}
+            onPhotoLoadEnd={markPhotoLoaded}
+          />
         </SummaryCard>
-        <PhotoTimeline photos={photos} startedAt={project.startedAt} />
+        {photos.length > highlights.length && !areHighlightsLoading && (
+          <PhotoTimeline photos={photos} startedAt={project.startedAt} />
+        )}
         {harvest.note !== undefined && (
           <AdviceCard
             icon="note-text-outline"

@@ -10,6 +10,7 @@ import type { LocalDate } from '../../../types/compost';
 interface DatedPhotoProps {
   photo: Photo;
   startedAt: LocalDate;
+  onLoadEnd?: () => void;
   /** Must give the photo a width. */
   style: StyleProp<ViewStyle>;
 }
@@ -17,11 +18,16 @@ interface DatedPhotoProps {
 export function DatedPhoto({
   photo,
   startedAt,
+  onLoadEnd,
   style,
 }: DatedPhotoProps): ReactElement {
   return (
     <View style={style}>
-      <PhotoThumbnail photo={photo} style={styles.thumbnail} />
+      <PhotoThumbnail
+        photo={photo}
+        onLoadEnd={onLoadEnd}
+        style={styles.thumbnail}
+      />
       <Typography variant="badge" color="mutedText" align="center">
         {`Day ${getDayIndex(startedAt, photo.takenAt)}`}
       </Typography>

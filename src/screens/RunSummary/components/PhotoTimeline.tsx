@@ -6,10 +6,7 @@ import type { Photo } from '../../../domain/log/logEntry';
 import { spacingScale } from '../../../theme/metrics';
 import type { LocalDate } from '../../../types/compost';
 import { formatCount } from '../../../utils/formatCount';
-import { sampleEvenly } from '../../../utils/sampleEvenly';
 import { DatedPhoto } from './DatedPhoto';
-
-const MAX_HIGHLIGHT_COUNT = 4;
 
 interface PhotoTimelineProps {
   /** Oldest first. */
@@ -17,21 +14,27 @@ interface PhotoTimelineProps {
   startedAt: LocalDate;
 }
 
-/** As many photos as fit on the shared card, from the first to the last. */
+interface PhotoHighlightsProps extends PhotoTimelineProps {
+  onPhotoLoadEnd: (photoId: string) => void;
+}
+
+/** The row of photos on the shared card. */
 export function PhotoHighlights({
   photos,
   startedAt,
-}: PhotoTimelineProps): ReactElement | null {
+  onPhotoLoadEnd,
+}: PhotoHighlightsProps): ReactElement | null {
   if (photos.length === 0) {
     return null;
   }
   return (
     <View style={styles.highlights}>
-      {sampleEvenly(photos, MAX_HIGHLIGHT_COUNT).map((photo) => (
+      {photos.map((photo) => (
         <DatedPhoto
           key={photo.id}
           photo={photo}
           startedAt={startedAt}
+          onLoadEnd={() => onPhotoLoadEnd(photo.id)}
           style={styles.highlight}
         />
       ))}
@@ -39,14 +42,10 @@ export function PhotoHighlights({
   );
 }
 
-/** Every photo. Renders nothing if `PhotoHighlights` shows them all. */
 export function PhotoTimeline({
   photos,
   startedAt,
-}: PhotoTimelineProps): ReactElement | null {
-  if (photos.length <= MAX_HIGHLIGHT_COUNT) {
-    return null;
-  }
+}: PhotoTimelineProps): ReactElement {
   return (
     <Card>
       <GroupHeading
