@@ -21,7 +21,7 @@ import {
   type RecordWriter,
 } from '../storage/RecordWriter';
 import type { CatalogStore } from './CatalogStore';
-import { buildSettingEdit, type PreferencesStore } from './PreferencesStore';
+import type { PreferencesStore } from './PreferencesStore';
 import type { TimeStore } from './TimeStore';
 
 /** A project, or one of its records that has a note. */
@@ -161,23 +161,27 @@ export class ProjectStore {
 
   /** Unlike other fields, notes can change after the project is finished. */
   updateNote(record: AnnotatedRecord, note: string | undefined): Promise<void> {
-    return this.writer.saveEdits([buildUpsert(record, { note })]);
+    // Rewriting a harvest record would reverse an undo on another device.
+    const edit =
+      record.kind === 'harvest'
+        ? buildUpsert(
+            { kind: 'harvestNote', id: record.id, projectId: record.id },
+            { enteredAt: record.enteredAt, note },
+          )
+        : buildUpsert(record, { note });
+    return this.writer.saveEdits([edit]);
   }
 
   deleteProject(projectId: string): Promise<void> {
     return this.writer.saveEdits([
       buildDeletion({ kind: 'project', id: projectId }),
-      ...this.buildUnpinEdits(projectId),
     ]);
   }
 
-  /** Returns the edit that unpins `projectId`, or none if it is not pinned. */
-  buildUnpinEdits(projectId: string): RecordEdit[] {
-    return this.pinnedProjectId === projectId
-      ? [buildSettingEdit('pinnedProjectId', null)]
-      : [];
-  }
-
+  /**
+   * May refer to a finished or deleted project, which then counts as unpinned.
+   * Clearing the setting instead would overwrite a pin from another device.
+   */
   private get pinnedProjectId(): string | null {
     return this.preferences.settings.pinnedProjectId;
   }
@@ -193,7 +197,9 @@ export class ProjectStore {
     const project = composeProject({
       project: record,
       phase: this.catalog.findEntity('phase', projectId),
+      plannedLength: this.catalog.findEntity('plannedLength', projectId),
       harvest: this.catalog.findEntity('harvest', projectId),
+      harvestNote: this.catalog.findEntity('harvestNote', projectId),
       filling: this.catalog.findEntity('filling', projectId),
       turnInterval: this.catalog.findEntity('turnInterval', projectId),
       readingInterval: this.catalog.findEntity('readingInterval', projectId),

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { submitCuringForm } from '../helpers/harvestActions';
 import { renderProjectDetail } from '../helpers/renderApp';
-import { advanceDays, pressButton } from '../helpers/userActions';
+import { advanceDays, fillField, pressButton } from '../helpers/userActions';
 
 it('counts down the planned length', async () => {
   await renderProjectDetail();
@@ -34,4 +34,26 @@ it('returns to the active phase on Undo', async () => {
   await pressButton('Undo');
 
   expect(screen.getByText('Turn in 3 days')).toBeOnTheScreen();
+});
+
+it('returns to the active phase from the menu', async () => {
+  await renderProjectDetail();
+  await submitCuringForm();
+  await pressButton('More actions');
+  await pressButton('Undo move to Curing');
+  await pressButton('Undo move');
+
+  expect(screen.getByText('Turn in 3 days')).toBeOnTheScreen();
+});
+
+it('changes the planned length later', async () => {
+  const { services } = await renderProjectDetail();
+  await submitCuringForm('21');
+  await advanceDays(services, 5);
+  await pressButton('More actions');
+  await pressButton('Change planned length');
+  await fillField('Planned length', '35');
+  await pressButton('Save');
+
+  expect(screen.getByText('Ready in 30 days')).toBeOnTheScreen();
 });

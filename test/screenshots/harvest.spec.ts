@@ -32,6 +32,20 @@ defineScene('phase-curing-detail', 'garden', async (page) => {
   await openProject(page, 'Leaf pile');
 });
 
+defineScene('phase-curing-menu', 'garden', async (page) => {
+  await openProject(page, 'North bay');
+  await clickButton(page, 'Move to Curing');
+  await clickButton(page, 'Start Curing');
+  await clickButton(page, 'More actions');
+});
+
+defineScene('phase-planned-length', 'garden', async (page) => {
+  await clickOption(page, 'Curing');
+  await openProject(page, 'Leaf pile');
+  await clickButton(page, 'More actions');
+  await clickButton(page, 'Change planned length');
+});
+
 defineScene('phase-soil-early', 'garden', async (page) => {
   await openProject(page, 'Kitchen bucket');
   await clickButton(page, 'Move to Soil Integration');

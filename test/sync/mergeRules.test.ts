@@ -2,6 +2,7 @@ import { FAKE_START_TIME } from '../../dev/fakes/createFakeServices';
 import { createNetworkError } from '../../dev/fakes/sync/serverErrors';
 import { HOUR_MS } from '../../src/domain/calendar';
 import { buildDeletion, buildUpsert } from '../../src/storage/RecordWriter';
+import { saveHarvest, startCuring } from '../helpers/harvest';
 import { insertProject, openStores } from '../helpers/openStores';
 import {
   type Device,
@@ -287,6 +288,53 @@ describe('deletion', () => {
 });
 
 describe('independent actions', () => {
+  test('a later harvest note does not repeat an undone harvest', async () => {
+    const { phone, tablet, projectId } = await openDevicePair();
+    await saveHarvest(phone.stores, projectId);
+    await waitForIdle();
+    disconnectDevices(tablet);
+    await phone.stores.phases.undoHarvest(projectId);
+    tablet.services.clock.advanceTime(HOUR_MS);
+    const { harvest } = tablet.stores.projects.getProject(projectId);
+    await tablet.stores.projects.updateNote(harvest!, 'Crumbly');
+
+    await reconnectDevices(tablet);
+
+    expect(phone.stores.projects.getProject(projectId).phase).toBe('active');
+  });
+
+  test('a later planned length does not repeat an undone phase change', async () => {
+    const { phone, tablet, projectId } = await openDevicePair();
+    const undoChange = await startCuring(phone.stores, projectId);
+    await waitForIdle();
+    disconnectDevices(tablet);
+    await undoChange();
+    tablet.services.clock.advanceTime(HOUR_MS);
+    await tablet.stores.phases.changePlannedLength(projectId, 35);
+
+    await reconnectDevices(tablet);
+
+    expect(phone.stores.projects.getProject(projectId).phase).toBe('active');
+  });
+
+  test.each([
+    ['harvest', saveHarvest],
+    ['deletion', (stores, id) => stores.projects.deleteProject(id)],
+  ])('a later %s does not unpin another project', async (_, endProject) => {
+    const { phone, tablet, projectId } = await openDevicePair();
+    await phone.stores.preferences.saveSetting('pinnedProjectId', projectId);
+    await waitForIdle();
+    disconnectDevices(tablet);
+    const otherId = await insertProject(phone.stores);
+    await phone.stores.preferences.saveSetting('pinnedProjectId', otherId);
+    tablet.services.clock.advanceTime(HOUR_MS);
+    await endProject(tablet.stores, projectId);
+
+    await reconnectDevices(tablet);
+
+    expect(phone.stores.projects.getProject(otherId).pinned).toBe(true);
+  });
+
   test('a later rename and pin do not undo a harvest', async () => {
     const { phone, tablet, projectId } = await openDevicePair();
     disconnectDevices(phone, tablet);

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import type { Timestamp } from '../../types/compost';
 import { formatCount } from '../../utils/formatCount';
 import { type Countdown, isCountdownDue } from '../assessment/countdown';
-import { createNumberField } from '../forms/fieldSchemas';
+import type { DisplayFormat } from '../format/displayFormat';
+import { createNumberField, type NumberField } from '../forms/fieldSchemas';
 import type { FormDefinition } from '../forms/formDefinition';
 import { PLANNED_DAYS_LIMITS } from '../limits';
 import {
@@ -20,22 +21,43 @@ interface PhaseFormValues {
 
 export type PhaseInput = Omit<RecordBody<'phase'>, 'phase'>;
 
+function createPlannedDaysField(
+  format: DisplayFormat,
+  storedValue?: number,
+): NumberField {
+  const field = createNumberField({
+    format,
+    limits: PLANNED_DAYS_LIMITS,
+    describeLimits: () => PLANNED_DAYS_MESSAGE,
+    storedValue,
+  });
+  return {
+    ...field,
+    schema: field.schema.pipe(z.int(PLANNED_DAYS_MESSAGE).optional()),
+  };
+}
+
 export function definePhaseForm(
   context: EntryFormContext,
 ): FormDefinition<PhaseFormValues, PhaseInput> {
-  const plannedDays = createNumberField({
-    format: context.format,
-    limits: PLANNED_DAYS_LIMITS,
-    describeLimits: () => PLANNED_DAYS_MESSAGE,
-  });
+  const plannedDays = createPlannedDaysField(context.format);
   return {
     initialValues: { changedAt: null, plannedDays: plannedDays.initialText },
     schema: z.object({
       changedAt: createEntryTimeSchema(context),
-      plannedDays: plannedDays.schema.pipe(
-        z.int(PLANNED_DAYS_MESSAGE).optional(),
-      ),
+      plannedDays: plannedDays.schema,
     }),
+  };
+}
+
+export function definePlannedLengthForm(
+  format: DisplayFormat,
+  storedDays: number | undefined,
+): FormDefinition<{ plannedDays: string }, { plannedDays?: number }> {
+  const plannedDays = createPlannedDaysField(format, storedDays);
+  return {
+    initialValues: { plannedDays: plannedDays.initialText },
+    schema: z.object({ plannedDays: plannedDays.schema }),
   };
 }
 

@@ -1,9 +1,12 @@
 import type { GuidanceAction } from '../../data/guidanceText';
 import { PHASE_LABELS } from '../../data/labels';
-import type { Phase } from '../../types/compost';
+import type { Phase, Timestamp } from '../../types/compost';
 import { getGuidanceText, type Guidance } from '../assessment/guidance';
+import { HOUR_MS } from '../calendar';
 import { UserFacingError } from '../errors';
 import { getNextPhase, type Project } from '../project/project';
+
+export const PHASE_UNDO_HOURS = 24;
 
 type PhaseState = Pick<Project, 'method' | 'phase'>;
 
@@ -31,6 +34,18 @@ export function assertTransition(
       `This batch can’t move from ${PHASE_LABELS[project.phase]} to ${PHASE_LABELS[targetPhase]}.`,
     );
   }
+}
+
+export function isInIntermediatePhase({ method, phase }: PhaseState): boolean {
+  return phase === getNextPhase(method);
+}
+
+export function canUndoPhaseChange(project: Project, now: Timestamp): boolean {
+  return (
+    isInIntermediatePhase(project) &&
+    project.phaseEnteredAt !== undefined &&
+    now <= project.phaseEnteredAt + PHASE_UNDO_HOURS * HOUR_MS
+  );
 }
 
 export function listPhaseActions(project: PhaseState): GuidanceAction[] {

@@ -9,6 +9,8 @@ export type Project = Entity<'project'> & {
   phase: Phase;
   /** When curing or soil integration began. Undefined if neither has. */
   phaseChangedAt?: Timestamp;
+  /** When that change was saved. `phaseChangedAt` may be backdated. */
+  phaseEnteredAt?: Timestamp;
   plannedDays?: number;
   finishedAt?: Timestamp;
   harvest?: Harvest;
@@ -31,8 +33,10 @@ export type ProjectInput = RecordBody<'project'> & ProjectSchedule;
 
 interface ProjectRecords {
   project: Entity<'project'>;
-  phase?: RecordBody<'phase'>;
+  phase?: Entity<'phase'>;
+  plannedLength?: RecordBody<'plannedLength'>;
   harvest?: Harvest;
+  harvestNote?: RecordBody<'harvestNote'>;
   filling?: RecordBody<'filling'>;
   turnInterval?: RecordBody<'turnInterval'>;
   readingInterval?: RecordBody<'readingInterval'>;
@@ -50,9 +54,30 @@ export function getPhaseChangeTime(
   return phase?.phase === 'active' ? undefined : phase?.changedAt;
 }
 
+function composeHarvest({
+  harvest,
+  harvestNote,
+}: ProjectRecords): Harvest | undefined {
+  if (!harvest || harvest.isUndone) {
+    return undefined;
+  }
+  return harvestNote && harvestNote.enteredAt === harvest.enteredAt
+    ? { ...harvest, note: harvestNote.note }
+    : harvest;
+}
+
+function getPlannedDays({
+  phase,
+  plannedLength,
+}: ProjectRecords): number | undefined {
+  return plannedLength && plannedLength.changedAt === phase?.changedAt
+    ? plannedLength.plannedDays
+    : phase?.plannedDays;
+}
+
 export function composeProject(records: ProjectRecords): Project {
   const { project } = records;
-  const harvest = records.harvest?.isUndone ? undefined : records.harvest;
+  const harvest = composeHarvest(records);
   const phaseChangedAt = getPhaseChangeTime(records.phase);
   // The method selects the phase, because another device may have changed the
   // method concurrently with the phase record.
@@ -66,7 +91,8 @@ export function composeProject(records: ProjectRecords): Project {
     ...project,
     phase,
     phaseChangedAt,
-    plannedDays: records.phase?.plannedDays,
+    phaseEnteredAt: records.phase?.updatedAt,
+    plannedDays: getPlannedDays(records),
     finishedAt: harvest?.harvestedAt,
     harvest,
     pinned: !harvest && records.isPinned,

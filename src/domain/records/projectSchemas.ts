@@ -28,6 +28,12 @@ export const phaseBodySchema = z.object({
   plannedDays: createRangeSchema(PLANNED_DAYS_LIMITS).int().optional(),
 });
 
+/** Overrides `plannedDays` of the phase record with the same `changedAt`. */
+export const plannedLengthBodySchema = phaseBodySchema.pick({
+  changedAt: true,
+  plannedDays: true,
+});
+
 /** The record's id is the project's id, so a project has at most one. */
 export const harvestBodySchema = z.object({
   yieldAmount: z.number().positive(),
@@ -39,6 +45,12 @@ export const harvestBodySchema = z.object({
   enteredAt: timestampSchema,
   /** Undo sets this flag, because a deleted id can never be written again. */
   isUndone: z.boolean(),
+});
+
+/** Overrides `note` of the harvest record with the same `enteredAt`. */
+export const harvestNoteBodySchema = harvestBodySchema.pick({
+  enteredAt: true,
+  note: true,
 });
 
 /** The record's id is the project's id. A project without one started full. */

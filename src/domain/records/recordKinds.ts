@@ -11,8 +11,10 @@ import {
 import {
   fillingBodySchema,
   harvestBodySchema,
+  harvestNoteBodySchema,
   intervalBodySchema,
   phaseBodySchema,
+  plannedLengthBodySchema,
   projectBodySchema,
 } from './projectSchemas';
 import { ingredientBodySchema, recipeBodySchema } from './recipeSchemas';
@@ -22,7 +24,9 @@ import { settingBodySchema } from './settingSchemas';
 const CATALOG_BODY_SCHEMAS = {
   project: projectBodySchema,
   phase: phaseBodySchema,
+  plannedLength: plannedLengthBodySchema,
   harvest: harvestBodySchema,
+  harvestNote: harvestNoteBodySchema,
   filling: fillingBodySchema,
   turnInterval: intervalBodySchema,
   readingInterval: intervalBodySchema,
@@ -52,7 +56,9 @@ export type RecordKind = CatalogKind | LogKind;
 export const PROJECT_RECORD_KINDS = [
   'project',
   'phase',
+  'plannedLength',
   'harvest',
+  'harvestNote',
   'filling',
   'turnInterval',
   'readingInterval',

@@ -2,14 +2,13 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ChipGroup } from '../../components/controls/ChipGroup';
 import { ListRow } from '../../components/controls/ListRow';
 import { IconTile } from '../../components/display/IconTile';
 import { InlineMessage } from '../../components/display/InlineMessage';
+import { Typography } from '../../components/display/Typography';
 import { EntryTimeChip } from '../../components/forms/EntryTimeChip';
 import { FieldError } from '../../components/forms/FieldError';
 import { SubmitButton } from '../../components/forms/SubmitButton';
-import { TextField } from '../../components/forms/TextField';
 import { SheetLayout } from '../../components/layout/SheetLayout';
 import { ProjectGate } from '../../components/states/ProjectGate';
 import { PHASE_LABELS } from '../../data/labels';
@@ -19,14 +18,13 @@ import {
   definePhaseForm,
   describeEarlyChange,
 } from '../../domain/phases/phaseForm';
+import { PHASE_UNDO_HOURS } from '../../domain/phases/transitions';
 import { getNextPhase } from '../../domain/project/project';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
 import { useEntryFormContext } from '../../hooks/useEntryFormContext';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { formatCount } from '../../utils/formatCount';
-
-const DAYS_PER_WEEK = 7;
+import { PlannedLengthField } from './components/PlannedLengthField';
 
 const PhaseSheet = observer(function PhaseSheet({
   assessment,
@@ -50,7 +48,6 @@ const PhaseSheet = observer(function PhaseSheet({
     },
   });
   const timeField = form.getFieldProps('changedAt');
-  const plannedDaysField = form.getFieldProps('plannedDays');
 
   return (
     <SheetLayout
@@ -80,23 +77,13 @@ const PhaseSheet = observer(function PhaseSheet({
           />
         ))}
       </View>
-      <TextField
-        label="Planned length"
-        placeholder={text.plannedDaysPlaceholder}
-        unit="days"
-        inputMode="numeric"
-        {...plannedDaysField}
+      <PlannedLengthField
+        phase={phase}
+        {...form.getFieldProps('plannedDays')}
       />
-      <ChipGroup
-        label="Common lengths"
-        isStretched
-        options={text.plannedWeekOptions.map((weekCount) => ({
-          value: String(weekCount * DAYS_PER_WEEK),
-          label: formatCount(weekCount, 'week'),
-        }))}
-        value={plannedDaysField.value}
-        onChange={plannedDaysField.onChange}
-      />
+      <Typography variant="caption" color="mutedText">
+        {`You can undo this move for ${PHASE_UNDO_HOURS} hours.`}
+      </Typography>
     </SheetLayout>
   );
 });

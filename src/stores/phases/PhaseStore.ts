@@ -5,7 +5,11 @@ import {
   canUndoHarvest,
   HARVEST_UNDO_HOURS,
 } from '../../domain/harvest/harvestUndo';
-import { assertTransition } from '../../domain/phases/transitions';
+import {
+  assertTransition,
+  canUndoPhaseChange,
+  PHASE_UNDO_HOURS,
+} from '../../domain/phases/transitions';
 import type { RecordBody } from '../../domain/records/recordKinds';
 import type { Clock } from '../../services/Clock';
 import {
@@ -17,8 +21,10 @@ import type { Timestamp } from '../../types/compost';
 import type { UndoAction } from '../FeedbackStore';
 import type { ProjectStore } from '../ProjectStore';
 
-/** A project's filling, phase and harvest records use the project's id. */
-function buildTransitionEdit<Kind extends 'filling' | 'phase' | 'harvest'>(
+/** Records of these kinds use the project's id. */
+function buildTransitionEdit<
+  Kind extends 'filling' | 'phase' | 'plannedLength' | 'harvest',
+>(
   kind: Kind,
   projectId: string,
   fields: Partial<RecordBody<Kind>>,
@@ -71,7 +77,40 @@ export class PhaseStore {
     return () => this.undoPhaseChange(projectId);
   }
 
-  /** Finishes and unpins the project in one atomic write. */
+  async undoPhaseChange(projectId: string): Promise<void> {
+    const project = this.projects.getUnfinishedProject(projectId);
+    if (!canUndoPhaseChange(project, this.clock.getCurrentTime())) {
+      throw new UserFacingError(
+        `A move can only be undone for ${PHASE_UNDO_HOURS} hours.`,
+      );
+    }
+    await this.writer.saveEdits([
+      buildTransitionEdit('phase', projectId, {
+        phase: 'active',
+        plannedDays: undefined,
+      }),
+    ]);
+  }
+
+  async changePlannedLength(
+    projectId: string,
+    plannedDays: number | undefined,
+  ): Promise<void> {
+    const { phaseChangedAt } = this.projects.getUnfinishedProject(projectId);
+    if (phaseChangedAt === undefined) {
+      throw new UserFacingError(
+        'This batch is active again, so it has no planned length.',
+      );
+    }
+    // Rewriting the phase record would reverse an undo on another device.
+    await this.writer.saveEdits([
+      buildTransitionEdit('plannedLength', projectId, {
+        changedAt: phaseChangedAt,
+        plannedDays,
+      }),
+    ]);
+  }
+
   async harvestProject(projectId: string, input: HarvestInput): Promise<void> {
     assertTransition(this.projects.getProject(projectId), 'finished');
     await this.writer.saveEdits([
@@ -82,7 +121,6 @@ export class PhaseStore {
         enteredAt: this.clock.getCurrentTime(),
         isUndone: false,
       }),
-      ...this.projects.buildUnpinEdits(projectId),
     ]);
   }
 
@@ -99,16 +137,6 @@ export class PhaseStore {
     }
     await this.writer.saveEdits([
       buildTransitionEdit('harvest', projectId, { isUndone: true }),
-    ]);
-  }
-
-  private async undoPhaseChange(projectId: string): Promise<void> {
-    this.projects.getUnfinishedProject(projectId);
-    await this.writer.saveEdits([
-      buildTransitionEdit('phase', projectId, {
-        phase: 'active',
-        plannedDays: undefined,
-      }),
     ]);
   }
 }

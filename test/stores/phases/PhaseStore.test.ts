@@ -28,6 +28,25 @@ describe('changePhase', () => {
 
     await expect(undoChange()).rejects.toThrow('This batch is finished');
   });
+
+  it('cannot be undone after more than 24 hours', async () => {
+    const { stores, projectId } = await openPinnedCuringProject();
+    stores.services.clock.advanceTime(DAY_MS + 1);
+
+    await expect(stores.phases.undoPhaseChange(projectId)).rejects.toThrow(
+      'only be undone for 24 hours',
+    );
+  });
+
+  it('ignores the edited length of an undone change', async () => {
+    const { stores, projectId } = await openPinnedCuringProject();
+    await stores.phases.changePlannedLength(projectId, 60);
+    await stores.phases.undoPhaseChange(projectId);
+    stores.services.clock.advanceTime(DAY_MS);
+    await startCuring(stores, projectId, 14);
+
+    expect(stores.projects.getProject(projectId).plannedDays).toBe(14);
+  });
 });
 
 describe('harvestProject', () => {
@@ -35,7 +54,7 @@ describe('harvestProject', () => {
     const { stores, projectId } = await openPinnedCuringProject();
     await saveHarvest(stores, projectId);
 
-    expect(stores.preferences.settings.pinnedProjectId).toBeNull();
+    expect(stores.projects.getProject(projectId).pinned).toBe(false);
   });
 
   it('leaves another project pinned', async () => {
@@ -83,13 +102,10 @@ describe('harvestProject', () => {
       storage.remainingWriteCount = Infinity;
       const restarted = await restartApp();
 
-      expect({
-        phase: restarted.projects.getProject(projectId).phase,
-        pinnedProjectId: restarted.preferences.settings.pinnedProjectId,
-      }).toEqual(
+      expect(restarted.projects.getProject(projectId)).toMatchObject(
         status === 'fulfilled'
-          ? { phase: 'finished', pinnedProjectId: null }
-          : { phase: 'curing', pinnedProjectId: projectId },
+          ? { phase: 'finished', pinned: false }
+          : { phase: 'curing', pinned: true },
       );
       expect(await loadLog(restarted, projectId)).toHaveLength(READING_COUNT);
     }

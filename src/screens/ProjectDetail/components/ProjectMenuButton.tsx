@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '../../../components/controls/IconButton';
+import { PHASE_LABELS } from '../../../data/labels';
+import {
+  canUndoPhaseChange,
+  isInIntermediatePhase,
+} from '../../../domain/phases/transitions';
 import { hasProcessRecord } from '../../../domain/processRecord/processRules';
 import { canLogTurn, type Project } from '../../../domain/project/project';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -12,7 +17,7 @@ export function ProjectMenuButton({
 }: {
   project: Project;
 }): ReactElement {
-  const { feedback, projects } = useAppStores();
+  const { feedback, phases, projects, time } = useAppStores();
   const navigation = useAppNavigation();
   const { showMenu } = useDialogs();
   const projectId = project.id;
@@ -31,6 +36,19 @@ export function ProjectMenuButton({
     },
   );
 
+  const confirmPhaseUndo = useConfirmedAction(
+    {
+      title: `Undo the move to ${PHASE_LABELS[project.phase]}?`,
+      message: 'The batch becomes active again and keeps its log.',
+      confirmLabel: 'Undo move',
+      isDestructive: false,
+    },
+    async () => {
+      await phases.undoPhaseChange(projectId);
+      feedback.showConfirmation('Move undone');
+    },
+  );
+
   function openMenu(): void {
     const items: MenuItem[] = [];
     if (project.phase !== 'finished') {
@@ -45,6 +63,20 @@ export function ProjectMenuButton({
       icon: 'note-text-outline',
       onPress: () => navigation.navigate('EditNote', { projectId }),
     });
+    if (isInIntermediatePhase(project)) {
+      items.push({
+        label: 'Change planned length',
+        icon: 'timer-sand',
+        onPress: () => navigation.navigate('PlannedLength', { projectId }),
+      });
+    }
+    if (canUndoPhaseChange(project, time.now)) {
+      items.push({
+        label: `Undo move to ${PHASE_LABELS[project.phase]}`,
+        icon: 'undo',
+        onPress: confirmPhaseUndo,
+      });
+    }
     if (canLogTurn(project)) {
       items.push({
         label: 'Log an earlier turn',
