@@ -113,7 +113,11 @@ defineImportScene('nothing-new', TYPED_TEXT, async (page) => {
 
 defineImportScene('saving', LOGGER_TEXT, async (page) => {
   await page.evaluate(() => {
-    window.tilthPreview.stores.writer.saveEdits = () => new Promise(() => {});
+    window.tilthPreview.stores.csvImport.saveImport = (
+      _source,
+      _plan,
+      onProgress,
+    ) => new Promise(() => onProgress(0.6));
   });
   await clickButton(page, /^Import [\d,]+ readings/);
 });

@@ -21,7 +21,11 @@ const CurrentStep = observer(function CurrentStep({
       return <IntroductionStep project={project} />;
     case 'reading':
       return (
-        <ProgressStep fileName={state.fileName} fraction={state.fraction} />
+        <ProgressStep
+          stage="reading"
+          fileName={state.fileName}
+          fraction={state.fraction}
+        />
       );
     case 'refused':
       return <RefusalStep projectId={project.id} message={state.message} />;

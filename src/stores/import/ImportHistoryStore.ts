@@ -14,6 +14,7 @@ import {
   type RecordEdit,
 } from '../../storage/RecordWriter';
 import type { CoreStores } from '../createCoreStores';
+import { createYieldingReporter } from './runSteps';
 
 /** Returns no edit if the start was changed since, or the log still needs it. */
 function buildStartReversal(
@@ -79,7 +80,7 @@ export class ImportHistoryStore {
 
   /** Atomic. Also deletes the photos that were attached to the readings. */
   async undoImport(receipt: ImportReceipt): Promise<void> {
-    const { database, projects, writer } = this.core;
+    const { database, projects, services, writer } = this.core;
     const project = projects.getUnfinishedProject(receipt.projectId);
     const entries = await database.repository.loadLog(project.id);
     const deletedIds = new Set(
@@ -89,14 +90,15 @@ export class ImportHistoryStore {
           : [],
       ),
     );
-    await writer.saveEdits([
+    const edits = [
       ...entries.filter(({ id }) => deletedIds.has(id)).map(buildDeletion),
       ...buildStartReversal(
         project,
         receipt,
         entries.find(({ id }) => !deletedIds.has(id)),
       ),
-    ]);
+    ];
+    await writer.saveEdits(edits, createYieldingReporter(services.clock));
   }
 
   private setReceipts(receipts: ImportReceipt[]): void {

@@ -27,7 +27,7 @@ import type { CoreStores } from '../createCoreStores';
 import type { TemporaryFiles } from '../files/TemporaryFiles';
 import { buildImportEdits } from './buildImportEdits';
 import type { ImportHistoryStore } from './ImportHistoryStore';
-import { runSteps } from './runSteps';
+import { createYieldingReporter, runSteps } from './runSteps';
 import { selectCsvFile } from './selectCsvFile';
 
 const READ_FAILED_MESSAGE =
@@ -107,6 +107,7 @@ export class ImportStore {
   async saveImport(
     { projectId, fileName }: ImportSource,
     { newReadings, startChange }: ImportPlan,
+    onProgress?: (fraction: number) => void,
   ): Promise<void> {
     const { feedback, preferences, projects, services, writer } = this.core;
     const receipt: ImportReceipt = {
@@ -119,10 +120,13 @@ export class ImportStore {
     await this.history.addReceipt(receipt);
     const edits = await runSteps(
       buildImportEdits(receipt, newReadings),
-      services.clock,
+      createYieldingReporter(services.clock, () => onProgress?.(0)),
     );
     projects.getUnfinishedProject(projectId);
-    await writer.saveEdits(edits);
+    await writer.saveEdits(
+      edits,
+      createYieldingReporter(services.clock, onProgress),
+    );
     feedback.showConfirmation(
       `${formatReadingCount(newReadings.length, preferences.format)} imported`,
       () => this.history.undoImport(receipt),
@@ -183,11 +187,11 @@ export class ImportStore {
     fileName: string,
     signal: AbortSignal,
   ): Promise<Result> {
-    return runSteps(steps, this.core.services.clock, {
-      signal,
-      onProgress: (fraction) =>
-        this.setState({ status: 'reading', fileName, fraction }),
-    });
+    const reportProgress = createYieldingReporter(
+      this.core.services.clock,
+      (fraction) => this.setState({ status: 'reading', fileName, fraction }),
+    );
+    return runSteps(steps, reportProgress, signal);
   }
 
   private setState(state: ImportState): void {

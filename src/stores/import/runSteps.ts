@@ -1,26 +1,35 @@
 import type { Clock } from '../../services/Clock';
-import type { ProgressOptions } from '../../services/files/ZipArchiver';
+import type { ProgressReporter } from '../../storage/WriteProgress';
 import type { Steps } from '../../utils/steps';
 
 const TIME_SLICE_MS = 40;
 
-/** Runs `steps` in time slices, so that the screen stays responsive. */
+/** The reporter pauses once per time slice, so the screen stays responsive. */
+export function createYieldingReporter(
+  clock: Clock,
+  onProgress?: (fraction: number) => void,
+): ProgressReporter {
+  let sliceStartedAt = clock.getCurrentTime();
+  return async (fraction) => {
+    if (clock.getCurrentTime() - sliceStartedAt >= TIME_SLICE_MS) {
+      onProgress?.(fraction);
+      await clock.yieldToEventLoop();
+      sliceStartedAt = clock.getCurrentTime();
+    }
+  };
+}
+
 export async function runSteps<Result>(
   steps: Steps<Result>,
-  clock: Clock,
-  { signal, onProgress }: Partial<ProgressOptions> = {},
+  reportProgress: ProgressReporter,
+  signal?: AbortSignal,
 ): Promise<Result> {
-  let sliceStartedAt = clock.getCurrentTime();
   while (!signal?.aborted) {
     const step = steps.next();
     if (step.done) {
       return step.value;
     }
-    if (clock.getCurrentTime() - sliceStartedAt >= TIME_SLICE_MS) {
-      onProgress?.(step.value);
-      await clock.yieldToEventLoop();
-      sliceStartedAt = clock.getCurrentTime();
-    }
+    await reportProgress(step.value);
   }
   throw new Error('signal was aborted before steps completed');
 }

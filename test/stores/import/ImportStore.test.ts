@@ -18,7 +18,7 @@ async function openProject(csvText = CSV_TEXT) {
   return { ...app, projectId: await insertProject(app.stores) };
 }
 
-async function savePreview({ stores, projectId }) {
+async function savePreview({ stores, projectId }, onProgress?) {
   const { source, preview } = stores.csvImport.state;
   const { startedAt } = stores.projects.getProject(projectId);
   await stores.csvImport.saveImport(
@@ -27,6 +27,7 @@ async function savePreview({ stores, projectId }) {
       movesStart: true,
       keepsHourlyExtremes: false,
     }),
+    onProgress,
   );
 }
 
@@ -139,6 +140,16 @@ describe('on a slow device', () => {
     expect(fractions.length).toBeGreaterThan(10);
     expect(fractions).toEqual(
       fractions.toSorted((first, second) => first - second),
+    );
+  });
+
+  it('reports the progress of a save', async () => {
+    const app = await openSlowProject();
+    await app.stores.csvImport.selectFile(app.projectId);
+    const fractions = [];
+    await savePreview(app, (fraction) => fractions.push(fraction));
+    expect(fractions.some((fraction) => fraction > 0 && fraction < 1)).toBe(
+      true,
     );
   });
 

@@ -1,20 +1,24 @@
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../../../components/controls/ActionButton';
 import { ListRow } from '../../../../components/controls/ListRow';
 import { GroupHeading } from '../../../../components/display/GroupHeading';
 import { CardSegment } from '../../../../components/layout/CardSegment';
 import { layoutStyles } from '../../../../components/layout/layoutStyles';
 import type { ImportPreview } from '../../../../domain/import/buildPreview';
+import { formatReadingCount } from '../../../../domain/import/describeImport';
 import { planImport } from '../../../../domain/import/planImport';
 import type { Project } from '../../../../domain/project/project';
 import { useAppStores } from '../../../../hooks/useAppStores';
 import type { ImportSource } from '../../../../stores/import/ImportStore';
 import { spacingScale } from '../../../../theme/metrics';
+import { useImportSave } from '../../useImportSave';
 import { ImportLayout } from '../ImportLayout';
+import { ProgressStep } from '../ProgressStep';
+import { SelectFileButton } from '../SelectFileButton';
 import { FileInterpretation } from './FileInterpretation';
 import { ImportOffers } from './ImportOffers';
-import { PreviewActions } from './PreviewActions';
 import { PreviewBanner } from './PreviewBanner';
 import { PreviewChart } from './PreviewChart';
 import { SampleReadings } from './SampleReadings';
@@ -38,9 +42,30 @@ export const PreviewStep = observer(function PreviewStep({
     () => planImport(candidates, project.startedAt, settings),
     [candidates, project.startedAt, settings],
   );
+  const { startSave, isSaving, savedFraction } = useImportSave(source, plan);
 
+  if (savedFraction !== undefined) {
+    return (
+      <ProgressStep
+        stage="saving"
+        fileName={source.fileName}
+        fraction={savedFraction}
+      />
+    );
+  }
+  const footer =
+    plan.newReadings.length === 0 ? (
+      <SelectFileButton projectId={project.id} emphasis="tonal" />
+    ) : (
+      <ActionButton
+        label={`Import ${formatReadingCount(plan.newReadings.length, format)}`}
+        icon="file-import-outline"
+        isBusy={isSaving}
+        onPress={startSave}
+      />
+    );
   return (
-    <ImportLayout footer={<PreviewActions source={source} plan={plan} />}>
+    <ImportLayout footer={footer}>
       <FlatList
         tabIndex={0}
         data={skippedRows}
