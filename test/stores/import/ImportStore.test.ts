@@ -6,6 +6,7 @@ import { planImport } from '../../../src/domain/import/planImport';
 import { parseLocalTime, setPickedCsv } from '../../helpers/csvImport';
 import { restartApp } from '../../helpers/files';
 import { insertProject, openStores, TODAY } from '../../helpers/openStores';
+import { waitForReconcilers } from '../../helpers/reminders';
 import { loadLog } from '../../helpers/storedProject';
 
 const CSV_TEXT = 'Date,Temp °C\n2027-05-01,55\n2027-05-02,61';
@@ -45,6 +46,7 @@ it('stores all of an import or none of it, whichever write fails', async () => {
     buildLoggerCsv(MULTI_WRITE_ROW_COUNT, FAKE_START_TIME),
   );
   await app.stores.csvImport.selectFile(app.projectId);
+  await waitForReconcilers();
   const outcomes = [];
   while (outcomes.at(-1)?.status !== 'fulfilled') {
     app.services.storage.remainingWriteCount = outcomes.length;
