@@ -1,5 +1,6 @@
 import type { AppServices } from '../services/AppServices';
 import { type CoreStores, createCoreStores } from './createCoreStores';
+import { ExportStore } from './export/ExportStore';
 import { createFileStores, type FileStores } from './files/createFileStores';
 import {
   createImportStores,
@@ -32,12 +33,13 @@ export type AppStores = CoreStores &
   ReminderStores &
   SyncStores &
   WeatherStores &
-  TaskStores;
+  TaskStores & { dataExport: ExportStore };
 
 /** Performs no I/O. The entry point then calls `database.openDatabase`. */
 export function createAppStores(services: AppServices): AppStores {
   const core = createCoreStores(services);
   const files = createFileStores(core);
+  const syncStores = createSyncStores(core, files.photoFiles, files.pullHooks);
   const weather = createWeatherStores(core);
   return {
     ...core,
@@ -46,8 +48,14 @@ export function createAppStores(services: AppServices): AppStores {
     ...createRecipeStores(core),
     ...createPhaseStores(core),
     ...createReminderStores(core),
-    ...createSyncStores(core, files.photoFiles, files.pullHooks),
+    ...syncStores,
     ...weather,
     ...createTaskStores(core, weather.forecasts),
+    dataExport: new ExportStore(
+      core,
+      files.photoFiles,
+      files.temporaryFiles,
+      syncStores.sync,
+    ),
   };
 }

@@ -98,6 +98,23 @@ defineScene('sync-list-first-download-offline', 'garden', async (page) => {
   await FAULTS.offline(page);
 });
 
+async function openPartialExport(page: Page) {
+  await startFirstDownload(page);
+  await clickButton(page, 'Settings');
+  await clickButton(page, /^Export,/);
+}
+
+defineScene('export-partial', 'garden', openPartialExport);
+
+defineScene('export-partial-ready', 'garden', async (page) => {
+  await openPartialExport(page);
+  await page.evaluate(() => {
+    window.tilthPreview.stores.sync.requestSync = async () => undefined;
+  });
+  await clickButton(page, 'Export everything');
+  await page.getByText('A partial export is ready').waitFor();
+});
+
 defineScene('sync-list-discarded', 'garden', (page) =>
   page.evaluate(() => {
     window.tilthPreview.stores.sync.discardedChanges = [

@@ -1,4 +1,4 @@
-import type { Sharer, ShareResult } from '../../../src/services/files/Sharer';
+import type { Sharer } from '../../../src/services/files/Sharer';
 import { getBaseName } from '../../../src/utils/filePaths';
 import type { MemoryFileStore } from './MemoryFileStore';
 
@@ -9,22 +9,19 @@ interface SharedFile {
 }
 
 export class FakeSharer implements Sharer {
-  result: ShareResult | Error = 'shared';
+  error?: Error;
   readonly sharedFiles: SharedFile[] = [];
 
   constructor(private readonly fileStore: MemoryFileStore) {}
 
-  async shareFile(path: string, mimeType: string): Promise<ShareResult> {
+  async shareFile(path: string, mimeType: string): Promise<void> {
     if (!path.startsWith(`${this.fileStore.cacheDirectory}/`)) {
       throw new Error(`${path} is outside the cache directory`);
     }
-    if (this.result instanceof Error) {
-      throw this.result;
+    if (this.error) {
+      throw this.error;
     }
-    if (this.result === 'shared') {
-      const bytes = await this.fileStore.readBytes(path);
-      this.sharedFiles.push({ name: getBaseName(path), mimeType, bytes });
-    }
-    return this.result;
+    const bytes = await this.fileStore.readBytes(path);
+    this.sharedFiles.push({ name: getBaseName(path), mimeType, bytes });
   }
 }

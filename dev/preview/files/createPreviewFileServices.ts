@@ -1,6 +1,5 @@
 import html2canvas from 'html2canvas-pro';
 import type { FileServices } from '../../../src/services/files/FileServices';
-import type { ShareResult } from '../../../src/services/files/Sharer';
 import type { CaptureTarget } from '../../../src/services/files/ViewCapturer';
 import { getBaseName } from '../../../src/utils/filePaths';
 import { MemoryZipArchiver } from '../../fakes/files/MemoryZipArchiver';
@@ -10,15 +9,11 @@ import { BrowserPhotoPicker } from './BrowserPhotoPicker';
 
 const PHONE_PIXEL_RATIO = 3;
 
-async function downloadFile(
-  path: string,
-  mimeType: string,
-): Promise<ShareResult> {
+async function downloadFile(path: string, mimeType: string): Promise<void> {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(browserFileStore.readBlob(path, mimeType));
   link.download = getBaseName(path);
   link.click();
-  return 'shared';
 }
 
 async function captureView(

@@ -4,11 +4,10 @@ import { convertPathToUri } from './fileUris';
 
 export const nativeSharer: Sharer = {
   async shareFile(path, mimeType) {
-    const { success } = await Share.open({
+    await Share.open({
       url: convertPathToUri(path),
       type: mimeType,
       failOnCancel: false,
     });
-    return success ? 'shared' : 'cancelled';
   },
 };

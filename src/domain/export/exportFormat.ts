@@ -40,6 +40,8 @@ export const manifestSchema = z.object({
   recordCounts: z.record(z.string(), z.int()),
   /** Photo records whose file is not in the export. */
   missingPhotoCount: z.int(),
+  /** True if the device had not finished its first download from the server. */
+  isPartial: z.boolean().optional(),
 });
 
 export type ExportManifest = z.infer<typeof manifestSchema>;

@@ -21,10 +21,7 @@ export const ExportScreen = observer(function ExportScreen(): ReactElement {
         <ExportOverview />
       )}
       {state.status === 'ready' && (
-        <ExportSuccess
-          zipPath={state.zipPath}
-          missingPhotoCount={state.missingPhotoCount}
-        />
+        <ExportSuccess zipPath={state.zipPath} manifest={state.manifest} />
       )}
       {state.status === 'failed' && <ExportFailure message={state.message} />}
     </ScreenLayout>

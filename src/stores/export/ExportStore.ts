@@ -4,12 +4,15 @@ import {
   estimateExport,
   type ExportEstimate,
 } from '../../domain/export/exportEstimate';
+import type { ExportManifest } from '../../domain/export/exportFormat';
 import { formatFileSize } from '../../domain/format/formatFileSize';
 import type { ProgressOptions } from '../../services/files/ZipArchiver';
 import { SerialQueue } from '../../utils/SerialQueue';
+import { waitUnlessAborted } from '../../utils/waitUnlessAborted';
 import type { CoreStores } from '../createCoreStores';
 import type { PhotoFileStore } from '../files/PhotoFileStore';
 import type { TemporaryFiles } from '../files/TemporaryFiles';
+import type { SyncStore } from '../sync/SyncStore';
 import { ExportWriter } from './ExportWriter';
 
 const BUILD_FAILED_MESSAGE =
@@ -20,14 +23,13 @@ export type ExportStage = 'writing' | 'zipping';
 export type ExportState =
   | { status: 'idle' }
   | { status: 'building'; stage: ExportStage; fraction: number }
-  | { status: 'ready'; zipPath: string; missingPhotoCount: number }
+  | { status: 'ready'; zipPath: string; manifest: ExportManifest }
   | { status: 'failed'; message: string };
 
 /** Builds the export zip and hands it to the share sheet. */
 export class ExportStore {
   state: ExportState = { status: 'idle' };
   private abortController?: AbortController;
-  private unsharedZipPath?: string;
   // A cancelled build must remove its files before the next one starts.
   private readonly queue = new SerialQueue();
 
@@ -35,6 +37,7 @@ export class ExportStore {
     private readonly core: CoreStores,
     private readonly photoFiles: PhotoFileStore,
     private readonly temporaryFiles: TemporaryFiles,
+    private readonly sync: SyncStore,
   ) {
     makeObservable<this, 'setState'>(this, {
       state: observableRef,
@@ -50,6 +53,11 @@ export class ExportStore {
         .listIds('project')
         .map((projectId) => catalog.getSummary(projectId)),
     );
+  }
+
+  /** True until the first download from the signed-in account is complete. */
+  get isPartial(): boolean {
+    return this.sync.firstDownloadRecordCount !== undefined;
   }
 
   /** Builds the zip, then shares it. Never rejects: see `state`. */
@@ -77,30 +85,19 @@ export class ExportStore {
     }
     const { feedback, services } = this.core;
     try {
-      const result = await services.sharer.shareFile(
-        this.state.zipPath,
-        'application/zip',
-      );
-      if (result === 'shared') {
-        this.unsharedZipPath = undefined;
-      }
+      await services.sharer.shareFile(this.state.zipPath, 'application/zip');
     } catch {
       feedback.showError('Tilth couldn’t share the export. Try again.');
     }
   }
 
   /**
-   * Cancels a build and removes its files. A shared zip remains until the next
-   * export or launch, because the receiving app may still be reading it.
+   * Cancels a build and removes its files. A finished zip remains until the
+   * next export or launch, because the receiving app may still be reading it.
    */
   discardExport(): void {
     this.abortController?.abort();
     this.setState({ status: 'idle' });
-    void this.queue.runTask(async () => {
-      if (this.unsharedZipPath) {
-        await this.temporaryFiles.discardPath(this.unsharedZipPath);
-      }
-    });
   }
 
   private async buildZip(signal: AbortSignal): Promise<ExportState> {
@@ -109,21 +106,23 @@ export class ExportStore {
     const stagingDirectory = `${directory}/staging`;
     const zipPath = `${directory}/tilth-export-${time.today}.zip`;
     try {
+      if (this.isPartial) {
+        await waitUnlessAborted(this.sync.requestSync(), signal);
+      }
       await this.checkFreeSpace();
-      const { missingPhotoCount } = await new ExportWriter(
+      const manifest = await new ExportWriter(
         this.core,
         this.photoFiles,
         stagingDirectory,
         this.createProgressOptions('writing', signal),
-      ).writeFiles();
+      ).writeFiles({ isPartial: this.isPartial });
       await services.zipArchiver.zipDirectory(
         stagingDirectory,
         zipPath,
         this.createProgressOptions('zipping', signal),
       );
       await this.temporaryFiles.discardPath(stagingDirectory);
-      this.unsharedZipPath = zipPath;
-      return { status: 'ready', zipPath, missingPhotoCount };
+      return { status: 'ready', zipPath, manifest };
     } catch (error) {
       await this.temporaryFiles.discardPath(directory);
       throw error;

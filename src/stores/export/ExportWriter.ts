@@ -29,6 +29,7 @@ import {
 import { getParentDirectory } from '../../utils/filePaths';
 import { splitIntoChunks } from '../../utils/splitIntoChunks';
 import { throwIfAborted } from '../../utils/throwIfAborted';
+import { waitUnlessAborted } from '../../utils/waitUnlessAborted';
 import type { CoreStores } from '../createCoreStores';
 import type { PhotoFileStore } from '../files/PhotoFileStore';
 
@@ -63,7 +64,10 @@ export class ExportWriter {
     };
   }
 
-  async writeFiles(): Promise<ExportManifest> {
+  async writeFiles({
+    isPartial,
+  }: Pick<ExportManifest, 'isPartial'>): Promise<ExportManifest> {
+    this.manifest.isPartial = isPartial;
     const catalogRecords = await this.writeRecords(CATALOG_PARTITION_ID);
     const projectIds = catalogRecords
       .filter((record) => record.kind === 'project')
@@ -148,7 +152,10 @@ export class ExportWriter {
     const fileName = getPhotoFileName(photo);
     // One failed download ends them all, so that each does not await a timeout.
     if (this.canDownloadPhotos) {
-      const status = await this.photoFiles.requestFile(photo);
+      const status = await waitUnlessAborted(
+        this.photoFiles.requestFile(photo),
+        this.options.signal,
+      );
       this.canDownloadPhotos = status !== 'unavailable';
     }
     if (await this.fileStore.hasPath(this.getDocumentPath(fileName))) {

@@ -1,6 +1,7 @@
 import type { AppServices } from '../../services/AppServices';
 import type { CaptureTarget } from '../../services/files/ViewCapturer';
 import type { HtmlDocument } from '../../services/pdf/PdfRenderer';
+import { normalizeText } from '../../utils/textSearch';
 import type { TemporaryFiles } from './TemporaryFiles';
 
 const FILE_TYPES = {
@@ -10,7 +11,7 @@ const FILE_TYPES = {
 
 /** Uses only ASCII letters and digits, which need no escaping in a file URI. */
 function getFileName(title: string, extension: string): string {
-  const words = title.toLowerCase().match(/[a-z0-9]+/g) ?? [];
+  const words = normalizeText(title).match(/[a-z0-9]+/g) ?? [];
   return `${['tilth', ...words].join('-')}.${extension}`;
 }
 
@@ -45,9 +46,6 @@ export class SharingStore {
     const directory = await this.temporaryFiles.createEmptyDirectory(fileType);
     const path = `${directory}/${getFileName(title, extension)}`;
     await writeFile(path);
-    const result = await this.services.sharer.shareFile(path, mimeType);
-    if (result === 'cancelled') {
-      await this.temporaryFiles.discardPath(directory);
-    }
+    await this.services.sharer.shareFile(path, mimeType);
   }
 }

@@ -1,6 +1,5 @@
 import type { PullHooks } from '../../sync/PullHooks';
 import type { CoreStores } from '../createCoreStores';
-import { ExportStore } from '../export/ExportStore';
 import { RestoreStore } from '../restore/RestoreStore';
 import { RestoreWriter } from '../restore/RestoreWriter';
 import { PhotoDirectory } from './PhotoDirectory';
@@ -14,7 +13,6 @@ export interface FileStores {
   photos: PhotoStore;
   photoFiles: PhotoFileStore;
   sharing: SharingStore;
-  dataExport: ExportStore;
   restore: RestoreStore;
   pullHooks: PullHooks;
   temporaryFiles: TemporaryFiles;
@@ -39,7 +37,6 @@ export function createFileStores(core: CoreStores): FileStores {
     photos: new PhotoStore(core, photoDirectory, temporaryFiles),
     photoFiles,
     sharing: new SharingStore(core.services, temporaryFiles),
-    dataExport: new ExportStore(core, photoFiles, temporaryFiles),
     restore: new RestoreStore(core, restoreWriter, temporaryFiles),
     pullHooks: restoreWriter,
     temporaryFiles,

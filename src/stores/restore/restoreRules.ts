@@ -31,6 +31,7 @@ export function convertToCopy(
         : body,
     syncState: 'pending',
     syncError: undefined,
+    wasSynced: undefined,
     uploadState: record.kind === 'photo' && body ? 'pending' : undefined,
     cloudRef: undefined,
   };

@@ -1,4 +1,5 @@
 import { SAMPLE_PNG_BYTES } from '../../../dev/fakes/files/samplePng';
+import { createNetworkError } from '../../../dev/fakes/sync/serverErrors';
 import { createFarmSample } from '../../../dev/samples/farmSample';
 import { GARDEN_SAMPLE } from '../../../dev/samples/gardenSample';
 import { loadSample } from '../../../dev/samples/loadSample';
@@ -7,10 +8,12 @@ import {
   insertPhoto,
   insertRemotePhoto,
   restartApp,
+  waitForPendingTasks,
   writeSyncedRecord,
 } from '../../helpers/files';
 import { openExportZip } from '../../helpers/openExportZip';
 import { insertProject, openStores } from '../../helpers/openStores';
+import { openSignedInDevice, signIn } from '../../helpers/syncDevices';
 
 let stores, services, projectId;
 
@@ -40,6 +43,7 @@ it('describes the export in its manifest', async () => {
     recordFileCount: 2,
     recordCounts: { project: 1, reading: 1, photo: 1 },
     missingPhotoCount: 0,
+    isPartial: false,
   });
 });
 
@@ -151,6 +155,16 @@ describe('photos', () => {
     );
   });
 
+  it('do not delay a cancellation', async () => {
+    await insertRemotePhoto(stores, projectId);
+    stores.photoFiles.setDownloader(() => new Promise(() => undefined));
+    void stores.dataExport.startExport();
+    await waitForPendingTasks();
+    stores.dataExport.discardExport();
+    await waitForPendingTasks();
+    expect(services.fileStore.listFilePaths()).toEqual([]);
+  });
+
   it('are not requested again after a download fails', async () => {
     await insertRemotePhoto(stores, projectId, 'first');
     await insertRemotePhoto(stores, projectId, 'second');
@@ -158,6 +172,27 @@ describe('photos', () => {
     stores.photoFiles.setDownloader(downloadPhoto);
     expect((await exportZip()).manifest.missingPhotoCount).toBe(2);
     expect(downloadPhoto).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('an interrupted first download', () => {
+  beforeEach(async () => {
+    const otherDevice = await openSignedInDevice({ server: services.server });
+    await insertProject(otherDevice.stores);
+    services.api.errors.pullRecords = createNetworkError();
+    await signIn({ stores, services });
+  });
+
+  it('is completed before the export', async () => {
+    services.api.errors = {};
+    expect((await exportZip()).manifest).toMatchObject({
+      isPartial: false,
+      recordCounts: { project: 2 },
+    });
+  });
+
+  it('is stated in the manifest if it still fails', async () => {
+    expect((await exportZip()).manifest.isPartial).toBe(true);
   });
 });
 

@@ -11,11 +11,10 @@ it('names the image after its title, without path characters', async () => {
   ]);
 });
 
-it('removes the image if the share sheet is cancelled', async () => {
+it('keeps the letters of an accented title', async () => {
   const { stores, services } = await openStores();
-  services.sharer.result = 'cancelled';
-  await stores.sharing.shareViewAsImage(VIEW, 'North bay');
-  expect(services.fileStore.listFilePaths()).toEqual([]);
+  await stores.sharing.shareViewAsImage(VIEW, 'Été mix');
+  expect(services.sharer.sharedFiles[0].name).toBe('tilth-ete-mix.png');
 });
 
 it('keeps a shared image until the next launch', async () => {

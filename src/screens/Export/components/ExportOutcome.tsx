@@ -2,21 +2,28 @@ import type { ReactElement } from 'react';
 import { InlineMessage } from '../../../components/display/InlineMessage';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { EmptyListMessage } from '../../../components/states/EmptyListMessage';
+import type { ExportManifest } from '../../../domain/export/exportFormat';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { getBaseName } from '../../../utils/filePaths';
 import { formatCount } from '../../../utils/formatCount';
 
 interface ExportSuccessProps {
   zipPath: string;
-  missingPhotoCount: number;
+  manifest: ExportManifest;
 }
 
 export function ExportSuccess({
   zipPath,
-  missingPhotoCount,
+  manifest: { isPartial, missingPhotoCount },
 }: ExportSuccessProps): ReactElement {
   return (
     <ScrollContent>
+      {isPartial && (
+        <InlineMessage
+          status="attention"
+          text="This phone hasn’t finished downloading your data, so some may be missing. Get online, then export again."
+        />
+      )}
       {missingPhotoCount > 0 && (
         <InlineMessage
           status="attention"
@@ -25,7 +32,7 @@ export function ExportSuccess({
       )}
       <EmptyListMessage
         icon="archive-check-outline"
-        title="Your export is ready"
+        title={isPartial ? 'A partial export is ready' : 'Your export is ready'}
         message={`Save ${getBaseName(zipPath)} somewhere safe. Tilth doesn’t keep a copy.`}
       />
     </ScrollContent>

@@ -15,9 +15,15 @@ import { useAppStores } from '../../../hooks/useAppStores';
 
 export const ExportOverview = observer(function ExportOverview(): ReactElement {
   const { dataExport, preferences } = useAppStores();
-  const { estimate } = dataExport;
+  const { estimate, isPartial } = dataExport;
   return (
     <ScrollContent>
+      {isPartial && (
+        <InlineMessage
+          status="attention"
+          text="This phone hasn’t finished downloading your data. Tilth fetches the rest first, if it can reach the server."
+        />
+      )}
       {estimate.isLarge && (
         <InlineMessage
           status="attention"
@@ -25,7 +31,7 @@ export const ExportOverview = observer(function ExportOverview(): ReactElement {
         />
       )}
       <ContentsBanner
-        title="All your data in one zip"
+        title={isPartial ? 'On this phone so far' : 'All your data in one zip'}
         subtitle={
           estimate.projectCount === 0
             ? 'No batches yet, so just your recipes and settings'

@@ -11,6 +11,12 @@ export function RestoreWarnings({
   const { manifest, unsupportedRecordCount } = summary;
   return (
     <>
+      {manifest.isPartial && (
+        <InlineMessage
+          status="attention"
+          text="This export was made before its phone had finished syncing, so some of your data may be missing from it."
+        />
+      )}
       {manifest.missingPhotoCount > 0 && (
         <InlineMessage
           status="attention"
