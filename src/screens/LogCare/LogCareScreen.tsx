@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ChipGroup } from '../../components/controls/ChipGroup';
 import { EntrySheet } from '../../components/forms/EntrySheet';
 import { LabeledField } from '../../components/forms/LabeledField';
-import { TextField } from '../../components/forms/TextField';
+import { NoteField } from '../../components/forms/NoteField';
 import { ProjectGate } from '../../components/states/ProjectGate';
 import { getCareLabel, listCareTypes } from '../../domain/care/careEvents';
 import { defineCareEventForm } from '../../domain/care/careForms';
@@ -60,12 +60,7 @@ const CareEditor = observer(function CareEditor({
           {...typeField}
         />
       </LabeledField>
-      <TextField
-        label="Note"
-        placeholder="Optional"
-        multiline
-        {...form.getFieldProps('note')}
-      />
+      <NoteField {...form.getFieldProps('note')} />
     </EntrySheet>
   );
 });

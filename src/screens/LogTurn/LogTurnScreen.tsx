@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { EntrySheet } from '../../components/forms/EntrySheet';
-import { TextField } from '../../components/forms/TextField';
+import { NoteField } from '../../components/forms/NoteField';
 import { ProjectGate } from '../../components/states/ProjectGate';
 import { defineTurnForm } from '../../domain/log/entryForms';
 import type { Turn } from '../../domain/log/logEntry';
@@ -36,12 +36,7 @@ const TurnEditor = observer(function TurnEditor({
       timeField={form.getFieldProps('turnedAt')}
       storedEntry={storedTurn}
     >
-      <TextField
-        label="Note"
-        placeholder="Optional"
-        multiline
-        {...form.getFieldProps('note')}
-      />
+      <NoteField {...form.getFieldProps('note')} />
     </EntrySheet>
   );
 });

@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { InlineMessage } from '../../components/display/InlineMessage';
 import { EntrySheet } from '../../components/forms/EntrySheet';
-import { TextField } from '../../components/forms/TextField';
+import { NoteField } from '../../components/forms/NoteField';
 import { YieldFields } from '../../components/forms/YieldFields';
 import { ProjectGate } from '../../components/states/ProjectGate';
 import { definePartialHarvestForm } from '../../domain/harvest/harvestForm';
@@ -50,12 +50,7 @@ const PartialHarvestEditor = observer(function PartialHarvestEditor({
         unitField={form.getFieldProps('yieldUnit')}
         format={context.format}
       />
-      <TextField
-        label="Note"
-        placeholder="Optional"
-        multiline
-        {...form.getFieldProps('note')}
-      />
+      <NoteField {...form.getFieldProps('note')} />
     </EntrySheet>
   );
 });

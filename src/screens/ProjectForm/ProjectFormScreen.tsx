@@ -5,6 +5,7 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { SwitchRow } from '../../components/controls/SwitchRow';
 import { InlineMessage } from '../../components/display/InlineMessage';
 import { DecimalField } from '../../components/forms/DecimalField';
+import { NoteField } from '../../components/forms/NoteField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
 import { RowsCard } from '../../components/layout/Card';
@@ -163,12 +164,7 @@ export const ProjectFormScreen = observer(function ProjectFormScreen({
           form={form}
           hasTurnInterval={canLogTurn({ method, phase })}
         />
-        <TextField
-          label="Note"
-          placeholder="Optional"
-          multiline
-          {...form.getFieldProps('note')}
-        />
+        <NoteField {...form.getFieldProps('note')} />
       </ScrollContent>
     </ScreenLayout>
   );
