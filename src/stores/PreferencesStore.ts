@@ -6,19 +6,8 @@ import {
   type Settings,
   settingsSchema,
 } from '../domain/records/settingSchemas';
-import {
-  buildUpsert,
-  type RecordEdit,
-  type RecordWriter,
-} from '../storage/RecordWriter';
+import { buildUpsert, type RecordWriter } from '../storage/RecordWriter';
 import type { CatalogStore } from './CatalogStore';
-
-export function buildSettingEdit<Name extends SettingName>(
-  name: Name,
-  value: Settings[Name],
-): RecordEdit {
-  return buildUpsert({ kind: 'setting', id: name }, { value });
-}
 
 export class PreferencesStore {
   constructor(
@@ -54,6 +43,8 @@ export class PreferencesStore {
     name: Name,
     value: Settings[Name],
   ): Promise<void> {
-    return this.writer.saveEdits([buildSettingEdit(name, value)]);
+    return this.writer.saveEdits([
+      buildUpsert({ kind: 'setting', id: name }, { value }),
+    ]);
   }
 }

@@ -1,5 +1,5 @@
 const INITIAL_DELAY_MS = 2000;
-export const MAX_BACKOFF_DELAY_MS = 300_000;
+const MAX_BACKOFF_DELAY_MS = 300_000;
 
 /**
  * Doubles with `failureCount`, which starts at 1. The jitter of up to half the
