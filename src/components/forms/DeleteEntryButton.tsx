@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import type { LogEntry } from '../../domain/log/logEntry';
 import { useAppStores } from '../../hooks/useAppStores';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useDialogs } from '../../hooks/useDialogs';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { IconButton } from '../controls/IconButton';
 
 interface DeleteEntryButtonProps {
@@ -20,30 +19,25 @@ export function DeleteEntryButton({
   onDeleted,
 }: DeleteEntryButtonProps): ReactElement {
   const { feedback, logs } = useAppStores();
-  const { requestConfirmation } = useDialogs();
-  const { runAction: deleteEntry } = useAsyncAction(async () => {
-    await logs.deleteEntry(entry);
-    onDeleted();
-    feedback.showConfirmation('Removed from the log');
-  });
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  const confirmDeletion = useConfirmedAction(
+    {
       title: `Delete this ${noun}?`,
       message: 'This can’t be undone.',
       confirmLabel: 'Delete',
-    });
-    if (isConfirmed) {
-      deleteEntry();
-    }
-  }
+    },
+    async () => {
+      await logs.deleteEntry(entry);
+      onDeleted();
+      feedback.showConfirmation('Removed from the log');
+    },
+  );
 
   return (
     <IconButton
       icon="delete-outline"
       label={`Delete ${noun}`}
       emphasis={emphasis}
-      onPress={() => void confirmDeletion()}
+      onPress={confirmDeletion}
     />
   );
 }
