@@ -1,6 +1,5 @@
 import { group } from 'd3-array';
 import { getPhotoPath } from '../../domain/photos/photoPaths';
-import { getCopyId } from '../../domain/restore/getCopyId';
 import type { FileStore } from '../../services/files/FileStore';
 import {
   CATALOG_PARTITION_ID,
@@ -10,12 +9,8 @@ import {
 } from '../../storage/storedRecord';
 import type { CoreStores } from '../createCoreStores';
 import type { PhotoCopy } from '../files/PhotoDirectory';
-import {
-  convertToCopy,
-  convertToPhoto,
-  isCopiedIfDeleted,
-  shouldStoreRecord,
-} from './restoreRules';
+import { convertRecordIds, listIdConversions } from './recordCopies';
+import { convertToPhoto, shouldStoreRecord } from './restoreRules';
 
 const RECORDS_PER_YIELD = 2000;
 
@@ -29,7 +24,7 @@ export type MergeOutcome = 'added' | 'copied' | 'updated' | 'unchanged';
 
 /** The changes for one root, which is a record without a parent, and its children. */
 export interface MergePlan {
-  /** Has the copy's id if the source's root is deleted. */
+  /** Differs from the source's root if a copy or an original receives it. */
   root: RecordReference;
   /** The root's body in the source. */
   rootBody?: object | null;
@@ -58,8 +53,11 @@ class MergePlanner {
     sourceRoot: RecordReference,
     sourceRecords: StoredRecord[],
   ): Promise<MergePlan> {
-    const copyIds = this.listCopyIds(sourceRoot);
-    const root = { kind: sourceRoot.kind, id: copyIds.at(-1) ?? sourceRoot.id };
+    const conversions = listIdConversions(sourceRoot, this.catalog);
+    const root = {
+      kind: sourceRoot.kind,
+      id: conversions.at(-1)?.rootId ?? sourceRoot.id,
+    };
     const log = await this.loadLog(root);
     const writes: StoredRecord[] = [];
     const photoCopies: PhotoCopy[] = [];
@@ -69,7 +67,7 @@ class MergePlanner {
       if (this.plannedRecordCount % RECORDS_PER_YIELD === 0) {
         await this.core.services.clock.yieldToEventLoop();
       }
-      const record = copyIds.reduce(convertToCopy, sourceRecord);
+      const record = conversions.reduce(convertRecordIds, sourceRecord);
       const key = getRecordKey(record);
       const stored = log.get(key) ?? this.catalog.get(key);
       if (stored?.deleted) {
@@ -89,22 +87,10 @@ class MergePlanner {
 
     let outcome: MergeOutcome = writes.length > 0 ? 'updated' : 'unchanged';
     if (!this.catalog.has(getRecordKey(root))) {
-      outcome = copyIds.length === 0 ? 'added' : 'copied';
+      outcome = conversions.length === 0 ? 'added' : 'copied';
     }
     const rootBody = sourceRecords.find(({ kind }) => kind === root.kind)?.body;
     return { root, rootBody, outcome, writes, photoCopies, deletedRecordCount };
-  }
-
-  /** Follows deleted copies up to an undeleted id. Empty if `root` needs no copy. */
-  private listCopyIds(root: RecordReference): string[] {
-    if (
-      !isCopiedIfDeleted(root) ||
-      !this.catalog.get(getRecordKey(root))?.deleted
-    ) {
-      return [];
-    }
-    const id = getCopyId(root.id);
-    return [id, ...this.listCopyIds({ kind: root.kind, id })];
   }
 
   private async loadLog(

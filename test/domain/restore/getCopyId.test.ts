@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import { validate as isUuid } from 'uuid';
-import { getCopyId } from '../../../src/domain/restore/getCopyId';
+import {
+  getCopyId,
+  getOriginalId,
+} from '../../../src/domain/restore/getCopyId';
 
 it('derives the id that earlier releases derived', () => {
   expect(getCopyId('01a2f834-a960-7724-b337-000000000001')).toBe(
@@ -11,6 +14,13 @@ it('derives the id that earlier releases derived', () => {
 it('returns a UUID, which the media route requires, for any id', () => {
   const property = fc.property(fc.oneof(fc.uuid(), fc.string()), (id) => {
     expect(isUuid(getCopyId(id))).toBe(true);
+  });
+  fc.assert(property, { seed: 1 });
+});
+
+it('is inverted by getOriginalId', () => {
+  const property = fc.property(fc.uuid(), (id) => {
+    expect(getOriginalId(getCopyId(id))).toBe(id);
   });
   fc.assert(property, { seed: 1 });
 });

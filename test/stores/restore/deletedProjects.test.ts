@@ -68,6 +68,33 @@ it('copies the phase of a deleted project', async () => {
   expect(projects.getProject(getOnlyProjectId(oldPhone)).phase).toBe('curing');
 });
 
+describe('exports from before and after a project was copied', () => {
+  let newerZip, newPhone;
+
+  beforeEach(async () => {
+    await deleteOnlyProject(oldPhone);
+    await restoreZip(oldPhone, zip);
+    await oldPhone.stores.logs.addReading(getOnlyProjectId(oldPhone), {
+      takenAt: oldPhone.services.clock.getCurrentTime(),
+      tempC: 62,
+    });
+    newerZip = await exportZip(oldPhone);
+    newPhone = await openStores();
+  });
+
+  it('merge into one project if the newer is restored first', async () => {
+    await restoreZip(newPhone, newerZip);
+    await restoreZip(newPhone, zip);
+    expect(await loadReadings(newPhone)).toHaveLength(2);
+  });
+
+  it('merge into one project if the older is restored first', async () => {
+    await restoreZip(newPhone, zip);
+    await restoreZip(newPhone, newerZip);
+    expect(await loadReadings(newPhone)).toHaveLength(2);
+  });
+});
+
 describe('a deletion that is known before the restore', () => {
   beforeEach(async () => {
     await deleteOnlyProject(oldPhone);
