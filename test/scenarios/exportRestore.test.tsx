@@ -152,3 +152,9 @@ it('returns to the preview when a restore is cancelled', async () => {
     screen.getByRole('button', { name: 'Restore this export' }),
   ).toBeVisible();
 });
+
+it('opens from the first-use screen', async () => {
+  await renderApp();
+  await pressButton('Restore from an export');
+  expect(screen.getByText('Bring your batches back')).toBeOnTheScreen();
+});

@@ -30,6 +30,12 @@ export const FirstUseMessage = observer(function FirstUseMessage({
           onPress={() => navigation.navigate('SignIn')}
         />
       )}
+      <ActionButton
+        label="Restore from an export"
+        emphasis="link"
+        isCompact
+        onPress={() => navigation.navigate('Restore')}
+      />
       {session.status === 'signedIn' && (
         <Typography variant="caption" color="mutedText" align="center">
           Expecting batches from another phone? Sign in there as{' '}
