@@ -64,6 +64,12 @@ describe('screen', () => {
     expect(screen.queryAllByText('Process record')).toHaveLength(expectedCount);
   });
 
+  it('shows the findings before the calendar', async () => {
+    await renderProcessRecord();
+    const [firstText] = screen.getAllByText(/^(Gaps ·|March( 2027)?$)/);
+    expect(firstText).toHaveTextContent(/^Gaps/);
+  });
+
   it('shows the figures of the log against the rule', async () => {
     await renderProcessRecord();
     for (const text of [
@@ -213,5 +219,21 @@ describe('PDF', () => {
     services.pdfRenderer.error = new Error('PDF_WRITE_FAILED');
     await pressButton('Share as PDF');
     expect(await screen.findByText(/couldn’t make the PDF/)).toBeOnTheScreen();
+  });
+});
+
+describe('the PDF of a log without times', () => {
+  const entries = range(3).map((day) =>
+    createReading(day, { tempC: 60, takenAt: getDayTime(day, 0) }),
+  );
+
+  it('prints no clock time', async () => {
+    const html = await shareHtml(await renderProcessRecord(entries));
+    expect(html).not.toMatch(/\b0?0:00/);
+  });
+
+  it('states that the elapsed time is unknown', async () => {
+    const html = await shareHtml(await renderProcessRecord(entries));
+    expect(html).toContain('The hours are unknown');
   });
 });

@@ -35,8 +35,21 @@ export function compareCount(count: number, minCount: number): Comparison {
 }
 
 /** Rounds down, so that a run is never shown as longer than it was. */
-export function countElapsedHours({ elapsedMs }: DayInterval): number {
-  return Math.floor(elapsedMs / HOUR_MS);
+export function countElapsedHours({
+  elapsedMs,
+}: DayInterval): number | undefined {
+  return elapsedMs === undefined ? undefined : Math.floor(elapsedMs / HOUR_MS);
+}
+
+function describeRun(
+  run: DayInterval,
+  formatInterval: IntervalFormatter,
+): string {
+  const hourCount = countElapsedHours(run);
+  const turnText = formatCount(run.turnCount, 'turn');
+  return hourCount === undefined
+    ? `${formatInterval(run)}, with ${turnText}. The hours are unknown, because its first or last reading has no time.`
+    : `${formatInterval(run)}: ${formatCount(hourCount, 'hour')} from first reading to last, with ${turnText}.`;
 }
 
 function describeQualifyingDays(
@@ -67,7 +80,7 @@ function describeLongestRun(
     icon: 'timer-outline',
     value: formatCount(dayCount, 'day'),
     detail: longestRun
-      ? `${formatInterval(longestRun)}: ${formatCount(countElapsedHours(longestRun), 'hour')} from first reading to last, with ${formatCount(longestRun.turnCount, 'turn')}.`
+      ? describeRun(longestRun, formatInterval)
       : 'A run is qualifying days in a row.',
     comparison: rule.requiresConsecutiveDays
       ? compareCount(dayCount, rule.minDayCount)

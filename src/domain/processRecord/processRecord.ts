@@ -3,6 +3,7 @@ import type { LocalDate } from '../../types/compost';
 import { roundNumber } from '../format/formatQuantities';
 import type { LogEntry } from '../log/logEntry';
 import { computeRatio } from '../recipes/analyzeMix';
+import { hasTimeOfDay } from '../records/hasTimeOfDay';
 import type { RecipeSnapshot } from '../records/recipeSchemas';
 import {
   type DayStatus,
@@ -17,8 +18,8 @@ export interface DayInterval {
   endDate: LocalDate;
   dayCount: number;
   turnCount: number;
-  /** From the first reading to the last. Zero without readings. */
-  elapsedMs: number;
+  /** From the first reading to the last. Undefined if either day has no times. */
+  elapsedMs?: number;
 }
 
 export interface ProcessRecord {
@@ -38,6 +39,19 @@ export interface ProcessRecord {
   startingRatio?: number;
 }
 
+/** Tests each day's last reading, because a logger's first one is at 00:00. */
+function measureElapsedTime(
+  { temperatures: first }: ProcessDay,
+  { temperatures: last }: ProcessDay,
+): number | undefined {
+  return first &&
+    last &&
+    hasTimeOfDay(first.lastTakenAt) &&
+    hasTimeOfDay(last.lastTakenAt)
+    ? last.lastTakenAt - first.firstTakenAt
+    : undefined;
+}
+
 function summarizeInterval(days: ProcessDay[]): DayInterval | undefined {
   const firstDay = days[0];
   const lastDay = days.at(-1);
@@ -49,10 +63,7 @@ function summarizeInterval(days: ProcessDay[]): DayInterval | undefined {
     endDate: lastDay.date,
     dayCount: days.length,
     turnCount: sum(days, (day) => day.turnCount),
-    elapsedMs:
-      firstDay.temperatures && lastDay.temperatures
-        ? lastDay.temperatures.lastTakenAt - firstDay.temperatures.firstTakenAt
-        : 0,
+    elapsedMs: measureElapsedTime(firstDay, lastDay),
   };
 }
 
@@ -69,7 +80,10 @@ function listRuns(days: ProcessDay[], status: DayStatus): DayInterval[] {
 }
 
 function compareRuns(first: DayInterval, second: DayInterval): number {
-  return first.dayCount - second.dayCount || first.elapsedMs - second.elapsedMs;
+  return (
+    first.dayCount - second.dayCount ||
+    (first.elapsedMs ?? 0) - (second.elapsedMs ?? 0)
+  );
 }
 
 function findQualifyingPeriod(days: ProcessDay[]): DayInterval | undefined {

@@ -95,12 +95,12 @@ const ProcessRecordView = observer(function ProcessRecordView({
                 body={omissionNotice}
               />
             )}
+            <FindingList findings={findings} />
             <DayCalendar
               days={record.days}
               today={time.today}
               format={format}
             />
-            <FindingList findings={findings} />
             <RecordChart
               record={record}
               entries={entries}

@@ -30,6 +30,13 @@ it('measures 48 hours for three daily readings', () => {
   expect(longestRun.elapsedMs).toBe(48 * HOUR_MS);
 });
 
+it('measures elapsed time from a logger’s reading at midnight', () => {
+  const entries = [0, 6].map((hour) =>
+    createReading(0, { tempC: 60, takenAt: getDayTime(0, hour) }),
+  );
+  expect(buildRecord(entries).longestRun.elapsedMs).toBe(6 * HOUR_MS);
+});
+
 it('measures elapsed time across a daylight-saving change', () => {
   const entries = [12, 13, 14].map((day) => createReading(day, { tempC: 60 }));
   expect(buildRecord(entries).longestRun.elapsedMs).toBe(47 * HOUR_MS);

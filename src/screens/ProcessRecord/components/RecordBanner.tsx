@@ -27,6 +27,8 @@ export function RecordBanner({
   const label = rule.requiresConsecutiveDays
     ? 'Qualifying days in a row'
     : 'Qualifying days';
+  const hourCount = longestRun && countElapsedHours(longestRun);
+  const elapsedText = hourCount === undefined ? 'Unknown' : `${hourCount} h`;
   return (
     <BannerCard>
       <Typography variant="caption" color="mutedText">
@@ -55,7 +57,7 @@ export function RecordBanner({
           },
           {
             label: 'Time in that run',
-            value: longestRun && `${countElapsedHours(longestRun)} h`,
+            value: longestRun && elapsedText,
           },
           { label: 'Turns counted', value: String(countedTurnCount) },
         ]}

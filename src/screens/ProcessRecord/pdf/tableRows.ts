@@ -24,8 +24,9 @@ import {
 } from '../../../domain/processRecord/processDays';
 import type { ProcessRecord } from '../../../domain/processRecord/processRecord';
 import { isMassEstimated } from '../../../domain/recipes/recipeItems';
+import { hasTimeOfDay } from '../../../domain/records/hasTimeOfDay';
 import type { RecipeItem } from '../../../domain/records/recipeSchemas';
-import type { LocalDate, ValueRange } from '../../../types/compost';
+import type { LocalDate, Timestamp, ValueRange } from '../../../types/compost';
 
 const STATUS_SYMBOLS: Record<DayStatus, string> = {
   inRange: '✓',
@@ -85,10 +86,9 @@ function buildEntryRow(
   rangeC: ValueRange,
   format: DisplayFormat,
 ): TableRow {
-  const time = formatClockTime(getEntryTime(entry), format);
   if (entry.kind !== 'reading' || entry.tempC === undefined) {
     const { title, detail, note } = describeEntry(entry, format);
-    return { time, title: [title, detail].filter(Boolean).join(' · '), note };
+    return { title: [title, detail].filter(Boolean).join(' · '), note };
   }
   const { tempC, probeTempsC, moisturePct, squeezeLevel, note } = entry;
   const formatValue = (valueC: number): string =>
@@ -100,7 +100,6 @@ function buildEntryRow(
   ];
   const tempsC = listTemperatures(entry);
   return {
-    time,
     title: values.filter(Boolean).join(' · '),
     probePoints: probeTempsC?.map(formatValue).join(' · '),
     note,
@@ -118,8 +117,17 @@ export function buildLogRows(
   return groups(entries, (entry) => getLocalDate(getEntryTime(entry))).flatMap(
     ([localDate, dayEntries]) => {
       const date = formatFullDate(localDate, format);
+      // A logger's reading at 00:00 is followed by others on the same day.
+      const hasTimedReadings = dayEntries.some(
+        (entry) => entry.kind === 'reading' && hasTimeOfDay(entry.takenAt),
+      );
+      const formatTime = (time: Timestamp): string =>
+        hasTimedReadings || hasTimeOfDay(time)
+          ? formatClockTime(time, format)
+          : '–';
       return dayEntries.map((entry) => ({
         date,
+        time: formatTime(getEntryTime(entry)),
         ...buildEntryRow(entry, rangeC, format),
       }));
     },
