@@ -66,6 +66,47 @@ it('lets the user change an answer in the preview', async () => {
   expect(screen.getByText('Peak 20°C')).toBeOnTheScreen();
 });
 
+it('lets the user change the inferred temperature column', async () => {
+  await renderImport('Date,Temp °C,Outside °C\n2027-05-03,18,61');
+  await pressButton('Temperature column, Temp °C');
+  await pressButton(/^Outside °C/);
+  expect(screen.getByText('Peak 61°C')).toBeOnTheScreen();
+});
+
+it('lets the user omit a moisture column that makes a row unreadable', async () => {
+  const app = await renderImport(
+    'Date,Temp °C,Moisture\n2027-05-03,55,good\n2027-05-04,61,damp',
+  );
+  await pressButton('Moisture column, Moisture');
+  await pressButton(/^No moisture/);
+  await pressButton('Import 2 readings');
+  expect(await loadTemperatures(app)).toEqual([55, 61]);
+});
+
+it('starts the curve on the first day of the file', async () => {
+  await renderImport(CLEAN_TEXT);
+  expect(screen.getByLabelText(/highest 61°C on day 1/)).toBeOnTheScreen();
+});
+
+it('counts the imported turns in the process record', async () => {
+  await renderImport('Date,Temp °C,Turned?\n2027-05-03,60,Y');
+  await pressButton('Import 1 reading and 1 turn');
+  await pressButton('More actions');
+  await pressButton('Process record');
+  expect(screen.getByText('Turns · 1')).toBeOnTheScreen();
+});
+
+it('offers to use the values of a corrected file', async () => {
+  const app = await renderImport(CLEAN_TEXT.replace('61', '16'));
+  await pressButton('Import 2 readings');
+  setPickedCsv(app.services, CLEAN_TEXT);
+  await selectFile();
+  await pressButton(/^Different values/);
+  await pressButton(/^Use the file’s/);
+  await pressButton('Import 1 reading');
+  expect(await loadTemperatures(app)).toEqual([55, 61]);
+});
+
 it('lists a skipped row with its reason', async () => {
   await renderImport(`${CLEAN_TEXT}\n2027-05-05,hot`);
   expect(screen.getByText('Row 4')).toBeOnTheScreen();

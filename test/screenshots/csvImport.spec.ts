@@ -82,6 +82,26 @@ defineImportScene(
   'Date,Pile,Temp °C\n2027-05-06,North bay,61\n2027-05-07,Leaf pile,18',
   waitForText('Which batch'),
 );
+defineImportScene(
+  'table-question',
+  'Windrow 1\nDate,Temp °C\n2027-05-06,61\nWindrow 2\nDate,Temp °C\n2027-05-06,48',
+  waitForText('Which table'),
+);
+defineImportScene(
+  'moisture-question',
+  'Date,Temp °C,Moisture\n2027-05-06,61,good\n2027-05-07,63,moist',
+  waitForText('Which column'),
+);
+defineImportScene(
+  'turns',
+  'Date,Temp °C,Turned?\n2027-05-06,48,\n2027-05-07,63,Y\n2027-05-08,57,Y\n2027-05-09,61,Y',
+  waitForText('Log the turns'),
+);
+defineImportScene(
+  'short-log',
+  buildLoggerCsv(40, Date.parse('2027-05-14T12:00Z')),
+  waitForText('Ready to'),
+);
 defineImportScene('logger-preview', LOGGER_TEXT, waitForText('Ready to'));
 defineImportScene(
   'before-start',
@@ -108,6 +128,12 @@ defineImportScene('skipped-rows', TYPED_TEXT, async (page) => {
 defineImportScene('nothing-new', TYPED_TEXT, async (page) => {
   await importTypedFile(page);
   await selectCsvFile(page, FILE_NAME, TYPED_TEXT);
+  await clickButton(page, /^Day first/);
+});
+
+defineImportScene('conflicts', TYPED_TEXT, async (page) => {
+  await importTypedFile(page);
+  await selectCsvFile(page, FILE_NAME, TYPED_TEXT.replace('38,5', '48,5'));
   await clickButton(page, /^Day first/);
 });
 

@@ -1,7 +1,12 @@
-import type { Measurement } from '../../types/compost';
+import { group, sum } from 'd3-array';
+import { METHOD_PROFILES } from '../../data/methodProfiles';
+import type { Measurement, Timestamp } from '../../types/compost';
 import type { Steps } from '../../utils/steps';
+import { getLocalDate } from '../calendar';
+import type { LogEntry } from '../log/logEntry';
+import type { Project } from '../project/project';
 import { classifyReadings, type ImportCandidate } from './classifyReadings';
-import type { ImportedReading, ParsedCsv } from './csvTypes';
+import type { ParsedCsv } from './csvTypes';
 
 /** A log with four readings an hour keeps about half of them. */
 const MAX_DENSE_KEPT_FRACTION = 0.6;
@@ -10,6 +15,8 @@ const LARGE_LOG_READING_COUNT = 10_000;
 
 export interface ImportPreview extends ParsedCsv {
   candidates: ImportCandidate[];
+  /** The `turnTimes` that the project lacks. Empty if its method never turns. */
+  newTurnTimes: Timestamp[];
   /** The count of hourly minima and maxima. Present if the log is dense. */
   hourlyCount?: number;
   isHourlySuggested: boolean;
@@ -27,20 +34,47 @@ function listMeasurements(
   });
 }
 
-/** True if an earlier import stored only the hourly extremes of this log. */
+/**
+ * True if most of the rows that thinning drops are absent from the period that
+ * is already stored. A few are present: the extremes of an incomplete hour.
+ */
 function wasImportedHourly(candidates: ImportCandidate[]): boolean {
-  const duplicates = candidates.filter(({ isDuplicate }) => isDuplicate);
-  return (
-    duplicates.length > 0 &&
-    duplicates.every(({ isKeptHourly }) => isKeptHourly)
+  const duplicateFlags = candidates.map(({ isDuplicate }) => isDuplicate);
+  const firstIndex = duplicateFlags.indexOf(true);
+  const droppableCandidates = candidates
+    .slice(firstIndex, duplicateFlags.lastIndexOf(true) + 1)
+    .filter(({ isKeptHourly }) => !isKeptHourly);
+  const storedCount = sum(droppableCandidates, ({ isDuplicate }) =>
+    Number(isDuplicate),
+  );
+  return firstIndex >= 0 && storedCount <= droppableCandidates.length / 2;
+}
+
+/** Matches by date, because a row's time is that of its reading, not its turn. */
+function listNewTurnTimes(
+  turnTimes: Timestamp[],
+  entries: readonly LogEntry[],
+): Timestamp[] {
+  const unmatchedByDate = group(
+    entries.filter((entry) => entry.kind === 'turn'),
+    ({ turnedAt }) => getLocalDate(turnedAt),
+  );
+  return turnTimes.filter(
+    (time) => !unmatchedByDate.get(getLocalDate(time))?.pop(),
   );
 }
 
+/** Compares `parsed` with `entries`, the log of a project that uses `method`. */
 export function* buildPreview(
   parsed: ParsedCsv,
-  storedReadings: ImportedReading[],
+  entries: readonly LogEntry[],
+  method: Project['method'],
 ): Steps<ImportPreview> {
-  const candidates = yield* classifyReadings(parsed.readings, storedReadings);
+  const candidates = yield* classifyReadings(
+    parsed.readings,
+    entries.filter((entry) => entry.kind === 'reading'),
+  );
+  const isTurnedMethod = METHOD_PROFILES[method].turnIntervalDays !== undefined;
   const hourlyCandidates = candidates.filter(
     ({ isKeptHourly }) => isKeptHourly,
   );
@@ -51,6 +85,9 @@ export function* buildPreview(
   return {
     ...parsed,
     candidates,
+    newTurnTimes: isTurnedMethod
+      ? listNewTurnTimes(parsed.turnTimes, entries)
+      : [],
     hourlyCount: isDense ? hourlyCandidates.length : undefined,
     isHourlySuggested: isDense && wasImportedHourly(candidates),
     temperatures: listMeasurements(plottedCandidates, 'tempC'),

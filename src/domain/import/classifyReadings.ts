@@ -1,56 +1,91 @@
-import { greatest, least } from 'd3-array';
+import { greatest, group, least } from 'd3-array';
 import { scaleProgress, type Steps, visitInSteps } from '../../utils/steps';
 import { HOUR_MS } from '../calendar';
+import type { Reading } from '../log/logEntry';
 import type { ImportedReading } from './csvTypes';
+import {
+  getDuplicateKey,
+  getEpochSecond,
+  hasMeasurement,
+  mergeValues,
+} from './readingValues';
 
 export interface ImportCandidate {
   reading: ImportedReading;
   /** The project holds an equal reading. */
   isDuplicate: boolean;
+  /** The project's reading with the same time and other values. */
+  conflictingReading?: Reading;
   /** It is a minimum or maximum of its hour, or has a note. */
   isKeptHourly: boolean;
 }
 
-/** Ignores the precision that a spreadsheet drops, and notes added to a value. */
-function getDuplicateKey({
-  takenAt,
-  tempC,
-  moisturePct,
-  note,
-}: ImportedReading): string {
-  const second = Math.floor(takenAt / 1000);
-  return tempC === undefined && moisturePct === undefined
-    ? `${second}/${note}`
-    : `${second}/${Math.round((tempC ?? NaN) * 100)}/${Math.round((moisturePct ?? NaN) * 100)}`;
-}
+type ValueGetter = (candidate: ImportCandidate) => number | undefined;
+
+// The process record judges each probe point, so their mean is not the extreme.
+const getLowestTemperature: ValueGetter = ({ reading }) =>
+  reading.probeTempsC ? Math.min(...reading.probeTempsC) : reading.tempC;
+const getHighestTemperature: ValueGetter = ({ reading }) =>
+  reading.probeTempsC ? Math.max(...reading.probeTempsC) : reading.tempC;
+const getMeanTemperature: ValueGetter = ({ reading }) => reading.tempC;
+const getMoisture: ValueGetter = ({ reading }) => reading.moisturePct;
 
 function markExtremes(hourCandidates: ImportCandidate[]): void {
-  for (const field of ['tempC', 'moisturePct'] as const) {
-    const getValue = ({ reading }: ImportCandidate): number | undefined =>
-      reading[field];
-    for (const extreme of [
-      least(hourCandidates, getValue),
-      greatest(hourCandidates, getValue),
-    ]) {
-      if (extreme) {
-        extreme.isKeptHourly = true;
-      }
+  for (const extreme of [
+    least(hourCandidates, getLowestTemperature),
+    greatest(hourCandidates, getHighestTemperature),
+    greatest(hourCandidates, getMeanTemperature),
+    least(hourCandidates, getMoisture),
+    greatest(hourCandidates, getMoisture),
+  ]) {
+    if (extreme) {
+      extreme.isKeptHourly = true;
     }
   }
+}
+
+/** Pairs each new measurement with an unmatched reading of the same second. */
+function* markConflicts(
+  candidates: ImportCandidate[],
+  unmatchedReadings: Reading[],
+): Steps<void> {
+  const readingsBySecond = group(
+    unmatchedReadings.filter(hasMeasurement),
+    getEpochSecond,
+  );
+  yield* visitInSteps(candidates, (candidate) => {
+    const { reading, isDuplicate } = candidate;
+    const stored =
+      !isDuplicate &&
+      hasMeasurement(reading) &&
+      readingsBySecond.get(getEpochSecond(reading))?.shift();
+    if (!stored) {
+      return;
+    }
+    if (
+      getDuplicateKey(mergeValues(reading, stored)) === getDuplicateKey(stored)
+    ) {
+      candidate.isDuplicate = true;
+    } else {
+      candidate.conflictingReading = stored;
+    }
+  });
 }
 
 /** `readings` must be chronological. Each stored reading matches at most one. */
 export function* classifyReadings(
   readings: ImportedReading[],
-  storedReadings: ImportedReading[],
+  storedReadings: Reading[],
 ): Steps<ImportCandidate[]> {
-  const storedCounts = new Map<string, number>();
-  function countStoredReading(reading: ImportedReading): void {
+  const unmatchedByKey = new Map<string, Reading[]>();
+  function indexStoredReading(reading: Reading): void {
     const key = getDuplicateKey(reading);
-    storedCounts.set(key, (storedCounts.get(key) ?? 0) + 1);
+    const equalReadings = unmatchedByKey.get(key) ?? [];
+    equalReadings.push(reading);
+    unmatchedByKey.set(key, equalReadings);
   }
   yield* scaleProgress(
-    visitInSteps(storedReadings, countStoredReading),
+    visitInSteps(storedReadings, indexStoredReading),
     0,
     0.3,
   );
@@ -65,18 +100,19 @@ export function* classifyReadings(
       hourStartIndex = candidates.length;
       currentHour = hour;
     }
-    const key = getDuplicateKey(reading);
-    const storedCount = storedCounts.get(key) ?? 0;
-    if (storedCount > 0) {
-      storedCounts.set(key, storedCount - 1);
-    }
+    const duplicate = unmatchedByKey.get(getDuplicateKey(reading))?.pop();
     candidates.push({
       reading,
-      isDuplicate: storedCount > 0,
+      isDuplicate: duplicate !== undefined,
       isKeptHourly: reading.note !== undefined,
     });
   }
-  yield* scaleProgress(visitInSteps(readings, classifyReading), 0.3, 1);
+  yield* scaleProgress(visitInSteps(readings, classifyReading), 0.3, 0.9);
   markExtremes(candidates.slice(hourStartIndex));
+  yield* scaleProgress(
+    markConflicts(candidates, [...unmatchedByKey.values()].flat()),
+    0.9,
+    1,
+  );
   return candidates;
 }

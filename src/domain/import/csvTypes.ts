@@ -10,11 +10,14 @@ export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 export interface CsvOptions {
   /** Later rows are skipped. */
   now?: Timestamp;
+  /** One of the file's stacked tables, or null for all of them. */
+  tableIndex?: number | null;
   dateColumnIndex?: number;
   timeColumnIndex?: number;
   /** Several columns become the probe points of one reading. */
   temperatureColumnIndexes?: number[];
-  moistureColumnIndex?: number;
+  /** Null imports no moisture column. */
+  moistureColumnIndex?: number | null;
   /** Applies to temperatures whose unit the file does not state. */
   temperatureUnit?: TemperatureUnit;
   /** If true, a moisture of 0.55 is 55 %. */
@@ -33,10 +36,15 @@ export interface CsvChoice {
 
 export interface CsvQuestion {
   /** Labels the answer in the preview. */
-  topic: string;
+  answerLabel: string;
   title: string;
   explanation: string;
   choices: CsvChoice[];
+}
+
+export interface CsvAnswer {
+  question: CsvQuestion;
+  choice: CsvChoice;
 }
 
 export interface SkippedRow {
@@ -48,7 +56,11 @@ export interface SkippedRow {
 export interface ParsedCsv {
   /** Oldest first. Empty if there is a `question`. */
   readings: ImportedReading[];
+  /** The times of the rows that are marked as turned, oldest first. */
+  turnTimes: Timestamp[];
   skippedRows: SkippedRow[];
+  /** The columns that the header identified. The user can change them. */
+  inferredAnswers: CsvAnswer[];
   ignoredColumnNames: string[];
   /** The offset that the header, or a line above it, states. */
   utcOffsetMinutes?: number;

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import type { Timestamp } from '../../types/compost';
-import { getLocalDate, getStartOfDay } from '../calendar';
+import { formatCount } from '../../utils/formatCount';
 import type { DisplayFormat } from '../format/displayFormat';
 import { formatClockTime } from '../format/formatDates';
 import {
@@ -8,7 +8,10 @@ import {
   formatNumber,
   formatTemperature,
 } from '../format/formatQuantities';
+import { hasTimeOfDay } from '../records/hasTimeOfDay';
 import type { ImportedReading } from './csvTypes';
+import type { EntryCounts } from './importReceipt';
+import type { ImportPlan } from './planImport';
 
 /** Returns "1 reading" or "12,500 readings". */
 export function formatReadingCount(
@@ -16,6 +19,33 @@ export function formatReadingCount(
   format: DisplayFormat,
 ): string {
   return `${formatNumber(count, format)} ${count === 1 ? 'reading' : 'readings'}`;
+}
+
+/** Returns "12 readings and 1 turn", or an empty string if both are zero. */
+export function formatEntryCounts(
+  { readingCount, turnCount }: EntryCounts,
+  format: DisplayFormat,
+): string {
+  return [
+    readingCount > 0 && formatReadingCount(readingCount, format),
+    turnCount > 0 && formatCount(turnCount, 'turn'),
+  ]
+    .filter(Boolean)
+    .join(' and ');
+}
+
+/** Returns an empty string if the plan writes nothing. */
+export function describePlan(
+  { newReadings, updates, turnTimes }: ImportPlan,
+  format: DisplayFormat,
+): string {
+  return formatEntryCounts(
+    {
+      readingCount: newReadings.length + updates.length,
+      turnCount: turnTimes.length,
+    },
+    format,
+  );
 }
 
 /** Always names the month and the year, so that a misread date is visible. */
@@ -26,8 +56,9 @@ export function formatFullTimestamp(
   const date = dayjs(timestamp).format(
     format.isMonthFirst ? 'MMM D, YYYY' : 'D MMM YYYY',
   );
-  const hasTime = timestamp !== getStartOfDay(getLocalDate(timestamp));
-  return hasTime ? `${date}, ${formatClockTime(timestamp, format)}` : date;
+  return hasTimeOfDay(timestamp)
+    ? `${date}, ${formatClockTime(timestamp, format)}`
+    : date;
 }
 
 /** Returns "61°C · Damp", or an empty string for a note alone. */

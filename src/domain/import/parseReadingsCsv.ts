@@ -2,19 +2,21 @@ import { completeSteps, scaleProgress, type Steps } from '../../utils/steps';
 import { AmbiguityError } from './csvErrors';
 import type { CsvOptions, ParsedCsv } from './csvTypes';
 import { readRows } from './readRows';
-import type { CsvColumn, CsvTable } from './table/csvTable';
-import { readTable } from './table/readTable';
+import type { CsvColumn, CsvRow, CsvTable } from './table/csvTable';
+import { findProjectColumn } from './table/findProjectColumn';
+import { readTables } from './table/readTables';
 import { selectProjectRows } from './table/selectProjectRows';
+import { selectTable } from './table/selectTable';
 import { createTimeReader } from './time/createTimeReader';
 import { selectDateOrder } from './time/selectDateOrder';
 import { selectTimeColumns, type TimeColumns } from './time/selectTimeColumns';
-import { createValueReader } from './values/createValueReader';
+import { createValueReader, isRowTurned } from './values/createValueReader';
 import {
   selectValueColumns,
   type ValueColumns,
 } from './values/selectValueColumns';
 
-function listIgnoredColumns(
+function listUnusedColumns(
   table: CsvTable,
   { date, time, suffixes }: TimeColumns,
   valueColumns: ValueColumns,
@@ -28,23 +30,32 @@ function listIgnoredColumns(
   return table.columns.filter(
     (column) =>
       column.sampleCells.length > 0 &&
-      column.role !== 'projectName' &&
       column.role !== 'projectId' &&
       !usedColumns.includes(column),
   );
 }
 
 /** The part of `parseReadingsCsv` that depends on `options`. */
-export function* interpretTable(
-  table: CsvTable,
+export function* interpretTables(
+  tables: CsvTable[],
   options: CsvOptions,
 ): Steps<ParsedCsv> {
   try {
+    const table = selectTable(tables, options);
     const timeColumns = selectTimeColumns(table, options);
-    const valueColumns = selectValueColumns(table, options);
-    const rows = yield* scaleProgress(
-      selectProjectRows(table, timeColumns.date, options),
+    const { valueColumns, inferredAnswers } = selectValueColumns(
+      table,
+      options,
+    );
+    const unusedColumns = listUnusedColumns(table, timeColumns, valueColumns);
+    const projectColumn = yield* scaleProgress(
+      findProjectColumn(table.rows, unusedColumns, timeColumns),
       0,
+      0.05,
+    );
+    const rows = yield* scaleProgress(
+      selectProjectRows(table, timeColumns.date, projectColumn, options),
+      0.05,
       0.1,
     );
     const dateOrder =
@@ -57,14 +68,14 @@ export function* interpretTable(
     const readers = {
       readTime: createTimeReader(timeColumns, dateOrder),
       readValues: createValueReader(table, valueColumns, options),
+      isTurned: (row: CsvRow) => isRowTurned(row, valueColumns),
     };
     return {
       ...(yield* scaleProgress(readRows(rows, readers, options.now), 0.2, 1)),
-      ignoredColumnNames: listIgnoredColumns(
-        table,
-        timeColumns,
-        valueColumns,
-      ).map(({ name }) => name),
+      inferredAnswers,
+      ignoredColumnNames: unusedColumns
+        .filter((column) => column !== projectColumn)
+        .map(({ name }) => name),
       utcOffsetMinutes: timeColumns.utcOffsetMinutes,
     };
   } catch (error) {
@@ -73,7 +84,9 @@ export function* interpretTable(
     }
     return {
       readings: [],
+      turnTimes: [],
       skippedRows: [],
+      inferredAnswers: [],
       ignoredColumnNames: [],
       question: error.question,
     };
@@ -89,6 +102,6 @@ export function parseReadingsCsv(
   text: string,
   options: CsvOptions = {},
 ): ParsedCsv {
-  const table = completeSteps(readTable(text));
-  return completeSteps(interpretTable(table, options));
+  const tables = completeSteps(readTables(text));
+  return completeSteps(interpretTables(tables, options));
 }

@@ -14,7 +14,8 @@ const DIRECTION_SAMPLE_COUNT = 1000;
 
 interface RowReaders {
   readTime: (row: CsvRow) => RowTime;
-  readValues: (row: CsvRow, takenAt: Timestamp) => ImportedReading;
+  readValues: (row: CsvRow, takenAt: Timestamp) => ImportedReading | undefined;
+  isTurned: (row: CsvRow) => boolean;
 }
 
 /** Counts steps, because a log within a repeated hour can end before it starts. */
@@ -37,13 +38,14 @@ function sortChronologically(readings: ImportedReading[]): void {
   }
 }
 
-/** Converts each row to a reading or to a skipped row. */
+/** Converts each row to a reading, a turn, both, or a skipped row. */
 export function* readRows(
   rows: CsvRow[],
-  { readTime, readValues }: RowReaders,
+  { readTime, readValues, isTurned }: RowReaders,
   now: Timestamp = Infinity,
-): Steps<Pick<ParsedCsv, 'readings' | 'skippedRows'>> {
+): Steps<Pick<ParsedCsv, 'readings' | 'turnTimes' | 'skippedRows'>> {
   const readings: ImportedReading[] = [];
+  const turnTimes: Timestamp[] = [];
   const skippedRows: SkippedRow[] = [];
   const repeatedHourReadings: RepeatedHourReading[] = [];
   yield* visitInSteps(rows, (row) => {
@@ -53,9 +55,16 @@ export function* readRows(
         throw new RowError('Its date or time is in the future.');
       }
       const reading = readValues(row, takenAt);
-      readings.push(reading);
-      if (repeatedAt !== undefined) {
-        repeatedHourReadings.push({ reading, repeatedAt });
+      if (isTurned(row)) {
+        turnTimes.push(takenAt);
+      } else if (!reading) {
+        throw new RowError('It has no temperature, moisture or note.');
+      }
+      if (reading) {
+        readings.push(reading);
+        if (repeatedAt !== undefined) {
+          repeatedHourReadings.push({ reading, repeatedAt });
+        }
       }
     } catch (error) {
       if (!(error instanceof RowError)) {
@@ -71,5 +80,6 @@ export function* readRows(
   }
   resolveRepeatedHours(repeatedHourReadings);
   sortChronologically(readings);
-  return { readings, skippedRows };
+  turnTimes.sort((first, second) => first - second);
+  return { readings, turnTimes, skippedRows };
 }

@@ -4,7 +4,9 @@ import {
   getIdPrefix,
   type ImportReceipt,
   importReceiptSchema,
+  listRevertibleUpdates,
 } from '../../domain/import/importReceipt';
+import { mergeValues } from '../../domain/import/readingValues';
 import { getEntryTime, type LogEntry } from '../../domain/log/logEntry';
 import type { Project } from '../../domain/project/project';
 import { DeviceValue } from '../../storage/DeviceValue';
@@ -84,14 +86,20 @@ export class ImportHistoryStore {
     const project = projects.getUnfinishedProject(receipt.projectId);
     const entries = await database.repository.loadLog(project.id);
     const deletedIds = new Set(
-      entries.flatMap((entry) =>
-        entry.kind === 'reading' && getIdPrefix(entry.id) === receipt.idPrefix
-          ? [entry.id, entry.photoId]
-          : [],
-      ),
+      entries
+        .filter(({ id }) => getIdPrefix(id) === receipt.idPrefix)
+        .flatMap((entry) =>
+          entry.kind === 'reading' ? [entry.id, entry.photoId] : entry.id,
+        ),
     );
     const edits = [
       ...entries.filter(({ id }) => deletedIds.has(id)).map(buildDeletion),
+      ...listRevertibleUpdates(receipt, entries).map(({ id, previousValues }) =>
+        buildUpsert(
+          { kind: 'reading', id, projectId: project.id },
+          mergeValues(previousValues),
+        ),
+      ),
       ...buildStartReversal(
         project,
         receipt,

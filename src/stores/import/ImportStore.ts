@@ -6,22 +6,23 @@ import {
   type ImportPreview,
 } from '../../domain/import/buildPreview';
 import type {
-  CsvChoice,
+  CsvAnswer,
   CsvOptions,
   CsvQuestion,
 } from '../../domain/import/csvTypes';
-import { formatReadingCount } from '../../domain/import/describeImport';
+import { describePlan } from '../../domain/import/describeImport';
 import {
   getIdPrefix,
   type ImportReceipt,
 } from '../../domain/import/importReceipt';
-import { interpretTable } from '../../domain/import/parseReadingsCsv';
-import type {
-  ImportPlan,
-  ImportSettings,
+import { interpretTables } from '../../domain/import/parseReadingsCsv';
+import {
+  DEFAULT_IMPORT_SETTINGS,
+  type ImportPlan,
+  type ImportSettings,
 } from '../../domain/import/planImport';
 import type { CsvTable } from '../../domain/import/table/csvTable';
-import { readTable } from '../../domain/import/table/readTable';
+import { readTables } from '../../domain/import/table/readTables';
 import { scaleProgress, type Steps } from '../../utils/steps';
 import type { CoreStores } from '../createCoreStores';
 import type { TemporaryFiles } from '../files/TemporaryFiles';
@@ -33,17 +34,12 @@ import { selectCsvFile } from './selectCsvFile';
 const READ_FAILED_MESSAGE =
   'Tilth couldn’t read it. Check that it has downloaded, isn’t empty and is saved as “CSV UTF-8”, then try again.';
 
-export interface ImportAnswer {
-  question: CsvQuestion;
-  choice: CsvChoice;
-}
-
 /** The selected file, and what the user has said about it. */
 export interface ImportSource {
   projectId: string;
   fileName: string;
-  table: CsvTable;
-  answers: ImportAnswer[];
+  tables: CsvTable[];
+  answers: CsvAnswer[];
 }
 
 export type ImportState =
@@ -56,7 +52,7 @@ export type ImportState =
 /** Takes a CSV file from the picker, through its questions, into a project. */
 export class ImportStore {
   state: ImportState = { status: 'idle' };
-  settings: ImportSettings = { movesStart: false, keepsHourlyExtremes: false };
+  settings: ImportSettings = DEFAULT_IMPORT_SETTINGS;
   private abortController?: AbortController;
 
   constructor(
@@ -80,20 +76,20 @@ export class ImportStore {
         return this.state;
       }
       const fileName = file.name;
-      const table = await this.runReadSteps(
-        scaleProgress(readTable(file.text), 0, 0.25),
+      const tables = await this.runReadSteps(
+        scaleProgress(readTables(file.text), 0, 0.25),
         fileName,
         signal,
       );
       return this.interpretSource(
-        { projectId, fileName, table, answers: [] },
+        { projectId, fileName, tables, answers: [] },
         signal,
       );
     });
   }
 
   /** Replaces the answers of `source`. Never rejects: see `state`. */
-  applyAnswers(source: ImportSource, answers: ImportAnswer[]): Promise<void> {
+  applyAnswers(source: ImportSource, answers: CsvAnswer[]): Promise<void> {
     return this.loadState((signal) =>
       this.interpretSource({ ...source, answers }, signal),
     );
@@ -106,7 +102,7 @@ export class ImportStore {
   /** Stores all of `plan`. On rejection, the project is unchanged. */
   async saveImport(
     { projectId, fileName }: ImportSource,
-    { newReadings, startChange }: ImportPlan,
+    plan: ImportPlan,
     onProgress?: (fraction: number) => void,
   ): Promise<void> {
     const { feedback, preferences, projects, services, writer } = this.core;
@@ -115,11 +111,12 @@ export class ImportStore {
       projectId,
       fileName,
       importedAt: services.clock.getCurrentTime(),
-      startChange,
+      updates: plan.updates,
+      startChange: plan.startChange,
     };
     await this.history.addReceipt(receipt);
     const edits = await runSteps(
-      buildImportEdits(receipt, newReadings),
+      buildImportEdits(receipt, plan),
       createYieldingReporter(services.clock, () => onProgress?.(0)),
     );
     projects.getUnfinishedProject(projectId);
@@ -128,7 +125,7 @@ export class ImportStore {
       createYieldingReporter(services.clock, onProgress),
     );
     feedback.showConfirmation(
-      `${formatReadingCount(newReadings.length, preferences.format)} imported`,
+      `${describePlan(plan, preferences.format)} imported`,
       () => this.history.undoImport(receipt),
     );
   }
@@ -160,12 +157,12 @@ export class ImportStore {
     source: ImportSource,
     signal: AbortSignal,
   ): Promise<ImportState> {
-    const { database, services } = this.core;
-    const { projectId, fileName, table, answers } = source;
+    const { database, projects, services } = this.core;
+    const { projectId, fileName, tables, answers } = source;
     const options: CsvOptions = { now: services.clock.getCurrentTime() };
     answers.forEach(({ choice }) => Object.assign(options, choice.options));
     const parsed = await this.runReadSteps(
-      scaleProgress(interpretTable(table, options), 0.25, 0.75),
+      scaleProgress(interpretTables(tables, options), 0.25, 0.75),
       fileName,
       signal,
     );
@@ -173,9 +170,9 @@ export class ImportStore {
       return { status: 'question', source, question: parsed.question };
     }
     const entries = await database.repository.loadLog(projectId);
-    const storedReadings = entries.filter((entry) => entry.kind === 'reading');
+    const { method } = projects.getProject(projectId);
     const preview = await this.runReadSteps(
-      scaleProgress(buildPreview(parsed, storedReadings), 0.75, 1),
+      scaleProgress(buildPreview(parsed, entries, method), 0.75, 1),
       fileName,
       signal,
     );
@@ -198,7 +195,7 @@ export class ImportStore {
     this.state = state;
     if (state.status === 'preview') {
       this.settings = {
-        movesStart: false,
+        ...DEFAULT_IMPORT_SETTINGS,
         keepsHourlyExtremes: state.preview.isHourlySuggested,
       };
     }

@@ -74,7 +74,7 @@ it('does not take the unit from a target in the title', () => {
     'Date,Temp',
     '2027-05-01,60',
   ]);
-  expect(question.topic).toBe('Unit');
+  expect(question.answerLabel).toBe('Unit');
 });
 
 it('numbers rows as a spreadsheet does, across chunks of multi-line notes', () => {

@@ -72,7 +72,7 @@ describe('the order of day and month', () => {
 
   it('is asked if rows contradict each other', () => {
     expect(
-      parseLines(buildLines(['13/02/2027', '02/14/2027'])).question.topic,
+      parseLines(buildLines(['13/02/2027', '02/14/2027'])).question.answerLabel,
     ).toBe('Dates');
   });
 
@@ -132,5 +132,36 @@ it.each([
   });
   expect(skippedRows).toEqual([
     { rowNumber: 2, reason: expect.stringContaining(expectedReason) },
+  ]);
+});
+
+it.each(['Est. finish', 'EST. FINISH', 'est finish'])(
+  'does not read %j above the header as a time zone',
+  (text) => {
+    const result = parseLines([
+      `Start date: 5/13/2027;${text}: July`,
+      ...buildLines(['2027-05-13 01:00']),
+    ]);
+    expect(listTimes(result)).toEqual([parseLocalTime('2027-05-13T01:00')]);
+  },
+);
+
+it.each(['Time zone: EST', 'time zone: est', 'All times are EST.'])(
+  'reads the time zone in %j',
+  (text) => {
+    expect(
+      parseLines([text, ...buildLines(['2027-05-13 01:00'])]).utcOffsetMinutes,
+    ).toBe(-300);
+  },
+);
+
+it.each([
+  ['0.25', '06:00'],
+  ['0,5', '12:00'],
+  ['0.354166667', '08:30'],
+])('reads the time %s beside a serial date as %s', (cell, expectedTime) => {
+  const result = parseLines(['Date;Time;Temp °C', `46520;${cell};60`]);
+  expect(listTimes(result)).toEqual([
+    parseLocalTime(`2027-05-13T${expectedTime}`),
   ]);
 });

@@ -3,6 +3,7 @@ import { FAKE_START_TIME } from '../../../dev/fakes/createFakeServices';
 import { buildLoggerCsv } from '../../../dev/samples/buildLoggerCsv';
 import { listUndoableImports } from '../../../src/domain/import/importReceipt';
 import { planImport } from '../../../src/domain/import/planImport';
+import { buildUpsert } from '../../../src/storage/RecordWriter';
 import { parseLocalTime, setPickedCsv } from '../../helpers/csvImport';
 import { restartApp } from '../../helpers/files';
 import { insertProject, openStores, TODAY } from '../../helpers/openStores';
@@ -24,9 +25,9 @@ async function savePreview({ stores, projectId }, onProgress?) {
   const { startedAt } = stores.projects.getProject(projectId);
   await stores.csvImport.saveImport(
     source,
-    planImport(preview.candidates, startedAt, {
+    planImport(preview, startedAt, {
+      ...stores.csvImport.settings,
       movesStart: true,
-      keepsHourlyExtremes: false,
     }),
     onProgress,
   );
@@ -166,5 +167,86 @@ describe('on a slow device', () => {
     );
     await csvImport.selectFile(projectId);
     expect(csvImport.state).toEqual({ status: 'idle' });
+  });
+});
+
+describe('a file with a turn column', () => {
+  const csvText = 'Date,Temp °C,Turned?\n2027-05-01,55,Y\n2027-05-02,61,';
+
+  async function countTurns({ stores, projectId }) {
+    const entries = await loadLog(stores, projectId);
+    return entries.filter(({ kind }) => kind === 'turn').length;
+  }
+
+  it('logs each turn once if it is imported twice', async () => {
+    const app = await openProject(csvText);
+    await importFile(app);
+    await importFile(app);
+    expect(await countTurns(app)).toBe(1);
+  });
+
+  it('leaves no turn after undo', async () => {
+    const app = await openProject(csvText);
+    await importFile(app);
+    await undoLatestImport(app.stores);
+    expect(await countTurns(app)).toBe(0);
+  });
+
+  it('logs no turn for a method that is never turned', async () => {
+    const { stores } = await openProject(csvText);
+    const projectId = await insertProject(stores, { method: 'vermi' });
+    await importFile({ stores, projectId });
+    expect(await countTurns({ stores, projectId })).toBe(0);
+  });
+});
+
+describe('a corrected file', () => {
+  async function importCorrection(conflictResolution) {
+    const app = await openProject();
+    await importFile(app);
+    setPickedCsv(
+      app.services,
+      'Date,Temp °C,Moisture\n2027-05-01,56,\n2027-05-02,61,50',
+    );
+    await app.stores.csvImport.selectFile(app.projectId);
+    app.stores.csvImport.updateSettings({ conflictResolution });
+    await savePreview(app);
+    return app;
+  }
+
+  async function loadValues({ stores, projectId }) {
+    const entries = await loadLog(stores, projectId);
+    return entries.map(
+      ({ tempC, moisturePct = '-' }) => `${tempC}/${moisturePct}`,
+    );
+  }
+
+  it.each([
+    ['skip', ['55/-', '61/-']],
+    ['update', ['56/-', '61/50']],
+    ['add', ['55/-', '56/-', '61/-', '61/50']],
+  ])(
+    'follows the conflict resolution %j',
+    async (resolution, expectedValues) => {
+      expect(await loadValues(await importCorrection(resolution))).toEqual(
+        expectedValues,
+      );
+    },
+  );
+
+  it('restores the previous values on undo after a restart', async () => {
+    const { services, projectId } = await importCorrection('update');
+    const { stores } = await restartApp(services);
+    await stores.importHistory.loadReceipts();
+    await undoLatestImport(stores);
+    expect(await loadValues({ stores, projectId })).toEqual(['55/-', '61/-']);
+  });
+
+  it('keeps a later edit on undo', async () => {
+    const app = await importCorrection('update');
+    const [reading] = await loadLog(app.stores, app.projectId);
+    await app.stores.writer.saveEdits([buildUpsert(reading, { tempC: 57 })]);
+    await undoLatestImport(app.stores);
+    expect(await loadValues(app)).toEqual(['57/-', '61/-']);
   });
 });

@@ -8,10 +8,11 @@ const ROLE_PATTERNS = [
   ],
   [
     'airHumidity',
-    /\b(humi\w*|hum|rh|luftfeuchte|luftfeuchtigkeit|air moisture)\b/,
+    /\b(humi\w*|hum|rh|luftfeuchte|luftfeuchtigkeit|(air|ambient) moisture)\b/,
   ],
   ['squeezeLevel', /\bsqueeze/],
   ['moisture', /\b(moist\w*|water content|vwc|mc)\b/],
+  ['turn', /^(pile )?turn(ed|s|ing)?( today)?( y n| yes no)?$/],
   ['probePoints', /^probe ?temps ?c$/],
   ['unit', /^(temp\w* )?(units?|scale)$/],
   [
@@ -67,4 +68,12 @@ export function findStatedUnit(text: string): TemperatureUnit | undefined {
     units.add(/^[f℉]/i.test(suffix ?? bracketed ?? name) ? 'F' : 'C');
   }
   return units.size === 1 ? [...units][0] : undefined;
+}
+
+const OTHER_UNIT_PATTERN =
+  /%|[([]\s*(\S+\/\S+|k?g|lbs?|l|gal|[cm]m|in|ppm|[hk]pa|m?v|lux)\s*[)\]]/i;
+
+/** True for "Mass (kg)", which is neither a temperature nor a project's name. */
+export function hasOtherUnit(name: string): boolean {
+  return OTHER_UNIT_PATTERN.test(name);
 }

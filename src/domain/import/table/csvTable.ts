@@ -1,4 +1,9 @@
-import type { ColumnRole } from './columnRoles';
+import {
+  type ColumnRole,
+  findColumnRole,
+  findStatedUnit,
+  normalizeName,
+} from './columnRoles';
 
 const SAMPLE_CELL_COUNT = 20;
 const MISSING_VALUE_PATTERN = /^([-–—?.]*|#?n\/?a|nan|null|none)$/i;
@@ -19,10 +24,34 @@ export interface CsvRow {
 export interface CsvTable {
   /** The text above the header. */
   preamble: string;
+  /** The last line of text above the header, or an empty string. */
+  title: string;
   delimiter: string;
+  headerCells: string[];
   columns: CsvColumn[];
   /** Excludes empty rows and repetitions of the header. */
   rows: CsvRow[];
+}
+
+export function createTable(
+  heading: Omit<CsvTable, 'columns' | 'rows'>,
+): CsvTable {
+  return {
+    ...heading,
+    columns: heading.headerCells.map((name, index) => ({
+      index,
+      name: name.trim().replace(/\s+/g, ' ') || `Column ${index + 1}`,
+      role: findColumnRole(name),
+      sampleCells: [],
+    })),
+    rows: [],
+  };
+}
+
+/** Tables with equal keys have the same columns in the same unit. */
+export function getLayoutKey({ columns, preamble }: CsvTable): string {
+  const names = columns.map(({ name }) => normalizeName(name));
+  return [...names, findStatedUnit(preamble)].join();
 }
 
 /** Returns an empty string for an absent column or cell. */

@@ -27,6 +27,10 @@ function isDateName(name: string): boolean {
   return findColumnRole(name) === 'dateOrTime';
 }
 
+export function isHeaderRow(cells: string[]): boolean {
+  return cells.length > 1 && !cells.some(isDateCell) && cells.some(isDateName);
+}
+
 function hasValueColumn({ names }: CsvHeader): boolean {
   const roles = names.map(findColumnRole);
   return VALUE_ROLES.some((role) => roles.includes(role));
@@ -46,10 +50,7 @@ function listCandidates(lines: string[]): CsvHeader[] {
       lineIndex,
       delimiter,
       names: parseFirstRow(text, delimiter),
-    })).filter(
-      ({ names }) =>
-        names.length > 1 && !names.some(isDateCell) && names.some(isDateName),
-    );
+    })).filter(({ names }) => isHeaderRow(names));
     // A name such as "Temp, °C" lets a wrong delimiter split the line too.
     return (
       headers.find((header) => hasDateRow(header, nextLines)) ??

@@ -1,14 +1,19 @@
 import { AmbiguityError } from '../csvErrors';
-import type { CsvChoice, CsvOptions } from '../csvTypes';
+import type { CsvAnswer, CsvChoice, CsvOptions } from '../csvTypes';
 import type { CsvColumn } from './csvTable';
 
 const SHOWN_CELL_COUNT = 3;
 
-const COLUMN_TOPICS = {
+const FIELD_LABELS = {
   dateColumnIndex: 'Date',
   timeColumnIndex: 'Time',
-  moistureColumnIndex: 'Moisture',
 };
+
+export interface ColumnSelection {
+  columns: CsvColumn[];
+  /** Present if the header, not an option, selected `columns`. */
+  inferredAnswer?: CsvAnswer;
+}
 
 export function buildColumnChoice(
   { name, sampleCells }: CsvColumn,
@@ -24,7 +29,7 @@ export function buildColumnChoice(
 /** Throws an `AmbiguityError` if `options` selects none of several `candidates`. */
 export function selectColumn(
   candidates: CsvColumn[],
-  optionName: keyof typeof COLUMN_TOPICS,
+  optionName: keyof typeof FIELD_LABELS,
   options: CsvOptions,
 ): CsvColumn | undefined {
   const selected = candidates.find(
@@ -33,10 +38,10 @@ export function selectColumn(
   if (selected || candidates.length <= 1) {
     return selected ?? candidates[0];
   }
-  const topic = COLUMN_TOPICS[optionName];
+  const fieldLabel = FIELD_LABELS[optionName];
   throw new AmbiguityError({
-    topic: `${topic} column`,
-    title: `Which column has the ${topic.toLowerCase()}?`,
+    answerLabel: `${fieldLabel} column`,
+    title: `Which column has the ${fieldLabel.toLowerCase()}?`,
     explanation: 'More than one column in this file could be it.',
     choices: candidates.map((column) =>
       buildColumnChoice(column, { [optionName]: column.index }),

@@ -1,7 +1,7 @@
 import { formatCount } from '../../../utils/formatCount';
 import { type Steps, visitInSteps } from '../../../utils/steps';
 import { removeFormulaGuard } from '../../export/readingsCsv';
-import { AmbiguityError } from '../csvErrors';
+import { AmbiguityError, quoteCell } from '../csvErrors';
 import type { CsvChoice, CsvOptions } from '../csvTypes';
 import {
   type CsvColumn,
@@ -15,11 +15,9 @@ import {
 export function* selectProjectRows(
   table: CsvTable,
   dateColumn: CsvColumn | undefined,
-  { projectKey, temperatureColumnIndexes }: CsvOptions,
+  nameColumn: CsvColumn | undefined,
+  { projectKey }: CsvOptions,
 ): Steps<CsvRow[]> {
-  const nameColumn = listColumns(table, 'projectName').find(
-    ({ index }) => !temperatureColumnIndexes?.includes(index),
-  );
   // Two projects in an export can have the same name.
   const [idColumn] = listColumns(table, 'projectId');
   const keyColumn = idColumn ?? nameColumn;
@@ -28,8 +26,10 @@ export function* selectProjectRows(
   }
 
   const rowsByKey = new Map<string, [CsvRow, ...CsvRow[]]>();
+  let key = '';
   yield* visitInSteps(table.rows, (row) => {
-    const key = getCell(row, keyColumn).normalize('NFKC').toLowerCase();
+    // A merged cell is saved on its first row, and is empty on the others.
+    key = getCell(row, keyColumn).normalize('NFKC').toLowerCase() || key;
     const rows = rowsByKey.get(key);
     if (rows) {
       rows.push(row);
@@ -53,9 +53,11 @@ export function* selectProjectRows(
     options: { projectKey: key },
   }));
   throw new AmbiguityError({
-    topic: 'Batch in the file',
+    answerLabel: 'Batch in the file',
     title: 'Which batch do you want?',
-    explanation: 'This file has readings from more than one.',
+    explanation: idColumn
+      ? 'This file has readings from more than one.'
+      : `The column ${quoteCell(keyColumn.name)} splits this file’s rows into groups.`,
     choices: idColumn
       ? choices
       : [

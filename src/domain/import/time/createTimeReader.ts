@@ -9,8 +9,8 @@ import {
   type LocalDay,
   type RowTime,
 } from './localTime';
-import { parseDate, splitDateCell } from './parseDate';
-import { parseTime, type TimeOfDay } from './parseTime';
+import { isSerialDate, parseDate, splitDateCell } from './parseDate';
+import { expandDayFraction, parseTime, type TimeOfDay } from './parseTime';
 import type { TimeColumns } from './selectTimeColumns';
 
 function readDay(dateText: string, order: DateOrder): LocalDay {
@@ -45,9 +45,13 @@ export function createTimeReader(
   const getTimeOfDay = memoizeByText(readTimeOfDay);
 
   return (row) => {
-    const dateCell = splitDateCell(getCell(row, columns.date));
-    const day = getDay(dateCell.dateText);
-    const timeText = getCell(row, columns.time) || dateCell.timeText;
+    const dateCell = getCell(row, columns.date);
+    const timeCell = getCell(row, columns.time);
+    const dateParts = splitDateCell(dateCell);
+    const day = getDay(dateParts.dateText);
+    const timeText =
+      (isSerialDate(dateCell) ? expandDayFraction(timeCell) : timeCell) ||
+      dateParts.timeText;
     // An offset would move a date without a time to the previous local day.
     if (timeText === '') {
       return { takenAt: day.startedAt };

@@ -21,9 +21,13 @@ const SERIAL_DATE_PATTERN = /^[3-6]\d{4}([.,]\d+)?$/;
 const UNIX_TIME_PATTERN = /^[12]\d{9}(\d{3})?$/;
 const COMPACT_DATE_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
 
+export function isSerialDate(cell: string): boolean {
+  return SERIAL_DATE_PATTERN.test(cell);
+}
+
 /** Converts a spreadsheet's day number or Unix time to ISO 8601. */
 function expandNumericDate(cell: string): string {
-  if (SERIAL_DATE_PATTERN.test(cell)) {
+  if (isSerialDate(cell)) {
     const secondCount = Math.round(
       (Number(cell.replace(',', '.')) * DAY_MS) / 1000,
     );

@@ -34,3 +34,15 @@ export function parseTime(timeText: string): TimeOfDay | undefined {
     (!zoneText || utcOffsetMinutes !== undefined);
   return isValid ? { clockMs, utcOffsetMinutes } : undefined;
 }
+
+/** Converts a spreadsheet's "0.25" to "06:00:00". Other text is unchanged. */
+export function expandDayFraction(cell: string): string {
+  if (!/^0([.,]\d+)?$/.test(cell)) {
+    return cell;
+  }
+  const secondCount = Math.round(
+    (Number(cell.replace(',', '.')) * DAY_MS) / 1000,
+  );
+  const clockMs = Math.min(secondCount * 1000, DAY_MS - 1);
+  return new Date(clockMs).toISOString().slice(11, 19);
+}

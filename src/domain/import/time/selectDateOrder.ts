@@ -35,7 +35,7 @@ function describeDate(dateText: string, order: DateOrder): string {
 
 function buildQuestion(dateText: string, orders: DateOrder[]): CsvQuestion {
   return {
-    topic: 'Dates',
+    answerLabel: 'Dates',
     title: `Which date is ${quoteCell(dateText)}?`,
     explanation: 'The dates in this file can be read in more than one order.',
     choices: orders.map((dateOrder) => ({

@@ -25,6 +25,8 @@ const OFFSET_HOURS_BY_ZONE = new Map(
 
 const OFFSET_PATTERN = /^(?:UTC|GMT)? ?([-+−]) ?(\d\d?)(?::?([0-5]\d))?$/;
 const CLOCK_TIME_PATTERN = /[^-+−\d]\d\d?:\d\d/;
+/** "Est. finish" abbreviates "estimated", not Eastern Standard Time. */
+const ESTIMATE_PATTERN = /\b[Ee]st(\.|(?= +\w))|\bEST\.(?= *[\w)])/g;
 const ZONE_MENTION_PATTERN =
   /(?:UTC|GMT|ZONE)(?: OFFSET)?[ \t:,;="]*([-+−] ?\d[\d:]*)|\b([A-Z]{3,4})\b/g;
 
@@ -47,6 +49,7 @@ export function parseUtcOffset(zoneText: string): number | undefined {
 export function findStatedOffset(text: string): number | undefined {
   // "Hill Farm, est. 1990" and "Exported 10:00 UTC" say nothing of the rows.
   const timeLines = text
+    .replace(ESTIMATE_PATTERN, '')
     .toUpperCase()
     .replace(/_/g, ' ')
     .split(/[\r\n]/)

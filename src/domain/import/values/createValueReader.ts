@@ -2,11 +2,16 @@ import { mean } from 'd3-array';
 import type { Timestamp } from '../../../types/compost';
 import { memoizeByText } from '../../../utils/memoizeByText';
 import { PROBE_SEPARATOR } from '../../export/readingsCsv';
-import { RowError } from '../csvErrors';
+import { quoteCell, RowError } from '../csvErrors';
 import type { CsvOptions, ImportedReading } from '../csvTypes';
 import { type CsvRow, type CsvTable, getCell } from '../table/csvTable';
 import { createTemperatureReader } from './createTemperatureReader';
-import { parseMoisture, parseNote, parseTemperature } from './parseValues';
+import {
+  parseBoolean,
+  parseMoisture,
+  parseNote,
+  parseTemperature,
+} from './parseValues';
 import type { ValueColumns } from './selectValueColumns';
 
 /** An unquoted "61,5" in a comma-separated file shifts the cells after it. */
@@ -41,12 +46,25 @@ function parseProbePoints(cell: string): number[] {
         .flatMap((text) => parseTemperature(text, 'C') ?? []);
 }
 
-/** The returned function throws a `RowError` unless the row has valid values. */
+/** Throws a `RowError` if the cell says neither yes nor no. */
+export function isRowTurned(row: CsvRow, { turn }: ValueColumns): boolean {
+  const cell = getCell(row, turn);
+  const isTurned = cell !== '' && parseBoolean(cell);
+  if (isTurned === undefined) {
+    throw new RowError(`The turn ${quoteCell(cell)} isn’t yes or no.`);
+  }
+  return isTurned;
+}
+
+/**
+ * The returned function gives undefined for a row without values, and throws a
+ * `RowError` for an invalid value.
+ */
 export function createValueReader(
   table: CsvTable,
   columns: ValueColumns,
   { temperatureUnit, isMoistureFraction = false }: CsvOptions,
-): (row: CsvRow, takenAt: Timestamp) => ImportedReading {
+): (row: CsvRow, takenAt: Timestamp) => ImportedReading | undefined {
   const getMoisture = memoizeByText((cell) =>
     parseMoisture(cell, isMoistureFraction),
   );
@@ -78,9 +96,8 @@ export function createValueReader(
     if (note !== undefined) {
       reading.note = note;
     }
-    if ((reading.tempC ?? reading.moisturePct ?? note) === undefined) {
-      throw new RowError('It has no temperature, moisture or note.');
-    }
-    return reading;
+    const isEmpty =
+      (reading.tempC ?? reading.moisturePct ?? note) === undefined;
+    return isEmpty ? undefined : reading;
   };
 }

@@ -47,7 +47,7 @@ export function splitTemperature(cell: string): {
 function buildUnitQuestion(cell: string): CsvQuestion {
   const number = cell.replace(UNIT_SUFFIX_PATTERN, '').trim();
   return {
-    topic: 'Unit',
+    answerLabel: 'Unit',
     title: 'Celsius or Fahrenheit?',
     explanation: 'This file doesn’t say which unit its temperatures are in.',
     choices: [
@@ -93,6 +93,31 @@ export function parseTemperature(
   return tempC;
 }
 
+function normalizeWord(cell: string): string {
+  return cell
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[.!\uFE0F]$/, '');
+}
+
+export function parseSqueezeLevel(
+  cell: string,
+): ImportedReading['squeezeLevel'] {
+  const word = normalizeWord(cell);
+  return SQUEEZE_LEVELS.find((level) => level === word);
+}
+
+/** An empty cell is false. Returns undefined for neither yes nor no. */
+export function parseBoolean(cell: string): boolean | undefined {
+  const word = normalizeWord(cell);
+  if (/^(y|yes|x|1|true|turn(ed)?|done|[✓✔✅])$/.test(word)) {
+    return true;
+  }
+  return isMissingValue(cell) || /^(n|no|0|false)$/.test(word)
+    ? false
+    : undefined;
+}
+
 /** Reads a percentage or the word of a squeeze test. */
 export function parseMoisture(
   cell: string,
@@ -101,8 +126,7 @@ export function parseMoisture(
   if (isMissingValue(cell)) {
     return {};
   }
-  const word = cell.normalize('NFKC').toLowerCase().replace(/[.!]$/, '');
-  const squeezeLevel = SQUEEZE_LEVELS.find((level) => level === word);
+  const squeezeLevel = parseSqueezeLevel(cell);
   if (squeezeLevel) {
     return { moisturePct: SQUEEZE_MOISTURE_PCT[squeezeLevel], squeezeLevel };
   }

@@ -1,15 +1,21 @@
+import { isInRange } from '../../ranges';
 import { AmbiguityError } from '../csvErrors';
-import type { CsvChoice, CsvOptions } from '../csvTypes';
+import type { CsvChoice, CsvOptions, CsvQuestion } from '../csvTypes';
 import {
   type ColumnRole,
   findStatedUnit,
+  hasOtherUnit,
   normalizeName,
 } from '../table/columnRoles';
 import { type CsvColumn, type CsvTable, listColumns } from '../table/csvTable';
-import { buildColumnChoice } from '../table/selectColumn';
+import { buildColumnChoice, type ColumnSelection } from '../table/selectColumn';
 import { splitTemperature } from './parseValues';
 
-/** Columns that are offered if no name identifies the pile's temperature. */
+/** From 10 °C to 194 °F. It excludes pH values and the start of a row counter. */
+const PLAUSIBLE_RANGE = { min: 10, max: 194 };
+const MIN_PLAUSIBLE_FRACTION = 0.6;
+
+/** Columns that are offered although their names do not say "temperature". */
 const FALLBACK_ROLES: (ColumnRole | undefined)[] = [
   undefined,
   'otherTemperature',
@@ -37,59 +43,102 @@ export function findConvertedColumn(
   );
 }
 
-function buildLastChoice(namedColumns: CsvColumn[]): CsvChoice {
-  return namedColumns.length > 0
-    ? {
-        label: 'All of them',
-        detail: 'Keeps each as a probe point and uses their average',
-        options: {
-          temperatureColumnIndexes: namedColumns.map(({ index }) => index),
-        },
-      }
-    : {
-        label: 'None of them',
-        detail: 'Imports only moisture and notes',
-        options: { temperatureColumnIndexes: [] },
-      };
-}
-
-export function selectTemperatureColumns(
-  table: CsvTable,
-  { temperatureColumnIndexes }: CsvOptions,
-): CsvColumn[] {
-  if (temperatureColumnIndexes) {
-    return table.columns.filter(({ index }) =>
-      temperatureColumnIndexes.includes(index),
-    );
-  }
+/** Omits the °F columns that repeat a °C column. */
+function listNamedColumns(table: CsvTable): CsvColumn[] {
   const filledColumns = listColumns(table, 'temperature').filter(
     ({ sampleCells }) => sampleCells.length > 0,
   );
   const convertedColumns = filledColumns.map((column) =>
     findConvertedColumn(table, column),
   );
-  const namedColumns = filledColumns.filter(
-    (column) => !convertedColumns.includes(column),
+  return filledColumns.filter((column) => !convertedColumns.includes(column));
+}
+
+function hasPlausibleTemperatures({
+  name,
+  role,
+  sampleCells,
+}: CsvColumn): boolean {
+  const values = sampleCells.flatMap(
+    (cell) => splitTemperature(cell).value ?? [],
   );
-  const candidates =
-    namedColumns.length > 0
-      ? namedColumns
-      : table.columns.filter(
-          (column) =>
-            FALLBACK_ROLES.includes(column.role) && hasNumbers(column),
-        );
-  if (namedColumns.length === 1 || candidates.length === 0) {
-    return namedColumns;
+  const plausibleValues = values.filter((value) =>
+    isInRange(value, PLAUSIBLE_RANGE),
+  );
+  return (
+    role !== 'otherTemperature' &&
+    !hasOtherUnit(name) &&
+    plausibleValues.length >= values.length * MIN_PLAUSIBLE_FRACTION
+  );
+}
+
+function buildSingleChoice(column: CsvColumn): CsvChoice {
+  return buildColumnChoice(column, {
+    temperatureColumnIndexes: [column.index],
+  });
+}
+
+function buildQuestion(
+  columns: CsvColumn[],
+  probeColumns: CsvColumn[],
+): CsvQuestion {
+  const choices = columns.map(buildSingleChoice);
+  if (probeColumns.length > 1) {
+    choices.push({
+      label:
+        probeColumns.length === columns.length
+          ? 'All of them'
+          : probeColumns.map(({ name }) => name).join(' + '),
+      detail: 'Keeps each as a probe point and uses their average',
+      options: {
+        temperatureColumnIndexes: probeColumns.map(({ index }) => index),
+      },
+    });
   }
-  throw new AmbiguityError({
-    topic: 'Temperature column',
+  choices.push({
+    label: 'No temperature',
+    detail: 'Imports the rest of each row',
+    options: { temperatureColumnIndexes: [] },
+  });
+  return {
+    answerLabel: 'Temperature column',
     title: 'Which column has this batch’s temperature?',
     explanation: 'Tilth can’t tell from the headings alone.',
-    choices: [
-      ...candidates.map((column) =>
-        buildColumnChoice(column, { temperatureColumnIndexes: [column.index] }),
+    choices,
+  };
+}
+
+/** Throws an `AmbiguityError` unless just one column can be the temperature. */
+export function selectTemperatureColumns(
+  table: CsvTable,
+  { temperatureColumnIndexes }: CsvOptions,
+): ColumnSelection {
+  if (temperatureColumnIndexes) {
+    return {
+      columns: table.columns.filter(({ index }) =>
+        temperatureColumnIndexes.includes(index),
       ),
-      buildLastChoice(namedColumns),
-    ],
-  });
+    };
+  }
+  const namedColumns = listNamedColumns(table);
+  const numericColumns = table.columns.filter(
+    (column) => FALLBACK_ROLES.includes(column.role) && hasNumbers(column),
+  );
+  const offeredColumns = [...namedColumns, ...numericColumns];
+  if (offeredColumns.length === 0) {
+    return { columns: [] };
+  }
+  const plausibleColumns = [
+    ...namedColumns,
+    ...numericColumns.filter(hasPlausibleTemperatures),
+  ];
+  const question = buildQuestion(offeredColumns, plausibleColumns);
+  const [column] = namedColumns;
+  if (!column || plausibleColumns.length > 1) {
+    throw new AmbiguityError(question);
+  }
+  return {
+    columns: [column],
+    inferredAnswer: { question, choice: buildSingleChoice(column) },
+  };
 }

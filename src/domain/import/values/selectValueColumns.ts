@@ -1,9 +1,9 @@
 import { UserFacingError } from '../../errors';
 import { AmbiguityError, quoteCell } from '../csvErrors';
-import type { CsvOptions } from '../csvTypes';
+import type { CsvAnswer, CsvOptions } from '../csvTypes';
 import { type CsvColumn, type CsvTable, listColumns } from '../table/csvTable';
-import { selectColumn } from '../table/selectColumn';
-import { parseDecimal, parseMoisture } from './parseValues';
+import { parseBoolean, parseDecimal, parseMoisture } from './parseValues';
+import { selectMoistureColumn } from './selectMoistureColumn';
 import { selectTemperatureColumns } from './selectTemperatureColumns';
 
 export interface ValueColumns {
@@ -12,6 +12,7 @@ export interface ValueColumns {
   probePoints?: CsvColumn;
   moisture?: CsvColumn;
   squeezeLevel?: CsvColumn;
+  turn?: CsvColumn;
   notes: CsvColumn[];
 }
 
@@ -23,7 +24,7 @@ function checkMoistureScale({ sampleCells }: CsvColumn): void {
     .every((value) => value !== undefined && value >= 0 && value <= 1);
   if (example && isAmbiguous) {
     throw new AmbiguityError({
-      topic: 'Moisture',
+      answerLabel: 'Moisture',
       title: `How wet is ${quoteCell(example)}?`,
       explanation: 'Spreadsheets sometimes save percentages as fractions.',
       choices: [true, false].map((isMoistureFraction) => ({
@@ -38,18 +39,20 @@ function checkMoistureScale({ sampleCells }: CsvColumn): void {
 export function selectValueColumns(
   table: CsvTable,
   options: CsvOptions,
-): ValueColumns {
-  const temperatures = selectTemperatureColumns(table, options);
-  const moisture = selectColumn(
-    listColumns(table, 'moisture'),
-    'moistureColumnIndex',
-    options,
+): { valueColumns: ValueColumns; inferredAnswers: CsvAnswer[] } {
+  const temperatureSelection = selectTemperatureColumns(table, options);
+  const moistureSelection = selectMoistureColumn(table, options);
+  const temperatures = temperatureSelection.columns;
+  const [moisture] = moistureSelection.columns;
+  // A column of turn counts may be cumulative, so only yes and no are read.
+  const turn = listColumns(table, 'turn').find(({ sampleCells }) =>
+    sampleCells.every((cell) => parseBoolean(cell) !== undefined),
   );
   const [squeezeLevel] = listColumns(table, 'squeezeLevel');
   const [probePoints] = listColumns(table, 'probePoints');
   const [unit] = listColumns(table, 'unit');
   const notes = listColumns(table, 'note');
-  if (!(temperatures[0] ?? moisture ?? squeezeLevel ?? notes[0])) {
+  if (!(temperatures[0] ?? moisture ?? squeezeLevel ?? turn ?? notes[0])) {
     throw new UserFacingError(
       'This file has no temperatures, moisture or notes. Air humidity isn’t compost moisture, so it doesn’t count.',
     );
@@ -57,5 +60,18 @@ export function selectValueColumns(
   if (moisture && options.isMoistureFraction === undefined) {
     checkMoistureScale(moisture);
   }
-  return { temperatures, unit, probePoints, moisture, squeezeLevel, notes };
+  return {
+    valueColumns: {
+      temperatures,
+      unit,
+      probePoints,
+      moisture,
+      squeezeLevel,
+      turn,
+      notes,
+    },
+    inferredAnswers: [temperatureSelection, moistureSelection].flatMap(
+      ({ inferredAnswer }) => inferredAnswer ?? [],
+    ),
+  };
 }

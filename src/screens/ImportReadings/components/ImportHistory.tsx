@@ -5,7 +5,7 @@ import { ListRow } from '../../../components/controls/ListRow';
 import { GroupHeading } from '../../../components/display/GroupHeading';
 import { RowsCard } from '../../../components/layout/Card';
 import { formatTimestamp } from '../../../domain/format/formatDates';
-import { formatReadingCount } from '../../../domain/import/describeImport';
+import { formatEntryCounts } from '../../../domain/import/describeImport';
 import {
   listUndoableImports,
   type UndoableImport,
@@ -15,14 +15,17 @@ import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 
 const ImportRow = observer(function ImportRow({
   receipt,
-  readingCount,
+  ...counts
 }: UndoableImport): ReactElement {
   const { feedback, importHistory, preferences, time } = useAppStores();
-  const countText = formatReadingCount(readingCount, preferences.format);
+  const countText = formatEntryCounts(counts, preferences.format);
   const confirmUndo = useConfirmedAction(
     {
       title: 'Undo this import?',
-      message: `This removes ${countText} that came from ${receipt.fileName}, with any notes or photos you have added to them.`,
+      message:
+        receipt.updates.length > 0
+          ? `Readings that ${receipt.fileName} changed get their earlier values back. Whatever it added is removed, with any notes or photos you have added to that.`
+          : `This removes ${countText} that came from ${receipt.fileName}, with any notes or photos you have added to them.`,
       confirmLabel: 'Remove',
     },
     async () => {

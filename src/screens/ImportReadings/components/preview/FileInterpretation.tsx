@@ -3,14 +3,12 @@ import { ListRow } from '../../../../components/controls/ListRow';
 import { GroupHeading } from '../../../../components/display/GroupHeading';
 import { RowsCard } from '../../../../components/layout/Card';
 import type { ImportPreview } from '../../../../domain/import/buildPreview';
+import type { CsvAnswer } from '../../../../domain/import/csvTypes';
 import { findColumnRole } from '../../../../domain/import/table/columnRoles';
 import { formatUtcOffset } from '../../../../domain/import/time/utcOffset';
 import { useAppStores } from '../../../../hooks/useAppStores';
 import { useDialogs } from '../../../../hooks/useDialogs';
-import type {
-  ImportAnswer,
-  ImportSource,
-} from '../../../../stores/import/ImportStore';
+import type { ImportSource } from '../../../../stores/import/ImportStore';
 
 interface FileInterpretationProps {
   source: ImportSource;
@@ -27,12 +25,12 @@ function describeIgnoredColumns(names: string[]): string {
 
 export function FileInterpretation({
   source,
-  preview: { utcOffsetMinutes, ignoredColumnNames },
+  preview: { utcOffsetMinutes, ignoredColumnNames, inferredAnswers },
 }: FileInterpretationProps): ReactElement {
   const { csvImport } = useAppStores();
   const { showMenu } = useDialogs();
 
-  function openAnswerMenu(answer: ImportAnswer, index: number): void {
+  function openAnswerMenu(answer: CsvAnswer, index: number): void {
     const { question } = answer;
     // Later questions depend on this answer, so they are asked again.
     const earlierAnswers = source.answers.slice(0, index);
@@ -41,7 +39,9 @@ export function FileInterpretation({
       items: question.choices.map((choice) => ({
         label: choice.label,
         detail: choice.detail,
-        isSelected: choice === answer.choice,
+        isSelected:
+          JSON.stringify(choice.options) ===
+          JSON.stringify(answer.choice.options),
         onPress: () =>
           void csvImport.applyAnswers(source, [
             ...earlierAnswers,
@@ -55,10 +55,10 @@ export function FileInterpretation({
     <>
       <GroupHeading title="How it was read" />
       <RowsCard>
-        {source.answers.map((answer, index) => (
+        {[...source.answers, ...inferredAnswers].map((answer, index) => (
           <ListRow
-            key={answer.question.topic}
-            title={answer.question.topic}
+            key={answer.question.answerLabel}
+            title={answer.question.answerLabel}
             value={answer.choice.label}
             onPress={() => openAnswerMenu(answer, index)}
           />

@@ -5,9 +5,14 @@ import { RowsCard } from '../../../../components/layout/Card';
 import { formatCalendarDate } from '../../../../domain/format/formatDates';
 import { formatNumber } from '../../../../domain/format/formatQuantities';
 import type { ImportPreview } from '../../../../domain/import/buildPreview';
-import { formatReadingCount } from '../../../../domain/import/describeImport';
+import {
+  formatEntryCounts,
+  formatReadingCount,
+} from '../../../../domain/import/describeImport';
 import type { ImportPlan } from '../../../../domain/import/planImport';
 import { useAppStores } from '../../../../hooks/useAppStores';
+import { formatCount } from '../../../../utils/formatCount';
+import { ConflictRow } from './ConflictRow';
 
 interface ImportOffersProps {
   preview: ImportPreview;
@@ -15,23 +20,38 @@ interface ImportOffersProps {
 }
 
 export const ImportOffers = observer(function ImportOffers({
-  preview: { hourlyCount, readings },
-  plan: { earlierStart },
+  preview: { hourlyCount, newTurnTimes, readings },
+  plan: { conflictCount, earlierStart },
 }: ImportOffersProps): ReactElement | null {
   const { csvImport, preferences, time } = useAppStores();
   const { settings } = csvImport;
   const { format } = preferences;
-  if (!earlierStart && hourlyCount === undefined) {
+  const hasTurns = newTurnTimes.length > 0;
+  if (
+    !earlierStart &&
+    !hasTurns &&
+    conflictCount === 0 &&
+    hourlyCount === undefined
+  ) {
     return null;
   }
   return (
     <RowsCard>
+      {conflictCount > 0 && <ConflictRow conflictCount={conflictCount} />}
       {earlierStart && (
         <SwitchRow
           title={`Move the start to ${formatCalendarDate(earlierStart.date, time.today, format)}`}
-          detail={`${settings.movesStart ? 'Adds' : 'Otherwise Tilth skips'} ${formatReadingCount(earlierStart.readingCount, format)} from before this batch started`}
+          detail={`${settings.movesStart ? 'Adds' : 'Otherwise Tilth skips'} ${formatEntryCounts(earlierStart, format)} from before this batch started`}
           value={settings.movesStart}
           onChange={(movesStart) => csvImport.updateSettings({ movesStart })}
+        />
+      )}
+      {hasTurns && (
+        <SwitchRow
+          title="Log the turns too"
+          detail={`The file marks ${formatCount(newTurnTimes.length, 'turn')} that this batch doesn’t have`}
+          value={settings.logsTurns}
+          onChange={(logsTurns) => csvImport.updateSettings({ logsTurns })}
         />
       )}
       {hourlyCount !== undefined && (

@@ -20,22 +20,22 @@ interface PreviewChartProps {
 /** Plots the file's temperatures, or its moisture if it has none. */
 export function PreviewChart({
   preview: { temperatures, moistures },
-  project: { method, startedAt },
+  project: { method },
   format,
 }: PreviewChartProps): ReactElement | null {
   const peakC = max(temperatures, ({ value }) => value);
   const isTemperature = peakC !== undefined;
   const measurements = isTemperature ? temperatures : moistures;
-  const series = useMemo((): ChartSeries[] => {
-    const firstDate = getLocalDate(measurements[0]?.takenAt ?? 0);
-    return [
+  const series = useMemo(
+    (): ChartSeries[] => [
       {
         measurements,
-        startedAt: firstDate < startedAt ? firstDate : startedAt,
+        startedAt: getLocalDate(measurements[0]?.takenAt ?? 0),
         color: isTemperature ? 'primaryAction' : 'moistureSeries',
       },
-    ];
-  }, [isTemperature, measurements, startedAt]);
+    ],
+    [isTemperature, measurements],
+  );
 
   if (measurements.length === 0) {
     return null;

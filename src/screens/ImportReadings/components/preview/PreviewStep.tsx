@@ -7,7 +7,7 @@ import { GroupHeading } from '../../../../components/display/GroupHeading';
 import { CardSegment } from '../../../../components/layout/CardSegment';
 import { layoutStyles } from '../../../../components/layout/layoutStyles';
 import type { ImportPreview } from '../../../../domain/import/buildPreview';
-import { formatReadingCount } from '../../../../domain/import/describeImport';
+import { describePlan } from '../../../../domain/import/describeImport';
 import { planImport } from '../../../../domain/import/planImport';
 import type { Project } from '../../../../domain/project/project';
 import { useAppStores } from '../../../../hooks/useAppStores';
@@ -37,10 +37,10 @@ export const PreviewStep = observer(function PreviewStep({
   const { csvImport, preferences } = useAppStores();
   const { settings } = csvImport;
   const { format } = preferences;
-  const { candidates, readings, skippedRows } = preview;
+  const { readings, skippedRows } = preview;
   const plan = useMemo(
-    () => planImport(candidates, project.startedAt, settings),
-    [candidates, project.startedAt, settings],
+    () => planImport(preview, project.startedAt, settings),
+    [preview, project.startedAt, settings],
   );
   const { startSave, isSaving, savedFraction } = useImportSave(source, plan);
 
@@ -53,12 +53,13 @@ export const PreviewStep = observer(function PreviewStep({
       />
     );
   }
+  const planText = describePlan(plan, format);
   const footer =
-    plan.newReadings.length === 0 ? (
+    planText === '' ? (
       <SelectFileButton projectId={project.id} emphasis="tonal" />
     ) : (
       <ActionButton
-        label={`Import ${formatReadingCount(plan.newReadings.length, format)}`}
+        label={`Import ${planText}`}
         icon="file-import-outline"
         isBusy={isSaving}
         onPress={startSave}
@@ -77,6 +78,7 @@ export const PreviewStep = observer(function PreviewStep({
               fileName={source.fileName}
               preview={preview}
               plan={plan}
+              conflictResolution={settings.conflictResolution}
               format={format}
             />
             <ImportOffers preview={preview} plan={plan} />

@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
 import type { Steps } from '../../../utils/steps';
 import { UserFacingError } from '../../errors';
-import { findColumnRole, findStatedUnit } from './columnRoles';
-import { appendRow, type CsvTable } from './csvTable';
+import type { CsvTable } from './csvTable';
 import { findHeader } from './findHeader';
+import { TableBuilder } from './TableBuilder';
 
 const CHUNK_LENGTH = 32_000;
 /** Workbooks and UTF-16 text have a zero byte within this many characters. */
@@ -46,38 +46,12 @@ function parseChunk(
     : { ...result, endOffset };
 }
 
-function isUnitRow(cells: string[]): boolean {
-  return (
-    cells.every((cell) => !/\d/.test(cell)) &&
-    cells.some((cell) => findStatedUnit(`(${cell})`))
-  );
-}
-
-function appendUnitsToNames({ columns }: CsvTable, cells: string[]): void {
-  for (const column of columns) {
-    const unit = cells[column.index]?.trim();
-    if (unit) {
-      column.name += ` (${unit})`;
-    }
-  }
-}
-
 /** Splits `text` into cells. Throws a `UserFacingError` if it is not a table. */
-export function* readTable(text: string): Steps<CsvTable> {
+export function* readTables(text: string): Steps<CsvTable[]> {
   checkIsText(text);
   const header = findHeader(text);
-  const { delimiter, names } = header;
-  const table: CsvTable = {
-    preamble: text.slice(0, header.offset),
-    delimiter,
-    columns: names.map((name, index) => ({
-      index,
-      name: name.trim().replace(/\s+/g, ' ') || `Column ${index + 1}`,
-      role: findColumnRole(name),
-      sampleCells: [],
-    })),
-    rows: [],
-  };
+  const { delimiter } = header;
+  const builder = new TableBuilder(text.slice(0, header.offset), header);
 
   let { offset, lineIndex: rowNumber } = header;
   while (offset < text.length) {
@@ -92,22 +66,11 @@ export function* readTable(text: string): Steps<CsvTable> {
     for (const cells of endOffset < text.length ? data.slice(0, -1) : data) {
       rowNumber += 1;
       const isEmpty = cells.every((cell) => cell.trim() === '');
-      const isHeader = names.every((name, index) => name === cells[index]);
-      if (isEmpty || isHeader) {
-        continue;
-      }
-      if (table.rows.length === 0 && isUnitRow(cells)) {
-        appendUnitsToNames(table, cells);
-      } else {
-        appendRow(table, { rowNumber, cells });
+      if (!isEmpty && rowNumber > header.lineIndex + 1) {
+        builder.addRow({ rowNumber, cells });
       }
     }
     offset = endOffset;
   }
-  if (table.rows.length === 0) {
-    throw new UserFacingError(
-      'This file has column headings but no readings below them.',
-    );
-  }
-  return table;
+  return builder.buildTables();
 }
