@@ -15,6 +15,9 @@ export interface GuidanceText {
   careType?: CareType;
 }
 
+/** The short form of `fireRisk`, shown while a reading is logged. */
+export const FIRE_RISK_WARNING = 'Fire risk: don’t turn';
+
 export const GUIDANCE_TEXT = {
   ...DIAGNOSIS_TEXT,
   ...TREND_TEXT,
@@ -22,12 +25,17 @@ export const GUIDANCE_TEXT = {
   fireRisk: {
     icon: 'fire-alert',
     title: 'Fire risk: cool it now',
-    body: 'Soak it slowly with a hose and clear away anything that can burn. If you see or smell smoke, do not open it up: call the fire service.',
+    body: 'Part of it has reached 80°C. Soak it slowly with a hose and clear away anything that can burn. If you see or smell smoke, do not open it up: call the fire service.',
   },
   noRecentReading: {
     icon: 'clock-alert-outline',
-    title: 'No reading for a week',
+    title: 'A reading is overdue',
     body: 'A quick look is enough. Log what you find to keep the advice current.',
+  },
+  moistureOutdated: {
+    icon: 'water-check-outline',
+    title: 'Was too dry: test it again',
+    body: 'You have watered it since that reading. Once the water has soaked in, log a squeeze test before you add more.',
   },
 
   hotStart: {
@@ -102,6 +110,22 @@ export const GUIDANCE_TEXT = {
     icon: 'thermometer-low',
     title: 'Below range: add greens and spin',
     body: 'A drum needs to be at least half full to hold heat. Add chopped scraps or grass, and park it in the sun.',
+  },
+  tumblerCooledUnturned: {
+    icon: 'thermometer-low',
+    title: 'Below range: spin it to see if it reheats',
+    body: 'It may be nearly done. Add no scraps, because they would restart the batch.',
+  },
+  tumblerAwaitingReheat: {
+    icon: 'timer-sand',
+    title: 'Below range: wait to see if it reheats',
+    body: 'Take a reading two days after the spin. If it is still cool then, it is ready to cure.',
+  },
+  tumblerReadyToCure: {
+    icon: 'timer-sand',
+    title: 'Below range: ready to cure',
+    body: 'It stayed cool after a spin, so the hot stage is over. Let it rest and mature.',
+    action: 'changePhase',
   },
   tumblerTooWarm: {
     icon: 'thermometer-high',
@@ -209,6 +233,11 @@ export const GUIDANCE_TEXT = {
     title: 'Drain the liquid',
     body: 'Open the tap every two days. Keep the lid shut.',
     careType: 'drained',
+  },
+  bokashiNoRecentReading: {
+    icon: 'clock-alert-outline',
+    title: 'The bucket is due a check',
+    body: 'There is no need to open it. See that the lid is tight, and log it when you drain the liquid.',
   },
   bokashiFermenting: {
     icon: 'pail-outline',

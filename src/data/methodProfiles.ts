@@ -15,6 +15,7 @@ export interface MethodProfile {
 }
 
 export const THERMOPHILIC_RANGE_C: ValueRange = { min: 55, max: 65 };
+export const TUMBLER_RANGE_C: ValueRange = { min: 40, max: 60 };
 export const CURING_MOISTURE_RANGE_PCT: ValueRange = { min: 35, max: 50 };
 export const BOKASHI_FERMENT_DAYS = 14;
 export const BOKASHI_INTEGRATION_DAYS = 14;
@@ -49,7 +50,7 @@ export const METHOD_PROFILES: Record<Method, MethodProfile> = {
     supportsPartialHarvest: true,
   },
   tumbler: {
-    temperatureRangeC: { min: 40, max: 60 },
+    temperatureRangeC: TUMBLER_RANGE_C,
     moistureRangePct: { min: 40, max: 60 },
     turnIntervalDays: 2,
     typicalDays: 56,

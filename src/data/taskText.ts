@@ -48,6 +48,7 @@ const INSULATE_BIN_TASK: TaskText = {
   title: 'Insulate the bin',
   action: 'dismiss',
 };
+const CURE_TASK: TaskText = { title: 'Ready to cure', action: 'changePhase' };
 const ADD_BROWNS_TASK: TaskText = { title: 'Add browns', action: 'dismiss' };
 const ADD_BEDDING_TASK: TaskText = {
   title: 'Add dry bedding',
@@ -59,10 +60,12 @@ export const TEMPERATURE_TASKS: GuidanceTasks = {
   fireRisk: { title: 'Fire risk: cool it now', action: 'dismiss' },
   hotTooCool: { title: 'Turn and add greens', action: 'turn' },
   hotCooledUnturned: { title: 'Turn to see if it reheats', action: 'turn' },
-  hotReadyToCure: { title: 'Ready to cure', action: 'changePhase' },
+  hotReadyToCure: CURE_TASK,
   hotTooWarm: { title: 'Turn to release heat', action: 'turn' },
   hotOverheated: { title: 'Turn, spread and water it', action: 'turn' },
   tumblerTooCool: { title: 'Add greens and spin', action: 'turn' },
+  tumblerCooledUnturned: { title: 'Spin to see if it reheats', action: 'turn' },
+  tumblerReadyToCure: CURE_TASK,
   tumblerTooWarm: { title: 'Spin and vent', action: 'turn' },
   coldTooWarm: ADD_BROWNS_TASK,
   vermiTooCool: INSULATE_BIN_TASK,

@@ -81,6 +81,18 @@ defineScene('care-fire-risk', undefined, (page) =>
   openNewProject(page, { method: 'hot' }, [{ tempC: 85, moisturePct: 20 }]),
 );
 
+defineScene('care-symptom-fire-risk', undefined, async (page) => {
+  await openNewProject(page, { method: 'hot' }, [
+    { tempC: 64, probeTempsC: [85, 55, 52] },
+  ]);
+  await clickButton(page, SYMPTOM_CHECK);
+  await clickButton(page, 'Rotten smell');
+});
+
+defineScene('care-drain-overdue', undefined, (page) =>
+  openNewProject(page, { method: 'bokashi', startedAt: '2027-05-05' }),
+);
+
 defineScene('care-drain-due', undefined, (page) =>
   openNewProject(page, { method: 'bokashi', startedAt: '2027-05-10' }),
 );

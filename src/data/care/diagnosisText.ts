@@ -70,6 +70,11 @@ export const DIAGNOSIS_TEXT = {
     title: 'Stalled: short of greens',
     body: 'If it is damp but cool, mix in grass or manure. If it is already dark, crumbly and earthy, it is ready to cure.',
   },
+  pileActiveCore: {
+    icon: 'thermometer',
+    title: 'Not stalled: it is working inside',
+    body: 'While the core is hot it is breaking down, even if the outside looks the same. Give it a few weeks.',
+  },
   tumblerStalledSmall: {
     icon: 'sleep',
     title: 'Stalled: too little, or too coarse',
@@ -130,6 +135,11 @@ export const DIAGNOSIS_TEXT = {
     title: 'Worms leaving: too warm',
     body: 'Move the bin somewhere cool and shady, and stop feeding until they settle.',
   },
+  wormsLeavingCool: {
+    icon: 'exit-to-app',
+    title: 'Worms leaving: too cold',
+    body: 'They are looking for warmth. Bring the bin indoors, or wrap it well.',
+  },
   wormsDyingAcidic: {
     icon: 'sine-wave',
     title: 'Worms dying: the bedding is too acidic',
@@ -144,6 +154,16 @@ export const DIAGNOSIS_TEXT = {
     icon: 'sine-wave',
     title: 'Worms dying: too cold',
     body: 'Worms die if the bedding freezes. Bring the bin indoors, or wrap it well.',
+  },
+  wormsDyingDry: {
+    icon: 'sine-wave',
+    title: 'Worms dying: too dry',
+    body: 'Worms breathe through wet skin. Mist the bedding now, until a hard squeeze gives a drop or two.',
+  },
+  wormsDyingWet: {
+    icon: 'sine-wave',
+    title: 'Worms dying: too wet',
+    body: 'Soggy bedding has no air in it. Clear the drain holes, pour off any liquid and add dry shredded paper.',
   },
   vermiLiquid: {
     icon: 'waves',
@@ -184,6 +204,16 @@ export const DIAGNOSIS_TEXT = {
     icon: 'sleep',
     title: 'Scraps that look the same are normal',
     body: 'Bokashi pickles food, so it keeps its shape. It breaks down later, in the soil. Under 16°C, allow it longer.',
+  },
+  soilRotten: {
+    icon: 'scent',
+    title: 'Rotten smell: it has spoiled',
+    body: 'Cover it with more soil, well away from crops. Plant nothing there until it smells of earth.',
+  },
+  soilDarkMould: {
+    icon: 'mushroom',
+    title: 'Dark mould: it has spoiled',
+    body: 'Keep it buried, well away from crops. Plant nothing there until the mould has gone and it smells of earth.',
   },
   soilAnimals: {
     icon: 'rodent',

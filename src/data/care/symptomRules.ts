@@ -6,6 +6,7 @@ import type { DiagnosisId } from './diagnosisText';
 export const EVIDENCE_KINDS = [
   'overheated',
   'warm',
+  'atLeastInRange',
   'nearFreezing',
   'wet',
   'dry',
@@ -63,6 +64,7 @@ const TURNED_METHOD_RULES: SymptomRules = {
 };
 
 const STALLED_PILE_CAUSES = {
+  atLeastInRange: 'pileActiveCore',
   dry: 'pileStalledDry',
   wet: 'pileStalledWet',
   damp: 'pileStalledLowNitrogen',
@@ -111,6 +113,7 @@ export const SYMPTOM_RULES: Record<
         wet: 'wormsLeavingWet',
         dry: 'wormsLeavingDry',
         warm: 'wormsLeavingWarm',
+        nearFreezing: 'wormsLeavingCool',
       },
     },
     wormsDying: {
@@ -119,6 +122,8 @@ export const SYMPTOM_RULES: Record<
         default: 'wormsDyingAcidic',
         overheated: 'wormsDyingWarm',
         nearFreezing: 'wormsDyingCool',
+        wet: 'wormsDyingWet',
+        dry: 'wormsDyingDry',
       },
     },
     standingLiquid: {
@@ -171,6 +176,8 @@ export const SYMPTOM_RULES: Record<
     smoke: SMOKE_RULE,
   },
   soilIntegration: {
+    rottenSmell: { severity: 'problem', causes: { default: 'soilRotten' } },
+    darkMould: { severity: 'problem', causes: { default: 'soilDarkMould' } },
     pickledSmell: { severity: 'ok', causes: { default: 'soilSourSmell' } },
     animals: { severity: 'attention', causes: { default: 'soilAnimals' } },
     whiteMould: COMMON_RULES.whiteMould,

@@ -9,6 +9,7 @@ import type {
   ValueRange,
 } from '../../types/compost';
 import { countDaysBetween, getLocalDate } from '../calendar';
+import { isWateredSince } from '../care/careEvents';
 import {
   isSymptomOpen,
   listOpenSymptoms,
@@ -20,6 +21,7 @@ import { getReadingIntervalDays } from '../project/projectSchedule';
 import { isAbove, isAtLeast, measureDeviation } from '../ranges';
 
 export const FIRE_RISK_C = 80;
+const OVERHEATED_C = 70;
 const TEMPERATURE_PROBLEM_MARGIN_C = 10;
 const MOISTURE_PROBLEM_MARGIN_PCT = 15;
 const MIN_STALE_AFTER_DAYS = 7;
@@ -48,8 +50,12 @@ export interface Conditions {
   /** The latest values of the current phase. */
   temperature?: Measurement & Rating;
   moisture?: Measurement & Rating;
+  /** The highest probe point of `temperature`, if it is above `OVERHEATED_C`. */
+  overheatedPoint?: Measurement & Rating;
   /** The project is at `FIRE_RISK_C` or smoking, so it must not be turned. */
   isFireRisk: boolean;
+  /** `moisture` is below range, and a watering has followed it. */
+  isMoistureOutdated: boolean;
   isReheating: boolean;
   isStale: boolean;
   openSymptoms: Symptom[];
@@ -93,6 +99,28 @@ export function rateMoisture(moisturePct: number, targets: Targets): Rating {
   );
 }
 
+export function isFireTemperature(tempC: number | undefined): boolean {
+  return tempC !== undefined && isAtLeast(tempC, FIRE_RISK_C);
+}
+
+/** Returns the temperature that selects the advice. A mean can hide overheating. */
+export function getAdviceTemperature({
+  overheatedPoint,
+  temperature,
+}: Conditions): Conditions['temperature'] {
+  return overheatedPoint ?? temperature;
+}
+
+/** The next phase or the harvest stays available, but is not suggested. */
+export function isPhaseEndDeferred({
+  isReheating,
+  openSymptoms,
+}: Conditions): boolean {
+  return (
+    isReheating || openSymptoms.some(({ severity }) => severity === 'problem')
+  );
+}
+
 /** Returns the date of the latest reading or care event, or else the start. */
 export function getLastActivityDate(
   project: Project,
@@ -115,6 +143,7 @@ export function evaluateConditions(
   if (project.phase === 'finished') {
     return {
       isFireRisk: false,
+      isMoistureOutdated: false,
       isReheating: false,
       isStale: false,
       openSymptoms: [],
@@ -130,21 +159,35 @@ export function evaluateConditions(
   };
   const targets = getTargets(project);
   const temperature = findLatestInPhase(summary.recentTemperatures);
-  const moisture = findLatestInPhase(summary.recentMoistures);
+  const latestMoisture = findLatestInPhase(summary.recentMoistures);
+  const moisture = latestMoisture && {
+    ...latestMoisture,
+    ...rateMoisture(latestMoisture.value, targets),
+  };
   const openSymptoms = listOpenSymptoms(project, summary);
+  const maxTempC = summary.latestMaxTempC ?? -Infinity;
+  const overheatedPoint =
+    temperature && isAbove(maxTempC, OVERHEATED_C)
+      ? {
+          takenAt: temperature.takenAt,
+          value: maxTempC,
+          ...rateTemperature(maxTempC, targets),
+        }
+      : undefined;
   return {
     temperature: temperature && {
       ...temperature,
       ...rateTemperature(temperature.value, targets),
     },
-    moisture: moisture && {
-      ...moisture,
-      ...rateMoisture(moisture.value, targets),
-    },
+    moisture,
+    overheatedPoint,
     isFireRisk:
-      (temperature !== undefined &&
-        isAtLeast(temperature.value, FIRE_RISK_C)) ||
+      isFireTemperature(overheatedPoint?.value) ||
       isSymptomOpen(openSymptoms, 'smoke'),
+    isMoistureOutdated:
+      moisture !== undefined &&
+      moisture.deviation < 0 &&
+      isWateredSince(summary, moisture.takenAt),
     isReheating:
       project.phase === 'curing' && summary.reheatStartedAt !== undefined,
     isStale:
@@ -160,6 +203,7 @@ export function evaluateConditions(
 export function getStatus({
   temperature,
   moisture,
+  overheatedPoint,
   isReheating,
   isStale,
   openSymptoms,
@@ -167,6 +211,7 @@ export function getStatus({
   const statuses = [
     temperature?.status,
     moisture?.status,
+    overheatedPoint?.status,
     ...openSymptoms.map(({ severity }) => severity),
   ];
   if (isReheating || statuses.includes('problem')) {

@@ -1,8 +1,9 @@
 import type { DiagnosisId } from '../../data/care/diagnosisText';
 import { type Evidence, EVIDENCE_KINDS } from '../../data/care/symptomRules';
 import { countDaysBetween, getLocalDate } from '../calendar';
-import type { Symptom } from '../care/symptoms';
+import { isSymptomOpen, type Symptom } from '../care/symptoms';
 import { isAbove } from '../ranges';
+import { getAdviceTemperature } from './conditions';
 import type { ProjectState } from './projectState';
 import { VERMI_OVERHEATED_C } from './temperatureGuidance';
 
@@ -10,7 +11,7 @@ const MAX_EVIDENCE_AGE_DAYS = 7;
 const NEAR_FREEZING_C = 5;
 
 export interface Diagnosis {
-  causeId: DiagnosisId;
+  causeId: DiagnosisId | 'fireRisk';
   /** What selected `causeId`. Undefined if it is the default cause. */
   evidence?: Evidence;
   otherCauseIds: DiagnosisId[];
@@ -22,8 +23,8 @@ function collectEvidence({
   today,
 }: ProjectState): Record<Evidence, boolean> {
   const [temperature, moisture] = [
-    conditions.temperature,
-    conditions.moisture,
+    getAdviceTemperature(conditions),
+    conditions.isMoistureOutdated ? undefined : conditions.moisture,
   ].map((latest) =>
     latest &&
     countDaysBetween(getLocalDate(latest.takenAt), today) <=
@@ -35,6 +36,7 @@ function collectEvidence({
   return {
     overheated: isAbove(temperature?.value ?? -Infinity, VERMI_OVERHEATED_C),
     warm: (temperature?.deviation ?? 0) > 0,
+    atLeastInRange: temperature !== undefined && temperature.deviation >= 0,
     nearFreezing: (temperature?.value ?? Infinity) < NEAR_FREEZING_C,
     wet: (moistureDeviation ?? 0) > 0,
     dry: (moistureDeviation ?? 0) < 0,
@@ -45,11 +47,22 @@ function collectEvidence({
 
 /** Selects the likely cause of `symptom` from the project's latest readings. */
 export function diagnoseSymptom(
-  { causes }: Symptom,
+  { symptomId, causes }: Symptom,
   state: ProjectState,
 ): Diagnosis {
-  const facts = collectEvidence(state);
-  const evidence = EVIDENCE_KINDS.find((kind) => facts[kind] && causes[kind]);
+  const { isFireRisk, openSymptoms } = state.conditions;
+  // The other remedies may advise opening the pile, which would feed a fire.
+  if (isFireRisk) {
+    const hasSmoke =
+      symptomId === 'smoke' || isSymptomOpen(openSymptoms, 'smoke');
+    return hasSmoke
+      ? { causeId: 'pileSmoke', otherCauseIds: [] }
+      : { causeId: 'fireRisk', evidence: 'overheated', otherCauseIds: [] };
+  }
+  const evidenceFlags = collectEvidence(state);
+  const evidence = EVIDENCE_KINDS.find(
+    (kind) => evidenceFlags[kind] && causes[kind],
+  );
   const causeId = (evidence && causes[evidence]) ?? causes.default;
   return {
     causeId,

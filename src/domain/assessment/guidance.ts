@@ -8,8 +8,13 @@ import type { Status } from '../../types/compost';
 import { getLocalDate } from '../calendar';
 import { getNextDrainDate } from '../care/careEvents';
 import { REHEAT_THRESHOLD_C } from '../log/logSummary';
+import type { Project } from '../project/project';
 import { isAbove } from '../ranges';
-import { STATUS_RANKS } from './conditions';
+import {
+  getAdviceTemperature,
+  isPhaseEndDeferred,
+  STATUS_RANKS,
+} from './conditions';
 import { isCountdownDue } from './countdown';
 import { diagnoseSymptom } from './diagnosis';
 import type { ProjectState } from './projectState';
@@ -66,7 +71,7 @@ function checkReheat({ conditions, summary }: ProjectState): Guidance[] {
 }
 
 function checkTemperature(state: ProjectState): Guidance[] {
-  const status = state.conditions.temperature?.status ?? 'ok';
+  const status = getAdviceTemperature(state.conditions)?.status ?? 'ok';
   return selectTemperatureGuidance(state).map((id) => ({
     id,
     severity: URGENT_GUIDANCE_IDS.includes(id) ? 'problem' : status,
@@ -77,6 +82,9 @@ function checkMoisture({ project, conditions }: ProjectState): Guidance[] {
   const { moisture } = conditions;
   if (!moisture || moisture.deviation === 0) {
     return [];
+  }
+  if (conditions.isMoistureOutdated) {
+    return [{ id: 'moistureOutdated', severity: moisture.status }];
   }
   const selectCard = (dryId: GuidanceId, wetId: GuidanceId): Guidance[] => [
     { id: moisture.deviation < 0 ? dryId : wetId, severity: moisture.status },
@@ -101,7 +109,7 @@ function checkPhaseEnd({
   if (
     countdown.kind === 'turn' ||
     !isCountdownDue(countdown) ||
-    conditions.isReheating
+    isPhaseEndDeferred(conditions)
   ) {
     return [];
   }
@@ -116,9 +124,23 @@ function checkPhaseEnd({
   ];
 }
 
-function checkStaleness({ conditions }: ProjectState): Guidance[] {
+/** Returns the request for a reading. A bokashi bucket must stay sealed for it. */
+export function getStalenessGuidanceId({ method, phase }: Project): GuidanceId {
+  return method === 'bokashi' && phase === 'active'
+    ? 'bokashiNoRecentReading'
+    : 'noRecentReading';
+}
+
+function checkStaleness({ project, conditions }: ProjectState): Guidance[] {
   return conditions.isStale
-    ? [{ id: 'noRecentReading', severity: 'attention' }]
+    ? [{ id: getStalenessGuidanceId(project), severity: 'attention' }]
+    : [];
+}
+
+function checkDrain({ project, summary, today }: ProjectState): Guidance[] {
+  const drainDate = getNextDrainDate(project, summary);
+  return drainDate !== undefined && drainDate <= today
+    ? [{ id: 'bokashiDrainDue', severity: 'ok' }]
     : [];
 }
 
@@ -146,22 +168,26 @@ const GUIDANCE_RULES = [
   checkPhaseEnd,
   checkTrends,
   checkStaleness,
+  checkDrain,
 ];
+
+/** The other cards may advise opening the pile, which would feed a fire. */
+function selectFireGuidance(state: ProjectState): Guidance[] {
+  return [
+    ...checkTemperature(state).filter(({ id }) => id === 'fireRisk'),
+    ...checkSymptoms(state).filter(({ symptomId }) => symptomId === 'smoke'),
+  ];
+}
 
 /** Returns the routine advice that is shown when no rule matches. */
 function selectDefaultGuidance({
   project,
   summary,
   conditions,
-  today,
   dayCount,
 }: ProjectState): GuidanceId {
   if (project.phase === 'curing') {
     return 'curingResting';
-  }
-  const drainDate = getNextDrainDate(project, summary);
-  if (drainDate !== undefined && drainDate <= today) {
-    return 'bokashiDrainDue';
   }
   if (project.isFilling) {
     return project.method === 'bokashi' ? 'bokashiFilling' : 'tumblerFilling';
@@ -193,13 +219,12 @@ export function selectGuidance(state: ProjectState): Guidance[] {
   if (state.project.phase === 'finished') {
     return [];
   }
+  if (state.conditions.isFireRisk) {
+    return selectFireGuidance(state);
+  }
   const cards = GUIDANCE_RULES.flatMap((checkRule) => checkRule(state));
   if (cards.length === 0) {
     return [{ id: selectDefaultGuidance(state), severity: 'ok' }];
-  }
-  // The other cards may advise opening the pile, which would feed a fire.
-  if (state.conditions.isFireRisk) {
-    return cards.filter(({ id }) => id === 'fireRisk' || id === 'pileSmoke');
   }
   return cards.sort(
     (first, second) =>

@@ -1,42 +1,83 @@
 import type { GuidanceId } from '../../data/guidanceText';
 import type { Measurement } from '../../types/compost';
-import { getDayIndex, getLocalDate } from '../calendar';
-import { isAbove, isAtLeast } from '../ranges';
-import { FIRE_RISK_C } from './conditions';
+import { countElapsedDays, getDayIndex, getLocalDate } from '../calendar';
+import type { Cooling } from '../log/logSummary';
+import { isAbove } from '../ranges';
+import { getAdviceTemperature, isFireTemperature } from './conditions';
 import type { ProjectState } from './projectState';
 
-const HOT_OVERHEATED_C = 70;
 const HOT_HEAT_UP_DAYS = 7;
-const HOT_MATURE_DAYS = 21;
-const HOT_REHEAT_DAYS = 2;
+const MATURE_DAYS = 21;
+const REHEAT_TEST_DAYS = 2;
 const JOHNSON_SU_EARLY_HEAT_DAYS = 14;
 export const VERMI_OVERHEATED_C = 30;
+
+const REHEAT_TEST_GUIDANCE_IDS = {
+  hot: {
+    unturned: 'hotCooledUnturned',
+    pending: 'hotAwaitingReheat',
+    complete: 'hotReadyToCure',
+  },
+  tumbler: {
+    unturned: 'tumblerCooledUnturned',
+    pending: 'tumblerAwaitingReheat',
+    complete: 'tumblerReadyToCure',
+  },
+} as const;
+
+/** A mature project that stays below range after a turn is ready to cure. */
+function getReheatTestStage(
+  { firstTurnAt }: Cooling,
+  { takenAt }: Measurement,
+): 'unturned' | 'pending' | 'complete' {
+  if (firstTurnAt === undefined) {
+    return 'unturned';
+  }
+  return getDayIndex(getLocalDate(firstTurnAt), takenAt) < REHEAT_TEST_DAYS
+    ? 'pending'
+    : 'complete';
+}
 
 /** Most readings of a healthy hot pile are below range, so the stage decides. */
 function selectCoolHotPileGuidance(
   { summary, dayCount }: ProjectState,
   temperature: Measurement,
 ): GuidanceId {
-  const hasBeenThermophilic = summary.cooledAt !== undefined;
-  if (!hasBeenThermophilic) {
+  const cooling = summary.coolingByMethod.hot;
+  if (!cooling) {
     return dayCount < HOT_HEAT_UP_DAYS ? 'hotHeatingUp' : 'hotTooCool';
   }
-  if (dayCount < HOT_MATURE_DAYS) {
-    return 'hotTooCool';
-  }
-  const turnedAt = summary.firstTurnAfterCoolingAt;
-  if (turnedAt === undefined) {
-    return 'hotCooledUnturned';
-  }
-  const isCoolAfterTurn =
-    getDayIndex(getLocalDate(turnedAt), temperature.takenAt) >= HOT_REHEAT_DAYS;
-  return isCoolAfterTurn ? 'hotReadyToCure' : 'hotAwaitingReheat';
+  return dayCount < MATURE_DAYS
+    ? 'hotTooCool'
+    : REHEAT_TEST_GUIDANCE_IDS.hot[getReheatTestStage(cooling, temperature)];
+}
+
+function selectCoolTumblerGuidance(
+  { project: { filledAt }, summary, today }: ProjectState,
+  temperature: Measurement,
+): GuidanceId {
+  const cooling = summary.coolingByMethod.tumbler;
+  const isMature =
+    filledAt !== undefined &&
+    countElapsedDays(getLocalDate(filledAt), today) >= MATURE_DAYS;
+  return cooling && isMature
+    ? REHEAT_TEST_GUIDANCE_IDS.tumbler[getReheatTestStage(cooling, temperature)]
+    : 'tumblerTooCool';
+}
+
+export function isEarlyHeatExpected({
+  project,
+  dayCount,
+}: ProjectState): boolean {
+  return (
+    project.method === 'johnsonSu' && dayCount < JOHNSON_SU_EARLY_HEAT_DAYS
+  );
 }
 
 /** Returns the advice for a temperature that is outside the target range. */
 export function selectTemperatureGuidance(state: ProjectState): GuidanceId[] {
-  const { temperature } = state.conditions;
-  if (temperature && isAtLeast(temperature.value, FIRE_RISK_C)) {
+  const temperature = getAdviceTemperature(state.conditions);
+  if (isFireTemperature(temperature?.value)) {
     return ['fireRisk'];
   }
   if (!temperature || temperature.deviation === 0) {
@@ -48,7 +89,7 @@ export function selectTemperatureGuidance(state: ProjectState): GuidanceId[] {
       if (isBelowRange) {
         return [selectCoolHotPileGuidance(state, temperature)];
       }
-      return isAbove(temperature.value, HOT_OVERHEATED_C)
+      return state.conditions.overheatedPoint
         ? ['hotOverheated', 'hotTooWarm']
         : ['hotTooWarm'];
     case 'vermi':
@@ -62,11 +103,15 @@ export function selectTemperatureGuidance(state: ProjectState): GuidanceId[] {
       if (isBelowRange) {
         return ['johnsonSuTooCool'];
       }
-      return state.dayCount < JOHNSON_SU_EARLY_HEAT_DAYS
+      return isEarlyHeatExpected(state)
         ? ['johnsonSuEarlyHeat']
         : ['johnsonSuTooWarm'];
     case 'tumbler':
-      return [isBelowRange ? 'tumblerTooCool' : 'tumblerTooWarm'];
+      return [
+        isBelowRange
+          ? selectCoolTumblerGuidance(state, temperature)
+          : 'tumblerTooWarm',
+      ];
     case 'cold':
       return [isBelowRange ? 'coldFrozen' : 'coldTooWarm'];
     case 'bokashi':

@@ -6,17 +6,26 @@ import type {
   Method,
   ValueRange,
 } from '../../types/compost';
-import { countDaysBetween, DAY_MS, getLocalDate } from '../calendar';
+import {
+  addDays,
+  countDaysBetween,
+  DAY_MS,
+  getLocalDate,
+  getStartOfDay,
+} from '../calendar';
+import { isWateredSince } from '../care/careEvents';
 import type { Project } from '../project/project';
-import { isInRange, measureDeviation } from '../ranges';
-import { getTargets } from './conditions';
+import { isAbove, isInRange, measureDeviation } from '../ranges';
+import { getAdviceTemperature, getTargets } from './conditions';
 import type { ProjectState } from './projectState';
+import { isEarlyHeatExpected } from './temperatureGuidance';
 
 const PROJECTION_DAYS = 2;
 const MIN_SAMPLE_SIZE = 3;
 const MIN_SAMPLE_SPAN_MS = DAY_MS;
 const MAX_SAMPLE_SPAN_MS = 7 * DAY_MS;
-const TURN_RECOVERY_MS = DAY_MS;
+/** The calendar day of a turn and the next one. */
+const TURN_RECOVERY_DAYS = 2;
 
 type Direction = 'falling' | 'rising';
 
@@ -83,20 +92,17 @@ function detectTrend(
     latest.value + computeDailySlope(sample) * PROJECTION_DAYS,
     range,
   );
-  if (projectedDeviation < 0 && latest.value <= previous.value) {
+  if (projectedDeviation < 0 && isAbove(previous.value, latest.value)) {
     return 'falling';
   }
-  return projectedDeviation > 0 && latest.value >= previous.value
+  return projectedDeviation > 0 && isAbove(latest.value, previous.value)
     ? 'rising'
     : undefined;
 }
 
-function selectTemperatureTrend({
-  project,
-  summary,
-  conditions: { temperature },
-  today,
-}: ProjectState): GuidanceId | undefined {
+function selectTemperatureTrend(state: ProjectState): GuidanceId | undefined {
+  const { project, summary, conditions, today } = state;
+  const temperature = getAdviceTemperature(conditions);
   // A turn since the latest reading has already interrupted the trend.
   if (
     temperature?.deviation !== 0 ||
@@ -104,10 +110,16 @@ function selectTemperatureTrend({
   ) {
     return undefined;
   }
+  const recoveryPeriods = summary.recentTurnTimes.map((turnedAt) => ({
+    turnedAt,
+    recoveredAt: getStartOfDay(
+      addDays(getLocalDate(turnedAt), TURN_RECOVERY_DAYS),
+    ),
+  }));
   const isInTurnRecovery = ({ takenAt }: Measurement): boolean =>
-    summary.recentTurnTimes.some(
-      (turnedAt) =>
-        takenAt > turnedAt && takenAt <= turnedAt + TURN_RECOVERY_MS,
+    recoveryPeriods.some(
+      ({ turnedAt, recoveredAt }) =>
+        takenAt > turnedAt && takenAt < recoveredAt,
     );
   if (isInTurnRecovery(temperature)) {
     return undefined;
@@ -117,6 +129,9 @@ function selectTemperatureTrend({
     getTargets(project).temperatureRangeC,
     today,
   );
+  if (direction === 'rising' && isEarlyHeatExpected(state)) {
+    return undefined;
+  }
   return direction && TEMPERATURE_TREND_IDS[project.method]?.[direction];
 }
 
@@ -147,7 +162,7 @@ function selectMoistureTrend({
   if (direction === 'rising') {
     return getWettingTrendId(project);
   }
-  const isWatered = (summary.lastCareAt.watered ?? 0) >= moisture.takenAt;
+  const isWatered = isWateredSince(summary, moisture.takenAt);
   return direction === 'falling' && !isWatered ? 'dryingTrend' : undefined;
 }
 

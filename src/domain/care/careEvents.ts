@@ -1,7 +1,7 @@
 import { CARE_LABELS } from '../../data/careLabels';
 import { METHOD_PROFILES } from '../../data/methodProfiles';
 import type { CareType } from '../../types/care';
-import type { LocalDate, Method } from '../../types/compost';
+import type { LocalDate, Method, Timestamp } from '../../types/compost';
 import { addDays, getLocalDate } from '../calendar';
 import type { LogSummary } from '../log/logSummary';
 import type { Project } from '../project/project';
@@ -26,6 +26,10 @@ export function getCareLabel(careType: CareType, method?: Method): string {
   return careType === 'added' && method === 'vermi'
     ? 'Fed'
     : CARE_LABELS[careType].label;
+}
+
+export function isWateredSince(summary: LogSummary, time: Timestamp): boolean {
+  return (summary.lastCareAt.watered ?? -Infinity) >= time;
 }
 
 /** Returns undefined unless the project is an active bokashi. */

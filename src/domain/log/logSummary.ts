@@ -1,6 +1,14 @@
-import { THERMOPHILIC_RANGE_C } from '../../data/methodProfiles';
+import {
+  THERMOPHILIC_RANGE_C,
+  TUMBLER_RANGE_C,
+} from '../../data/methodProfiles';
 import type { CareType } from '../../types/care';
-import type { Measurement, SqueezeLevel, Timestamp } from '../../types/compost';
+import type {
+  Measurement,
+  Method,
+  SqueezeLevel,
+  Timestamp,
+} from '../../types/compost';
 import { HOUR_MS } from '../calendar';
 import { isAbove, isAtLeast } from '../ranges';
 import {
@@ -10,15 +18,27 @@ import {
   type Reading,
   type SymptomEntry,
 } from './logEntry';
+import { getMaxTempC } from './probePoints';
 
 /** Increment when a field or its meaning changes: stored summaries are rebuilt. */
-export const LOG_SUMMARY_VERSION = 2;
+export const LOG_SUMMARY_VERSION = 3;
 
 const RECENT_MEASUREMENT_COUNT = 8;
 const RECENT_MEASUREMENT_SPACING_MS = 6 * HOUR_MS;
 const RECENT_TURN_COUNT = 4;
 const REHEAT_RISE_C = 10;
 export const REHEAT_THRESHOLD_C = 45;
+
+/** The methods that are ready to cure once a turn no longer reheats them. */
+const COOLING_THRESHOLDS = [
+  { method: 'hot', minTempC: THERMOPHILIC_RANGE_C.min },
+  { method: 'tumbler', minTempC: TUMBLER_RANGE_C.min },
+] as const;
+
+/** The period since the temperature last fell from a range to below it. */
+export interface Cooling {
+  firstTurnAt?: Timestamp;
+}
 
 /**
  * Everything that the rules need from a project's log, in constant space. It
@@ -46,13 +66,14 @@ export interface LogSummary {
   /** Oldest first. The last element is always the latest measurement. */
   recentTemperatures: Measurement[];
   recentMoistures: Measurement[];
+  /** The highest probe point of the latest temperature. */
+  latestMaxTempC?: number;
   /** Present if the latest moisture came from a squeeze test. */
   latestSqueezeLevel?: SqueezeLevel;
   /** The earliest occurrence of the maximum temperature. */
   peakTemperature?: Measurement;
-  /** When the temperature last fell out of the thermophilic range. */
-  cooledAt?: Timestamp;
-  firstTurnAfterCoolingAt?: Timestamp;
+  /** Has an entry for each method whose range was reached and then left. */
+  coolingByMethod: Partial<Record<Method, Cooling>>;
   /** The first temperature at or after `phaseChangedAt`. */
   phaseBaseline?: Measurement;
   /** The first reading of the reheat episode in progress. */
@@ -75,6 +96,7 @@ export function summarizeLog(
     lastCareAt: {},
     openSymptoms: [],
     partialYields: {},
+    coolingByMethod: {},
     recentTemperatures: [],
     recentMoistures: [],
   };
@@ -90,6 +112,7 @@ export function extendSummary(
     ...previous,
     lastCareAt: { ...previous.lastCareAt },
     partialYields: { ...previous.partialYields },
+    coolingByMethod: { ...previous.coolingByMethod },
     recentTemperatures: [...previous.recentTemperatures],
     recentMoistures: [...previous.recentMoistures],
   };
@@ -130,6 +153,7 @@ function applyReading(summary: LogSummary, reading: Reading): void {
   if (tempC !== undefined) {
     const temperature = { takenAt, value: tempC };
     appendMeasurement(summary.recentTemperatures, temperature);
+    summary.latestMaxTempC = getMaxTempC(reading);
     trackPeakAndCooling(summary, temperature);
     trackReheat(summary, temperature);
   }
@@ -145,8 +169,11 @@ function applyTurn(summary: LogSummary, turnedAt: Timestamp): void {
   summary.recentTurnTimes = [...summary.recentTurnTimes, turnedAt].slice(
     -RECENT_TURN_COUNT,
   );
-  if (summary.cooledAt !== undefined) {
-    summary.firstTurnAfterCoolingAt ??= turnedAt;
+  for (const { method } of COOLING_THRESHOLDS) {
+    const cooling = summary.coolingByMethod[method];
+    if (cooling && cooling.firstTurnAt === undefined) {
+      summary.coolingByMethod[method] = { firstTurnAt: turnedAt };
+    }
   }
 }
 
@@ -192,13 +219,12 @@ function trackPeakAndCooling(
   ) {
     summary.peakTemperature = temperature;
   }
-  if (isAtLeast(temperature.value, THERMOPHILIC_RANGE_C.min)) {
-    summary.cooledAt = undefined;
-    summary.firstTurnAfterCoolingAt = undefined;
-  } else if (
-    isAtLeast(summary.peakTemperature.value, THERMOPHILIC_RANGE_C.min)
-  ) {
-    summary.cooledAt ??= temperature.takenAt;
+  for (const { method, minTempC } of COOLING_THRESHOLDS) {
+    if (isAtLeast(temperature.value, minTempC)) {
+      summary.coolingByMethod[method] = undefined;
+    } else if (isAtLeast(summary.peakTemperature.value, minTempC)) {
+      summary.coolingByMethod[method] ??= {};
+    }
   }
 }
 

@@ -1,6 +1,8 @@
-import { mean } from 'd3-array';
+import { max, mean } from 'd3-array';
 import type { Method } from '../../types/compost';
 import type { RecordBody } from '../records/recordKinds';
+
+type ReadingTemperature = Pick<RecordBody<'reading'>, 'tempC' | 'probeTempsC'>;
 
 const SELF_HEATING_METHODS: Method[] = ['hot', 'tumbler', 'johnsonSu'];
 
@@ -13,11 +15,19 @@ export function supportsProbePoints(method: Method): boolean {
 export function combineProbePoints(
   previousTempsC: number[],
   lastTempC: number | undefined,
-): Pick<RecordBody<'reading'>, 'tempC' | 'probeTempsC'> {
+): ReadingTemperature {
   const tempsC =
     lastTempC === undefined ? previousTempsC : [...previousTempsC, lastTempC];
   return {
     tempC: mean(tempsC),
     probeTempsC: tempsC.length > 1 ? tempsC : undefined,
   };
+}
+
+/** Returns the highest probe point, or `tempC` for a reading without points. */
+export function getMaxTempC({
+  tempC,
+  probeTempsC,
+}: ReadingTemperature): number | undefined {
+  return probeTempsC ? max(probeTempsC) : tempC;
 }

@@ -1,5 +1,6 @@
 import { GUIDANCE_TEXT } from '../../data/guidanceText';
 import type { ReminderKind } from '../../types/notification';
+import { getStalenessGuidanceId } from '../assessment/guidance';
 import type { DueTask } from './dueTasks';
 
 const MAX_LISTED_NAME_COUNT = 3;
@@ -29,7 +30,7 @@ export function describeTask(task: DueTask): ReminderText {
     case 'reading':
       return {
         title: `Check on ${project.name}`,
-        body: GUIDANCE_TEXT.noRecentReading.body,
+        body: GUIDANCE_TEXT[getStalenessGuidanceId(project)].body,
       };
     case 'fermentEnd':
       return {

@@ -1,7 +1,11 @@
 import type { LocalDate } from '../../types/compost';
 import type { ReminderKind } from '../../types/notification';
 import type { Assessment } from '../assessment/assessProject';
-import { getLastActivityDate } from '../assessment/conditions';
+import {
+  getLastActivityDate,
+  isFireTemperature,
+  isPhaseEndDeferred,
+} from '../assessment/conditions';
 import { addDays, getLocalDate } from '../calendar';
 import { getNextDrainDate } from '../care/careEvents';
 import type { LogSummary } from '../log/logSummary';
@@ -25,6 +29,17 @@ export function getNextReadingDate(
   );
 }
 
+/** Only a lower temperature ends a fire risk, so that reading is due at once. */
+function getReadingDueDate({
+  project,
+  summary,
+  conditions: { overheatedPoint },
+}: Assessment): LocalDate {
+  return overheatedPoint && isFireTemperature(overheatedPoint.value)
+    ? getLocalDate(overheatedPoint.takenAt)
+    : getNextReadingDate(project, summary);
+}
+
 /** Returns the project's next task of each kind that applies to it. */
 export function listDueTasks(assessment: Assessment): DueTask[] {
   const { project, summary, countdown, conditions } = assessment;
@@ -32,16 +47,12 @@ export function listDueTasks(assessment: Assessment): DueTask[] {
     return [];
   }
   const tasks: DueTask[] = [
-    {
-      kind: 'reading',
-      dueDate: getNextReadingDate(project, summary),
-      assessment,
-    },
+    { kind: 'reading', dueDate: getReadingDueDate(assessment), assessment },
   ];
   if (countdown.kind === 'turn') {
     tasks.push({ kind: 'turn', dueDate: countdown.dueDate, assessment });
   }
-  if (countdown.kind === 'ferment') {
+  if (countdown.kind === 'ferment' && !isPhaseEndDeferred(conditions)) {
     tasks.push({ kind: 'fermentEnd', dueDate: countdown.dueDate, assessment });
   }
   const drainDate = getNextDrainDate(project, summary);

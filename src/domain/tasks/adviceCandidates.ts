@@ -9,7 +9,9 @@ import {
 import type { WeatherAdviceId } from '../../data/weatherText';
 import type { Timestamp } from '../../types/compost';
 import type { Assessment } from '../assessment/assessProject';
+import { getAdviceTemperature } from '../assessment/conditions';
 import { DAY_MS, getLocalDate, getStartOfDay } from '../calendar';
+import { isWateredSince } from '../care/careEvents';
 import type { LogSummary } from '../log/logSummary';
 import type { WeatherSnapshot } from '../weather/forecast';
 import { selectWeatherAdvice } from '../weather/weatherAdvice';
@@ -35,10 +37,9 @@ function isLoggedSince(
 ): boolean {
   switch (action) {
     case 'turn':
-      // By date, because a pile reads cool just after it was turned.
-      return getLocalDate(summary.lastTurnAt ?? 0) >= getLocalDate(evidenceAt);
+      return (summary.lastTurnAt ?? -Infinity) >= evidenceAt;
     case 'water':
-      return (summary.lastCareAt.watered ?? 0) >= evidenceAt;
+      return isWateredSince(summary, evidenceAt);
     default:
       return false;
   }
@@ -50,17 +51,25 @@ export function listMeasurementCandidates(
   kind: 'temperature' | 'moisture',
   dismissals: Dismissals,
 ): TaskCandidate[] {
-  const measurement = conditions[kind];
+  const measurement =
+    kind === 'temperature'
+      ? getAdviceTemperature(conditions)
+      : conditions.moisture;
   if (!measurement) {
     return [];
   }
   const { takenAt, value, deviation } = measurement;
+  // A pile reads cool just after a turn, so an earlier turn on that date counts.
+  const earliestCompletionAt =
+    kind === 'temperature' && deviation < 0
+      ? getStartOfDay(getLocalDate(takenAt))
+      : takenAt;
   return guidance.flatMap(({ id, severity }) => {
     const text = MEASUREMENT_TASKS[kind][id];
     if (
       !text ||
       isDismissed(dismissals, id, takenAt) ||
-      isLoggedSince(summary, text.action, takenAt)
+      isLoggedSince(summary, text.action, earliestCompletionAt)
     ) {
       return [];
     }

@@ -24,10 +24,10 @@ function hasReadingToday({ summary, today }: Assessment): boolean {
  * round. If there are none, it selects all of them.
  */
 export function selectDefaultProjectIds(candidates: Assessment[]): string[] {
-  const unlogged = candidates.filter(
+  const candidatesWithoutReading = candidates.filter(
     (candidate) => !hasReadingToday(candidate),
   );
-  return (unlogged.length > 0 ? unlogged : candidates).map(
-    ({ project }) => project.id,
-  );
+  const selectedCandidates =
+    candidatesWithoutReading.length > 0 ? candidatesWithoutReading : candidates;
+  return selectedCandidates.map(({ project }) => project.id);
 }

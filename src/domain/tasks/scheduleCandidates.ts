@@ -1,5 +1,6 @@
 import { HARVEST_TASK, SCHEDULE_TASKS } from '../../data/taskText';
 import type { Assessment } from '../assessment/assessProject';
+import { isPhaseEndDeferred } from '../assessment/conditions';
 import { listDueTasks } from '../reminders/dueTasks';
 import type { TaskCandidate } from './task';
 
@@ -23,7 +24,7 @@ export function listScheduleCandidates(
       });
     }
   }
-  if (countdown.kind === 'phaseEnd' && !conditions.isReheating) {
+  if (countdown.kind === 'phaseEnd' && !isPhaseEndDeferred(conditions)) {
     candidates.push({
       ...HARVEST_TASK,
       cause,

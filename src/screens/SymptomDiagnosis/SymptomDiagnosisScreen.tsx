@@ -10,6 +10,7 @@ import { Typography } from '../../components/display/Typography';
 import { SheetLayout } from '../../components/layout/SheetLayout';
 import { ProjectGate } from '../../components/states/ProjectGate';
 import { DIAGNOSIS_TEXT } from '../../data/care/diagnosisText';
+import { GUIDANCE_TEXT } from '../../data/guidanceText';
 import { STATUS_LABELS } from '../../data/labels';
 import type { Assessment } from '../../domain/assessment/assessProject';
 import { diagnoseSymptom } from '../../domain/assessment/diagnosis';
@@ -64,10 +65,12 @@ const DiagnosisSheet = observer(function DiagnosisSheet({
 }: DiagnosisProps): ReactElement {
   const { preferences, time } = useAppStores();
   const { format } = preferences;
-  const { severity } = symptom;
+  const { isFireRisk } = assessment.conditions;
+  const severity = isFireRisk ? 'problem' : symptom.severity;
   const isNormal = severity === 'ok';
+  const warningTitle = isFireRisk ? 'Safety first' : 'Likely cause';
   const diagnosis = diagnoseSymptom(symptom, assessment);
-  const { icon, title, body } = DIAGNOSIS_TEXT[diagnosis.causeId];
+  const { icon, title, body } = GUIDANCE_TEXT[diagnosis.causeId];
   const evidenceText = describeEvidence(
     diagnosis,
     assessment,
@@ -77,7 +80,7 @@ const DiagnosisSheet = observer(function DiagnosisSheet({
 
   return (
     <SheetLayout
-      title={isNormal ? 'Nothing to fix' : 'Likely cause'}
+      title={isNormal ? 'Nothing to fix' : warningTitle}
       subtitle={assessment.project.name}
       headerAction={
         <StatusBadge
@@ -93,11 +96,11 @@ const DiagnosisSheet = observer(function DiagnosisSheet({
         title={title}
         body={localizeTemperatures(body, format)}
       />
-      {!isNormal && (
+      {symptom.severity !== 'ok' && (
         <Typography variant="caption" color="mutedText">
           {[
             evidenceText,
-            `Once logged, it counts as ${STATUS_LABELS[severity]} until you mark it resolved.`,
+            `Once logged, the sign counts as ${STATUS_LABELS[symptom.severity]} until you mark it resolved.`,
           ]
             .filter(Boolean)
             .join(' ')}

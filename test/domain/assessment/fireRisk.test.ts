@@ -1,4 +1,5 @@
 import { formatCountdown } from '../../../src/domain/assessment/countdown';
+import { combineProbePoints } from '../../../src/domain/log/probePoints';
 import { listDueTasks } from '../../../src/domain/reminders/dueTasks';
 import {
   assessOnDay,
@@ -7,7 +8,15 @@ import {
   listGuidanceIds,
 } from '../../helpers/assessment';
 
+const FIRE_POINT_READING = createReading(3, combineProbePoints([85, 55], 52));
+
 describe.each([
+  ['with one probe point at 85 °C', [FIRE_POINT_READING], 'fireRisk'],
+  [
+    'at 85 °C with an open symptom',
+    [createReading(3, { tempC: 85 }), createSymptom(3, 'rottenSmell')],
+    'fireRisk',
+  ],
   ['at 85 °C', [createReading(3, { tempC: 85, moisturePct: 20 })], 'fireRisk'],
   [
     'with smoke',
@@ -19,6 +28,10 @@ describe.each([
 
   it('shows only the fire-safety card', () => {
     expect(listGuidanceIds(assessment)).toEqual([expectedGuidanceId]);
+  });
+
+  it('has the status Problem', () => {
+    expect(assessment.status).toBe('problem');
   });
 
   it('has no turn task', () => {
@@ -33,3 +46,14 @@ describe.each([
     );
   });
 });
+
+it.each([
+  [{ tempC: 60 }, false],
+  [{ moisturePct: 50 }, true],
+])(
+  'maps a reading of %j after a fire risk to isFireRisk %s',
+  (fields, expected) => {
+    const entries = [FIRE_POINT_READING, createReading(4, fields)];
+    expect(assessOnDay(4, { entries }).conditions.isFireRisk).toBe(expected);
+  },
+);

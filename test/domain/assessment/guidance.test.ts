@@ -1,7 +1,10 @@
+import { getGuidanceText } from '../../../src/domain/assessment/guidance';
 import { METHODS } from '../../../src/types/compost';
 import {
   assessOnDay,
+  createCareEvent,
   createReading,
+  createSymptom,
   createTurn,
   getDayTime,
   listGuidanceIds,
@@ -58,10 +61,79 @@ describe('guidance for a hot project below range', () => {
   });
 });
 
+describe('guidance for a full tumbler below range', () => {
+  const cooledEntries = [
+    createReading(12, { tempC: 48 }),
+    createReading(30, { tempC: 22 }),
+  ];
+  const turnedEntries = [...cooledEntries, createTurn(31)];
+
+  it.each([
+    ['tumblerTooCool', 30, cooledEntries],
+    ['tumblerCooledUnturned', 31, cooledEntries],
+    ['tumblerAwaitingReheat', 32, turnedEntries],
+    [
+      'tumblerReadyToCure',
+      33,
+      [...turnedEntries, createReading(33, { tempC: 22 })],
+    ],
+  ])(
+    'selects %s on day %d if it was filled on day 10',
+    (expected, day, entries) => {
+      const filling = { isFilling: false, filledAt: getDayTime(10) };
+      expect(
+        listGuidanceIds(
+          assessOnDay(day, { method: 'tumbler', filling, entries }),
+        ),
+      ).toEqual([expected]);
+    },
+  );
+});
+
+describe('guidance for bokashi', () => {
+  it('keeps an overdue drain beside the request for a check', () => {
+    expect(listGuidanceIds(assessOnDay(10, { method: 'bokashi' }))).toEqual([
+      'bokashiNoRecentReading',
+      'bokashiDrainDue',
+    ]);
+  });
+
+  it('does not call a failed ferment complete', () => {
+    const entries = [
+      createCareEvent(15, 'drained'),
+      createSymptom(15, 'rottenSmell'),
+    ];
+    expect(
+      listGuidanceIds(assessOnDay(15, { method: 'bokashi', entries })),
+    ).toEqual(['bokashiRotten']);
+  });
+});
+
+it('requests a new moisture reading once a dry project is watered', () => {
+  const entries = [
+    createReading(1, { moisturePct: 30 }),
+    createCareEvent(2, 'watered'),
+  ];
+  expect(listGuidanceIds(assessOnDay(2, { method: 'vermi', entries }))).toEqual(
+    ['moistureOutdated'],
+  );
+});
+
+it('names no fixed period for an overdue reading with a custom interval', () => {
+  const { guidance } = assessOnDay(40, { readingIntervalDays: 30 });
+  expect(getGuidanceText(guidance[0]).title).toBe('A reading is overdue');
+});
+
 describe('guidance', () => {
   it.each([
     ['hot', { tempC: 70 }, ['hotTooWarm']],
     ['hot', { tempC: 71 }, ['hotOverheated', 'hotTooWarm']],
+    [
+      'hot',
+      { tempC: 62, probeTempsC: [72, 52] },
+      ['hotOverheated', 'hotTooWarm'],
+    ],
+    ['hot', { tempC: 62, probeTempsC: [70, 54] }, ['hotOnTrack']],
     ['hot', { moisturePct: 70 }, ['pileTooWet']],
     ['vermi', { tempC: 27 }, ['vermiTooWarm']],
     ['vermi', { tempC: 31 }, ['vermiOverheated']],

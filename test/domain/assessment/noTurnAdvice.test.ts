@@ -70,6 +70,12 @@ function listTurnAdvice(guidanceIds) {
     .filter((text) => TURN_PATTERN.test(text));
 }
 
+function listCauseIds(assessment) {
+  return listSymptoms(assessment.project)
+    .map((symptom) => diagnoseSymptom(symptom, assessment))
+    .flatMap(({ causeId, otherCauseIds }) => [causeId, ...otherCauseIds]);
+}
+
 describe('for a vermi, bokashi, Johnson-Su or curing project', () => {
   it('no card advises a turn', () => {
     const property = fc.property(assessmentArbitrary, (assessment) => {
@@ -80,10 +86,7 @@ describe('for a vermi, bokashi, Johnson-Su or curing project', () => {
 
   it('no remedy advises a turn', () => {
     const property = fc.property(assessmentArbitrary, (assessment) => {
-      const causeIds = listSymptoms(assessment.project)
-        .map((symptom) => diagnoseSymptom(symptom, assessment))
-        .flatMap(({ causeId, otherCauseIds }) => [causeId, ...otherCauseIds]);
-      expect(listTurnAdvice(causeIds)).toEqual([]);
+      expect(listTurnAdvice(listCauseIds(assessment))).toEqual([]);
     });
     fc.assert(property, RUN_OPTIONS);
   });
@@ -100,6 +103,24 @@ describe('for a vermi, bokashi, Johnson-Su or curing project', () => {
       ]),
     );
   });
+});
+
+it('advises no turn in any remedy at a fire risk', () => {
+  const property = fc.property(
+    fc.constantFrom(...METHODS),
+    fc.record({
+      tempC: fc.integer({ min: 80, max: 90 }),
+      moisturePct: fc.nat(100),
+    }),
+    (method, fields) => {
+      const assessment = assessOnDay(5, {
+        method,
+        entries: [createReading(5, fields)],
+      });
+      expect(listTurnAdvice(listCauseIds(assessment))).toEqual([]);
+    },
+  );
+  fc.assert(property, RUN_OPTIONS);
 });
 
 it('recognizes the turn advice that a hot project gets', () => {

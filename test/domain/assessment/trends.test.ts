@@ -51,6 +51,8 @@ it.each([
   ['a projection that ends on the boundary', [63, 61, 59]],
   ['the climb into range', [30, 45, 58]],
   ['a value that is already out of range', [62, 58, 54]],
+  ['a decline that has stopped', [62, 56, 56]],
+  ['a rise that has stopped', [58, 64, 64]],
   ['a decline that has reversed', [65, 56, 57]],
 ])('ignores %s', (_description, values) => {
   expect(listTrends('hot', createSeries('tempC', values))).toEqual([]);
@@ -77,6 +79,19 @@ it('ignores the dip after a turn', () => {
   expect(
     listTrends('hot', [...COOLING_SERIES, createTurn(LAST_DAY - 1)]),
   ).toEqual([]);
+});
+
+it('ignores that dip until the end of the next calendar day', () => {
+  const turn = { kind: 'turn', turnedAt: getDayTime(LAST_DAY - 1, 1) };
+  expect(
+    listTrends('hot', [...createSeries('tempC', [62, 62, 62, 57]), turn]),
+  ).toEqual([]);
+});
+
+it('ignores the early heat of a Johnson-Su project', () => {
+  expect(listTrends('johnsonSu', createSeries('tempC', [24, 29, 34]))).toEqual(
+    [],
+  );
 });
 
 it('ignores the recovery from that dip', () => {

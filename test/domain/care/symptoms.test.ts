@@ -2,6 +2,7 @@ import { diagnoseSymptom } from '../../../src/domain/assessment/diagnosis';
 import { listSymptoms } from '../../../src/domain/care/symptoms';
 import {
   assessOnDay,
+  createCareEvent,
   createReading,
   createSymptom,
   getDayTime,
@@ -27,6 +28,16 @@ describe('diagnoseSymptom', () => {
     ['vermi', 'wormsDying', { tempC: 20 }, 'wormsDyingAcidic'],
     ['vermi', 'wormsDying', { tempC: 13 }, 'wormsDyingAcidic'],
     ['vermi', 'wormsDying', { tempC: 1 }, 'wormsDyingCool'],
+    ['hot', 'noChange', { tempC: 72, moisturePct: 50 }, 'pileActiveCore'],
+    ['hot', 'noChange', { tempC: 62 }, 'pileActiveCore'],
+    ['vermi', 'wormsDying', { moisturePct: 30 }, 'wormsDyingDry'],
+    ['vermi', 'wormsDying', { moisturePct: 98 }, 'wormsDyingWet'],
+    [
+      'vermi',
+      'wormsLeaving',
+      { tempC: 2, moisturePct: 62 },
+      'wormsLeavingCool',
+    ],
     ['vermi', 'rottenSmell', { moisturePct: 70 }, 'vermiRottenOverfed'],
   ])(
     'for %s with %s and %j selects %s',
@@ -42,6 +53,16 @@ describe('diagnoseSymptom', () => {
   it('ignores a reading that is more than a week old', () => {
     const entries = [createReading(1, { moisturePct: 30 })];
     expect(getCauseId('noChange', assessOnDay(9, { entries }))).toBe(
+      'pileStalledSmall',
+    );
+  });
+
+  it('ignores a dry reading that a watering has followed', () => {
+    const entries = [
+      createReading(1, { moisturePct: 30 }),
+      createCareEvent(2, 'watered'),
+    ];
+    expect(getCauseId('noChange', assessOnDay(2, { entries }))).toBe(
       'pileStalledSmall',
     );
   });
@@ -93,6 +114,21 @@ describe('a logged symptom', () => {
     ];
     expect(assessOnDay(3, { entries }).status).toBe('attention');
   });
+
+  it.each(['rottenSmell', 'darkMould'])(
+    'of %s stays a problem in soil integration',
+    (symptomId) => {
+      const assessment = assessOnDay(15, {
+        method: 'bokashi',
+        entries: [createSymptom(14, symptomId)],
+        phaseChangedAt: getDayTime(15),
+      });
+      expect(assessment).toMatchObject({
+        project: { phase: 'soilIntegration' },
+        status: 'problem',
+      });
+    },
+  );
 
   it('gets the remedy of the new phase', () => {
     const assessment = assessOnDay(2, {

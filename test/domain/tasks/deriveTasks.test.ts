@@ -7,6 +7,7 @@ import { METHODS } from '../../../src/types/compost';
 import {
   assessOnDay,
   createReading,
+  createSymptom,
   createTurn,
   getDayTime,
 } from '../../helpers/assessment';
@@ -81,7 +82,47 @@ describe('deriveTasks', () => {
     const entries = [createReading(5, { tempC: 85 })];
     expect(listDueTitles(assessOnDay(5, { entries }))).toEqual([
       'Fire risk: cool it now',
+      'Take a reading',
     ]);
+  });
+
+  it('keeps a reading due after a fire risk is dismissed', () => {
+    const assessment = assessOnDay(5, {
+      entries: [createReading(5, { tempC: 84 })],
+    });
+    const [{ dismissals }] = deriveTasks(assessment);
+    expect(listDueTitles(assessment, undefined, dismissals)).toEqual([
+      'Take a reading',
+    ]);
+  });
+
+  it('gives the highest probe point as the cause of a fire risk', () => {
+    const entries = [
+      createReading(5, { tempC: 64, probeTempsC: [85, 55, 52] }),
+    ];
+    const [{ cause }] = deriveTasks(assessOnDay(5, { entries }));
+    expect(cause.value).toBe(85);
+  });
+
+  it.each([
+    [78, ['Turn, spread and water it']],
+    [40, []],
+  ])('maps %d °C after a turn on the same date to %j', (tempC, expected) => {
+    const entries = [
+      createTurn(10),
+      createReading(10, { tempC, takenAt: getDayTime(10, 21) }),
+    ];
+    expect(listDueTitles(assessOnDay(10, { entries }))).toEqual(expected);
+  });
+
+  it.each([
+    ['Move it to the soil', { method: 'bokashi' }],
+    ['Harvest it', { phaseChangedAt: getDayTime(10), plannedDays: 10 }],
+  ])('omits "%s" while a serious symptom is open', (title, fields) => {
+    const entries = [createSymptom(20, 'rottenSmell')];
+    expect(
+      listDueTitles(assessOnDay(20, { ...fields, entries })),
+    ).not.toContain(title);
   });
 
   it('never makes an optional turn due', () => {
