@@ -106,13 +106,43 @@ describe('a round', () => {
   });
 
   it('counts only the steps that were not skipped', async () => {
-    await renderRound();
+    const { services } = await renderRound();
     await pressButton('Skip');
     await saveTemperature(60);
+    await act(async () => services.clock.advanceTime(1000));
     await pressButton('Skip');
     expect(
       screen.getByText('Round finished: 1 reading saved'),
     ).toBeOnTheScreen();
+  });
+
+  it('skips one project on a double tap', async () => {
+    await renderRound();
+    await pressButton('Skip');
+    await pressButton('Skip');
+    expect(queryHeading('Windrow 2')).toBeOnTheScreen();
+  });
+
+  it('warns of a fire risk as the temperature is typed', async () => {
+    await renderRound();
+    await typeOnKeypad('84');
+    expect(screen.getByText('Fire risk: don’t turn')).toBeOnTheScreen();
+  });
+
+  it('repeats the fire risk of a probe point after the save', async () => {
+    await renderRound();
+    await typeOnKeypad('84');
+    await pressButton('Add another probe point');
+    await saveTemperature(40);
+    expect(
+      screen.getByText('Saved. Fire risk: don’t turn Windrow 1'),
+    ).toBeOnTheScreen();
+  });
+
+  it('lists the turn option before the squeeze test and the note', async () => {
+    await renderRound();
+    const [firstLabel] = screen.getAllByText(/^(Turned it too|Damp|Note)$/);
+    expect(firstLabel).toHaveTextContent('Turned it too');
   });
 
   it('asks before it skips typed input', async () => {

@@ -78,7 +78,17 @@ defineScene('round-long-name', undefined, async (page) => {
   await insertProjects(page, ['Bay 1', 'Bay 2', LONG_NAME], '2027-05-15');
   await startRound(page);
   await clickButton(page, 'Skip');
+  await page.clock.fastForward(1000);
   await clickButton(page, 'Skip');
+});
+
+defineScene('round-fire-risk', undefined, async (page) => {
+  await insertProjects(page, ['Bay 1', 'Bay 2', 'Bay 3'], '2027-05-10');
+  await startRound(page);
+  await clickDigits(page, '84');
+  await clickButton(page, 'Save and next');
+  await page.getByLabel(/^Core temperature, empty/).waitFor();
+  await clickDigits(page, '82');
 });
 
 defineScene('probe-points', 'garden', async (page) => {

@@ -4,4 +4,9 @@ import type { UndoAction } from '../../stores/FeedbackStore';
 /** What happened to one project of a round. */
 export type RoundStep =
   | { outcome: 'skipped'; project: Project }
-  | { outcome: 'saved'; project: Project; undoAction: UndoAction };
+  | {
+      outcome: 'saved';
+      project: Project;
+      isFireRisk: boolean;
+      undoAction: UndoAction;
+    };

@@ -6,12 +6,17 @@ import { LargeValue } from '../../../components/display/LargeValue';
 import { Typography } from '../../../components/display/Typography';
 import { layoutStyles } from '../../../components/layout/layoutStyles';
 import { STATUS_ICONS } from '../../../data/labels';
-import type { Rating } from '../../../domain/assessment/conditions';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
 import { radiusScale, spacingScale } from '../../../theme/metrics';
 import { STATUS_COLORS } from '../../../theme/palettes';
 import { usePalette } from '../../../theme/ThemeContext';
+import type { Status } from '../../../types/compost';
+
+export interface RatingLabel {
+  status: Status;
+  text: string;
+}
 
 interface MeasurementTileProps {
   label: string;
@@ -19,18 +24,11 @@ interface MeasurementTileProps {
   unit: string;
   /** Shown while there is no `rating`. */
   hint?: string;
-  rating?: Rating;
+  rating?: RatingLabel;
   hasError: boolean;
   isActive: boolean;
   onPress: () => void;
   style: StyleProp<ViewStyle>;
-}
-
-function describeRating({ deviation }: Rating): string {
-  if (deviation === 0) {
-    return 'In range';
-  }
-  return deviation < 0 ? 'Below range' : 'Above range';
 }
 
 /** A number field that is edited with the sheet's own keypad. */
@@ -52,7 +50,7 @@ export function MeasurementTile({
     : palette.cardBorder;
   const valueText = text.replace('-', '−') || '––';
   const valueColor = text ? 'bodyText' : 'mutedText';
-  const caption = rating ? describeRating(rating) : hint;
+  const caption = rating?.text ?? hint;
   const captionColor = rating ? STATUS_COLORS[rating.status].text : 'mutedText';
   useAnnouncement(isActive && text ? text + unit : undefined);
 

@@ -1,11 +1,14 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FIRE_RISK_WARNING } from '../../../data/guidanceText';
 import type { Assessment } from '../../../domain/assessment/assessProject';
 import {
   getTargets,
+  isFireTemperature,
   rateMoisture,
   rateTemperature,
+  type Rating,
 } from '../../../domain/assessment/conditions';
 import {
   formatDegrees,
@@ -22,7 +25,7 @@ import {
 import { useAppStores } from '../../../hooks/useAppStores';
 import type { SchemaForm } from '../../../hooks/useSchemaForm';
 import { spacingScale } from '../../../theme/metrics';
-import { MeasurementTile } from './MeasurementTile';
+import { MeasurementTile, type RatingLabel } from './MeasurementTile';
 
 interface MeasurementTilesProps {
   assessment: Assessment;
@@ -30,6 +33,18 @@ interface MeasurementTilesProps {
   form: SchemaForm<ReadingFormValues>;
   activeField: keyof ReadingFormValues;
   onSelect: (name: MeasurementName) => void;
+}
+
+const FIRE_RISK_LABEL: RatingLabel = {
+  status: 'problem',
+  text: FIRE_RISK_WARNING,
+};
+
+function describeRating({ status, deviation }: Rating): RatingLabel {
+  if (deviation === 0) {
+    return { status, text: 'In range' };
+  }
+  return { status, text: deviation < 0 ? 'Below range' : 'Above range' };
 }
 
 export const MeasurementTiles = observer(function MeasurementTiles({
@@ -49,6 +64,11 @@ export const MeasurementTiles = observer(function MeasurementTiles({
     : values.moisturePct;
   const tempC = definition.parseMeasurement('tempC', values.tempC);
   const moisturePct = definition.parseMeasurement('moisturePct', moistureText);
+  const isFireRisk = [...values.probeTempsC, tempC].some(isFireTemperature);
+  const temperatureRating =
+    tempC !== undefined && temperatureRangeC
+      ? describeRating(rateTemperature(tempC, targets))
+      : undefined;
 
   return (
     <View style={styles.row}>
@@ -66,11 +86,7 @@ export const MeasurementTiles = observer(function MeasurementTiles({
             : temperatureRangeC &&
               `Aim ${formatTemperatureRange(temperatureRangeC, format)}`
         }
-        rating={
-          tempC !== undefined && temperatureRangeC
-            ? rateTemperature(tempC, targets)
-            : undefined
-        }
+        rating={isFireRisk ? FIRE_RISK_LABEL : temperatureRating}
         hasError={form.getFieldProps('tempC').error !== undefined}
         isActive={activeField === 'tempC'}
         onPress={() => onSelect('tempC')}
@@ -85,7 +101,7 @@ export const MeasurementTiles = observer(function MeasurementTiles({
         }
         rating={
           moisturePct !== undefined && moistureRangePct
-            ? rateMoisture(moisturePct, targets)
+            ? describeRating(rateMoisture(moisturePct, targets))
             : undefined
         }
         hasError={form.getFieldProps('moisturePct').error !== undefined}

@@ -41,6 +41,8 @@ interface ReadingSheetProps {
   definition: ReadingFormDefinition;
   form: SchemaForm<ReadingFormValues>;
   offersTurn: boolean;
+  /** Puts the turn option directly below the tiles, where a small screen shows it. */
+  isTurnFirst?: boolean;
   actions: ReactNode;
   /** Shown above the fields. */
   children?: ReactNode;
@@ -54,6 +56,7 @@ export const ReadingSheet = observer(function ReadingSheet({
   definition,
   form,
   offersTurn,
+  isTurnFirst = false,
   actions,
   children,
 }: ReadingSheetProps): ReactElement {
@@ -108,6 +111,25 @@ export const ReadingSheet = observer(function ReadingSheet({
     isDisabled: activeField !== 'tempC' || values.tempC === '',
     onPress: addProbePoint,
   };
+
+  const squeezeTestPicker = (
+    <SqueezeTestPicker
+      method={project.method}
+      value={values.squeezeLevel}
+      onChange={(squeezeLevel) =>
+        form.setValues({ squeezeLevel, moisturePct: '' })
+      }
+    />
+  );
+  const turnChip = offersTurn && (
+    <Chip
+      role="checkbox"
+      label="Turned it too"
+      icon={values.isTurned ? 'check' : 'shovel'}
+      isSelected={values.isTurned}
+      onPress={() => form.setValues({ isTurned: !values.isTurned })}
+    />
+  );
 
   return (
     <SheetLayout
@@ -165,14 +187,9 @@ export const ReadingSheet = observer(function ReadingSheet({
         typedTempC={typedTempC}
         onChange={(probeTempsC) => form.setValues({ probeTempsC })}
       />
-      <SqueezeTestPicker
-        method={project.method}
-        value={values.squeezeLevel}
-        onChange={(squeezeLevel) =>
-          form.setValues({ squeezeLevel, moisturePct: '' })
-        }
-      />
+      {!isTurnFirst && squeezeTestPicker}
       <WrappingRow>
+        {isTurnFirst && turnChip}
         <Chip
           label="Note"
           icon={values.note ? 'check' : 'note-text-outline'}
@@ -187,16 +204,9 @@ export const ReadingSheet = observer(function ReadingSheet({
           value={values.photo}
           onChange={(photo) => form.setValues({ photo })}
         />
-        {offersTurn && (
-          <Chip
-            role="checkbox"
-            label="Turned it too"
-            icon={values.isTurned ? 'check' : 'shovel'}
-            isSelected={values.isTurned}
-            onPress={() => form.setValues({ isTurned: !values.isTurned })}
-          />
-        )}
+        {!isTurnFirst && turnChip}
       </WrappingRow>
+      {isTurnFirst && squeezeTestPicker}
     </SheetLayout>
   );
 });

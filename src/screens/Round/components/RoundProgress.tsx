@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/controls/ActionButton';
 import { ProgressBar } from '../../../components/display/ProgressBar';
 import { Typography } from '../../../components/display/Typography';
+import { FIRE_RISK_WARNING } from '../../../data/guidanceText';
 import { MIN_TOUCH_SIZE, spacingScale } from '../../../theme/metrics';
 import type { RoundStep } from '../roundStep';
 
@@ -11,6 +12,23 @@ interface RoundProgressProps {
   steps: RoundStep[];
   stepCount: number;
   onUndo: (lastStep: RoundStep) => void;
+}
+
+function LastStepCaption({ step }: { step?: RoundStep }): ReactElement {
+  if (step?.outcome === 'saved' && step.isFireRisk) {
+    return (
+      <Typography variant="caption" color="statusProblem">
+        {`Saved. ${FIRE_RISK_WARNING} ${step.project.name}`}
+      </Typography>
+    );
+  }
+  return (
+    <Typography variant="caption" color="mutedText" numberOfLines={1}>
+      {step
+        ? `${step.outcome === 'saved' ? 'Saved' : 'Skipped'} ${step.project.name}`
+        : 'Each reading is saved as you go'}
+    </Typography>
+  );
 }
 
 /** Confirms the last step inline, because a snackbar would cover the title. */
@@ -27,11 +45,7 @@ export function RoundProgress({
           label="Round progress"
           fraction={steps.length / stepCount}
         />
-        <Typography variant="caption" color="mutedText" numberOfLines={1}>
-          {lastStep
-            ? `${lastStep.outcome === 'saved' ? 'Saved' : 'Skipped'} ${lastStep.project.name}`
-            : 'Each reading is saved as you go'}
-        </Typography>
+        <LastStepCaption step={lastStep} />
       </View>
       {lastStep && (
         <ActionButton

@@ -3,7 +3,9 @@ import { type ReactElement, useLayoutEffect } from 'react';
 import { ActionButton } from '../../../components/controls/ActionButton';
 import { SubmitButton } from '../../../components/forms/SubmitButton';
 import type { Assessment } from '../../../domain/assessment/assessProject';
+import { isFireTemperature } from '../../../domain/assessment/conditions';
 import { defineReadingForm } from '../../../domain/log/entryForms';
+import { getMaxTempC } from '../../../domain/log/probePoints';
 import { canLogTurn } from '../../../domain/project/project';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppStores } from '../../../hooks/useAppStores';
@@ -32,19 +34,23 @@ export const RoundSheet = observer(function RoundSheet({
 }: RoundSheetProps): ReactElement {
   const { feedback, photos, services } = useAppStores();
   const { project } = assessment;
-  const position = `${steps.length + 1} of ${stepCount}`;
+  const progressLabel = `${steps.length + 1} of ${stepCount}`;
   const isLastStep = steps.length + 1 === stepCount;
   const definition = defineReadingForm(useEntryFormContext(project));
   const form = useSchemaForm({
     definition,
-    onSave: (input) => photos.addReading(project.id, input),
-    onSaved: (undoAction) =>
-      completeStep({ outcome: 'saved', project, undoAction }),
+    onSave: async (input): Promise<RoundStep> => ({
+      outcome: 'saved',
+      project,
+      isFireRisk: isFireTemperature(getMaxTempC(input.reading)),
+      undoAction: await photos.addReading(project.id, input),
+    }),
+    onSaved: completeStep,
   });
 
   const { resetForm } = form;
   useLayoutEffect(() => resetForm(), [project.id, resetForm]);
-  useAnnouncement(`${project.name}, ${position}`);
+  useAnnouncement(`${project.name}, ${progressLabel}`);
 
   function completeStep(step: RoundStep): void {
     const completedSteps = [...steps, step];
@@ -66,11 +72,11 @@ export const RoundSheet = observer(function RoundSheet({
     return !form.isSaving && form.confirmDiscard();
   }
 
-  async function skipStep(): Promise<void> {
+  const { runAction: skipStep } = useAsyncAction(async () => {
     if (await confirmStepChange()) {
       completeStep({ outcome: 'skipped', project });
     }
-  }
+  });
 
   const { runAction: undoStep } = useAsyncAction(async (step: RoundStep) => {
     if (!(await confirmStepChange())) {
@@ -85,21 +91,18 @@ export const RoundSheet = observer(function RoundSheet({
   return (
     <ReadingSheet
       title={project.name}
-      subtitle={position}
+      subtitle={progressLabel}
       assessment={assessment}
       definition={definition}
       form={form}
       offersTurn={canLogTurn(project)}
+      isTurnFirst
       actions={
         <SubmitButton
           form={form}
           label={isLastStep ? 'Save and finish' : 'Save and next'}
         >
-          <ActionButton
-            label="Skip"
-            emphasis="tonal"
-            onPress={() => void skipStep()}
-          />
+          <ActionButton label="Skip" emphasis="tonal" onPress={skipStep} />
         </SubmitButton>
       }
     >
