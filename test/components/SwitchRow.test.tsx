@@ -1,13 +1,15 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { renderApp } from '../helpers/renderApp';
-import { pressButton, selectOption } from '../helpers/userActions';
+import { fillField, pressButton, selectOption } from '../helpers/userActions';
 
 it('toggles the switch when its label is pressed', async () => {
-  await renderApp();
+  const { stores } = await renderApp();
   await pressButton('New batch');
+  await fillField('Name', 'Back step');
   await selectOption('Tumbler');
 
   await fireEventAsync.press(screen.getByText('Still filling'));
+  await pressButton('Save');
 
-  expect(screen.getByRole('switch', { name: 'Still filling' })).toBeChecked();
+  expect(stores.projects.assessments[0].project.isFilling).toBe(true);
 });
