@@ -22,7 +22,7 @@ async function pickDocument(
   const type =
     Platform.OS === 'ios' ? IOS_TYPE_IDENTIFIERS[fileType] : types.allFiles;
   try {
-    const [document] = await pick({ type });
+    const [document] = await pick({ type, mode: 'import' });
     return document;
   } catch (error) {
     if (
@@ -55,6 +55,13 @@ async function copyDocument(
   }
 }
 
+/** In import mode, iOS returns a copy that the app owns, and Android the original. */
+async function discardDocument({ uri }: DocumentPickerResponse): Promise<void> {
+  if (Platform.OS === 'ios') {
+    await nativeFileStore.removePath(convertUriToPath(uri));
+  }
+}
+
 export const nativeFilePicker: FilePicker = {
   async selectFile({ fileType, targetPath, maxByteCount = Infinity }) {
     const document = await pickDocument(fileType);
@@ -63,6 +70,7 @@ export const nativeFilePicker: FilePicker = {
     }
     const name = document.name ?? `file.${fileType}`;
     if (document.size !== null && document.size > maxByteCount) {
+      await discardDocument(document);
       return { status: 'tooLarge', name, byteCount: document.size };
     }
     await copyDocument(document, targetPath);

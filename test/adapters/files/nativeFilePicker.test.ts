@@ -1,4 +1,5 @@
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import { nativeFilePicker } from '../../../src/adapters/files/nativeFilePicker';
 
@@ -54,6 +55,16 @@ it('refuses a larger file without copying it', async () => {
   setPickedSize(101);
   expect((await nativeFilePicker.selectFile(REQUEST)).status).toBe('tooLarge');
   expect(keepLocalCopy).not.toHaveBeenCalled();
+});
+
+it('removes a refused file only on iOS, where it is a copy', async () => {
+  pick.mockResolvedValue([
+    { uri: 'file:///tmp/Inbox/big%20log.csv', name: 'big log.csv', size: 101 },
+  ]);
+  await nativeFilePicker.selectFile(REQUEST);
+  expect(RNFS.unlink.mock.calls).toEqual(
+    Platform.OS === 'ios' ? [['/tmp/Inbox/big log.csv']] : [],
+  );
 });
 
 it('removes a larger file whose size was unknown', async () => {
