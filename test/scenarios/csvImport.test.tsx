@@ -88,6 +88,13 @@ it('starts the curve on the first day of the file', async () => {
   expect(screen.getByLabelText(/highest 61°C on day 1/)).toBeOnTheScreen();
 });
 
+it('draws a log of a few minutes across the whole chart', async () => {
+  await renderImport(DENSE_TEXT);
+  const chart = screen.getByLabelText(/^Temperature chart. 10 readings/);
+  const [curve] = chart.findAll(({ props }) => props.d !== undefined);
+  expect(curve.props.d).toMatch(/^M34,.*,310,[\d.]+$/);
+});
+
 it('counts the imported turns in the process record', async () => {
   await renderImport('Date,Temp °C,Turned?\n2027-05-03,60,Y');
   await pressButton('Import 1 reading and 1 turn');

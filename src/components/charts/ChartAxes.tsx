@@ -16,6 +16,8 @@ interface ChartAxesProps {
   unit: DisplayUnit;
   targetRange?: ValueRange;
   dayLabelY: number;
+  /** Replace the day labels. */
+  edgeLabels?: [string, string];
 }
 
 /** The target band, grid lines and labels behind a chart's curves. */
@@ -24,6 +26,7 @@ export function ChartAxes({
   unit,
   targetRange,
   dayLabelY,
+  edgeLabels,
 }: ChartAxesProps): ReactElement {
   const palette = usePalette();
   const { area, dayScale, valueScale } = geometry;
@@ -41,9 +44,11 @@ export function ChartAxes({
   const valueTicks = hasValueDomain
     ? ticks(low, high, valueTickCount).filter(Number.isInteger)
     : [];
-  const dayTicks = dayScale
-    .ticks((area.right - area.left) / DAY_TICK_SPACING)
-    .filter(Number.isInteger);
+  const dayTicks = edgeLabels
+    ? []
+    : dayScale
+        .ticks((area.right - area.left) / DAY_TICK_SPACING)
+        .filter(Number.isInteger);
   const labelProps = {
     fill: palette.mutedText,
     fontSize: CHART_LABEL_FONT_SIZE,
@@ -84,6 +89,17 @@ export function ChartAxes({
           </G>
         );
       })}
+      {edgeLabels?.map((label, index) => (
+        <SvgText
+          {...labelProps}
+          key={index}
+          x={index === 0 ? area.left : area.right}
+          y={dayLabelY}
+          textAnchor={index === 0 ? 'start' : 'end'}
+        >
+          {label}
+        </SvgText>
+      ))}
       {dayTicks.map((day) => (
         <SvgText
           {...labelProps}

@@ -1,4 +1,4 @@
-import { least, max } from 'd3-array';
+import { least, max, min } from 'd3-array';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -21,6 +21,7 @@ import {
   buildChartGeometry,
   type ChartPoint,
   type ChartSeries,
+  getFractionalDay,
   type PlottedSeries,
 } from './chartGeometry';
 import { buildMarkerPath, type ChartMarkers } from './chartMarkers';
@@ -45,6 +46,8 @@ interface TimeSeriesChartProps {
   markers?: readonly ChartMarkers[];
   /** Extends the horizontal axis, to align it with another chart's. */
   lastDay?: number;
+  /** Fits the horizontal axis to the measurements, and labels its two ends. */
+  edgeLabels?: [string, string];
 }
 
 export function TimeSeriesChart({
@@ -55,6 +58,7 @@ export function TimeSeriesChart({
   targetRange,
   markers = [],
   lastDay = 0,
+  edgeLabels,
 }: TimeSeriesChartProps): ReactElement {
   const palette = usePalette();
   const [width, setWidth] = useState(INITIAL_WIDTH);
@@ -71,6 +75,7 @@ export function TimeSeriesChart({
     lastDay,
     max(markerRows, (row) => max(row.days)) ?? 0,
   );
+  const isFitted = edgeLabels !== undefined;
   const geometry = useMemo(() => {
     const area = {
       left: MARGIN.left,
@@ -78,8 +83,16 @@ export function TimeSeriesChart({
       top: MARGIN.top,
       bottom,
     };
-    return buildChartGeometry(series, area, targetRange, minDayCount);
-  }, [series, width, bottom, targetRange, minDayCount]);
+    if (!isFitted) {
+      return buildChartGeometry(series, area, targetRange, minDayCount);
+    }
+    const firstDay = min(
+      series,
+      ({ startedAt, measurements: [first] }) =>
+        first && getFractionalDay(startedAt, first.takenAt),
+    );
+    return buildChartGeometry(series, area, targetRange, 0, firstDay);
+  }, [series, width, bottom, targetRange, minDayCount, isFitted]);
   const { area } = geometry;
   const isEmpty = geometry.series.every((item) => item.points.length === 0);
 
@@ -126,6 +139,7 @@ export function TimeSeriesChart({
             }
             targetRange={targetRange}
             dayLabelY={height - 4}
+            edgeLabels={edgeLabels}
           />
           {markerRows.map((row, index) => (
             <Path

@@ -85,6 +85,7 @@ export function buildChartGeometry(
   area: PlotArea,
   targetRange: ValueRange | undefined,
   minDayCount: number,
+  firstDay = 0,
 ): ChartGeometry {
   const bucketCount = series.length > 1 ? OVERLAY_BUCKET_COUNT : undefined;
   const sampledSeries = series.map((item) => ({
@@ -98,7 +99,7 @@ export function buildChartGeometry(
     samples.map((sample) => sample.value),
   );
   const dayScale = scaleLinear(
-    [0, Math.max(minDayCount, lastDay ?? 0)],
+    [firstDay, Math.max(minDayCount, lastDay ?? 0)],
     [area.left, area.right],
   ).clamp(true);
   const valueScale = scaleLinear(getValueDomain(values, targetRange), [

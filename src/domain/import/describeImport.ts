@@ -49,13 +49,33 @@ export function describePlan(
 }
 
 /** Always names the month and the year, so that a misread date is visible. */
+function formatDateWithYear(
+  timestamp: Timestamp,
+  format: DisplayFormat,
+): string {
+  return dayjs(timestamp).format(
+    format.isMonthFirst ? 'MMM D, YYYY' : 'D MMM YYYY',
+  );
+}
+
+/** Returns the two dates, or the times of a period within one day. */
+export function formatPeriodEdges(
+  startTime: Timestamp,
+  endTime: Timestamp,
+  format: DisplayFormat,
+): [string, string] {
+  const startDate = formatDateWithYear(startTime, format);
+  const endDate = formatDateWithYear(endTime, format);
+  return startDate === endDate
+    ? [formatFullTimestamp(startTime, format), formatClockTime(endTime, format)]
+    : [startDate, endDate];
+}
+
 export function formatFullTimestamp(
   timestamp: Timestamp,
   format: DisplayFormat,
 ): string {
-  const date = dayjs(timestamp).format(
-    format.isMonthFirst ? 'MMM D, YYYY' : 'D MMM YYYY',
-  );
+  const date = formatDateWithYear(timestamp, format);
   return hasTimeOfDay(timestamp)
     ? `${date}, ${formatClockTime(timestamp, format)}`
     : date;

@@ -49,7 +49,7 @@ export const ImportOffers = observer(function ImportOffers({
       {hasTurns && (
         <SwitchRow
           title="Log the turns too"
-          detail={`The file marks ${formatCount(newTurnTimes.length, 'turn')} that this batch doesn’t have`}
+          detail={`The file marks ${formatCount(newTurnTimes.length, 'new turn')}`}
           value={settings.logsTurns}
           onChange={(logsTurns) => csvImport.updateSettings({ logsTurns })}
         />

@@ -9,6 +9,7 @@ import { getLocalDate } from '../../../../domain/calendar';
 import type { DisplayFormat } from '../../../../domain/format/displayFormat';
 import { formatTemperature } from '../../../../domain/format/formatQuantities';
 import type { ImportPreview } from '../../../../domain/import/buildPreview';
+import { formatPeriodEdges } from '../../../../domain/import/describeImport';
 import type { Project } from '../../../../domain/project/project';
 
 interface PreviewChartProps {
@@ -37,7 +38,9 @@ export function PreviewChart({
     [isTemperature, measurements],
   );
 
-  if (measurements.length === 0) {
+  const [first] = measurements;
+  const last = measurements.at(-1);
+  if (!first || !last) {
     return null;
   }
   const { temperatureRangeC, moistureRangePct } = METHOD_PROFILES[method];
@@ -54,6 +57,7 @@ export function PreviewChart({
         quantity={quantity}
         series={series}
         targetRange={isTemperature ? temperatureRangeC : moistureRangePct}
+        edgeLabels={formatPeriodEdges(first.takenAt, last.takenAt, format)}
         format={format}
         height={160}
       />
