@@ -89,6 +89,27 @@ describe('stacked tables', () => {
     expect(listTemperatures(parseWithAnswer(lines, 'Table 2'))).toEqual([61]);
   });
 
+  it('can share one header', () => {
+    const lines = [
+      'Date,Temp °C',
+      'Windrow 1,',
+      '2027-05-01,60',
+      'Windrow 2,',
+      '2027-05-02,40',
+    ];
+    expect(listTemperatures(parseWithAnswer(lines, 'Windrow 2'))).toEqual([40]);
+  });
+
+  it('are one table across a logger’s status line', () => {
+    const lines = [
+      'Date,Temp °C',
+      '2027-05-01,60',
+      'Logger restarted',
+      '2027-05-02,61',
+    ];
+    expect(listTemperatures(parseLines(lines))).toEqual([60, 61]);
+  });
+
   it('cannot be combined if their headers differ', () => {
     const { choices } = parseLines(mixedUnitLines).question;
     expect(choices.map(({ label }) => label)).toEqual(['Table 1', 'Table 2']);

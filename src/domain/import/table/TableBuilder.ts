@@ -2,6 +2,7 @@ import { isDateCell } from '../time/parseDate';
 import { findColumnRole, findStatedUnit } from './columnRoles';
 import {
   appendRow,
+  copyLayout,
   createTable,
   type CsvRow,
   type CsvTable,
@@ -63,12 +64,13 @@ function applySubheader(table: CsvTable, row: CsvRow): void {
   }
 }
 
-/** Groups rows into tables. A titled or different header starts a new table. */
+/** Groups rows into tables. A title or a different header starts a new table. */
 export class TableBuilder {
   private readonly tables: CsvTable[];
   private table: CsvTable;
-  /** Not yet in `table`, because it is a title if a header follows it. */
+  /** Not yet in `table`, because the next row can show that it is a title. */
   private previousRow?: CsvRow;
+  private hasSections = false;
 
   constructor(
     private readonly preamble: string,
@@ -97,6 +99,9 @@ export class TableBuilder {
     } else if (!hasValues && isNextHeader(row.cells)) {
       this.addHeader(row.cells);
     } else {
+      if (this.previousRow && this.isSectionTitle(this.previousRow, row)) {
+        this.addSection(formatTitle(this.previousRow.cells));
+      }
       this.flushRow();
       this.previousRow = row;
     }
@@ -132,6 +137,32 @@ export class TableBuilder {
       headerCells,
     });
     this.tables.push(this.table);
+  }
+
+  /** A lone label is a title if it is below the header, or the dates restart. */
+  private isSectionTitle({ cells }: CsvRow, nextRow: CsvRow): boolean {
+    const [label = ''] = cells;
+    if (
+      cells.some((cell, index) => index > 0 && cell.trim() !== '') ||
+      !/[a-z]/i.test(label) ||
+      isDateCell(label)
+    ) {
+      return false;
+    }
+    const isDateRepeated = listColumns(this.table, 'dateOrTime').some(
+      (column) => {
+        const cell = getCell(nextRow, column);
+        return isDateCell(cell) && column.sampleCells.includes(cell);
+      },
+    );
+    return this.hasSections || this.table.rows.length === 0 || isDateRepeated;
+  }
+
+  private addSection(title: string): void {
+    this.table = { ...copyLayout(this.table), title };
+    this.tables.push(this.table);
+    this.previousRow = undefined;
+    this.hasSections = true;
   }
 
   private flushRow(): void {

@@ -48,6 +48,15 @@ export function createTable(
   };
 }
 
+/** Returns a table with the same columns and no rows. */
+export function copyLayout(table: CsvTable): CsvTable {
+  return {
+    ...table,
+    columns: table.columns.map((column) => ({ ...column, sampleCells: [] })),
+    rows: [],
+  };
+}
+
 /** Tables with equal keys have the same columns in the same unit. */
 export function getLayoutKey({ columns, preamble }: CsvTable): string {
   const names = columns.map(({ name }) => normalizeName(name));

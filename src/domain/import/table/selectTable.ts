@@ -2,17 +2,10 @@ import { formatCount } from '../../../utils/formatCount';
 import { UserFacingError } from '../../errors';
 import { AmbiguityError } from '../csvErrors';
 import type { CsvChoice, CsvOptions } from '../csvTypes';
-import { appendRow, type CsvTable, getLayoutKey } from './csvTable';
+import { appendRow, copyLayout, type CsvTable, getLayoutKey } from './csvTable';
 
 function concatenateTables(firstTable: CsvTable, tables: CsvTable[]): CsvTable {
-  const table: CsvTable = {
-    ...firstTable,
-    columns: firstTable.columns.map((column) => ({
-      ...column,
-      sampleCells: [],
-    })),
-    rows: [],
-  };
+  const table = copyLayout(firstTable);
   tables.flatMap(({ rows }) => rows).forEach((row) => appendRow(table, row));
   return table;
 }
@@ -41,7 +34,7 @@ export function selectTable(
   }
   const choices = tables.map(({ title, rows }, index): CsvChoice => ({
     label: title || `Table ${index + 1}`,
-    detail: `${formatCount(rows.length, 'row')} from row ${rows[0]?.rowNumber}`,
+    detail: `${formatCount(rows.length, 'row')}, starting at row ${rows[0]?.rowNumber}`,
     options: { tableIndex: index },
   }));
   if (hasOneLayout) {

@@ -97,7 +97,7 @@ function normalizeWord(cell: string): string {
   return cell
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/[.!\uFE0F]$/, '');
+    .replace(/([.!]|\uFE0F)$/, '');
 }
 
 export function parseSqueezeLevel(
