@@ -48,7 +48,10 @@ export const Snackbar = observer(function Snackbar({
         style={[
           styles.snackbar,
           edge === 'top' ? { top: insets.top } : styles.bottom,
-          { backgroundColor: invertedPalette.cardSurface },
+          {
+            backgroundColor: invertedPalette.cardSurface,
+            borderColor: invertedPalette.mutedText,
+          },
         ]}
       >
         {message.isError ? (
@@ -92,6 +95,7 @@ const styles = StyleSheet.create({
     marginVertical: spacingScale.sm,
     padding: spacingScale.xs,
     paddingLeft: spacingScale.lg,
+    borderWidth: 1,
     borderRadius: radiusScale.button,
   },
   bottom: { bottom: 0 },
