@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppStores } from '../../hooks/useAppStores';
+import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { spacingScale } from '../../theme/metrics';
 import { usePalette } from '../../theme/ThemeContext';
 import { Snackbar } from '../overlays/Snackbar';
@@ -24,9 +25,9 @@ export function ScreenLayout({
   const { Gradient } = useAppStores().services.views;
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const bottomPadding = useBottomPadding(footer ? spacingScale.sm : 0);
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <View
       style={[
         layoutStyles.fill,
         { backgroundColor: palette.screenGradient[1] },
@@ -40,7 +41,7 @@ export function ScreenLayout({
         style={[
           layoutStyles.fill,
           layoutStyles.centeredColumn,
-          { marginTop: insets.top, marginBottom: footer ? 0 : insets.bottom },
+          { marginTop: insets.top, marginBottom: footer ? 0 : bottomPadding },
         ]}
       >
         {header}
@@ -52,7 +53,7 @@ export function ScreenLayout({
           style={[
             styles.footer,
             {
-              paddingBottom: Math.max(insets.bottom, spacingScale.sm),
+              paddingBottom: bottomPadding,
               backgroundColor: palette.cardSurface,
               borderColor: palette.cardBorder,
             },
@@ -64,7 +65,7 @@ export function ScreenLayout({
           <DoubleTapGuard />
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -1,25 +1,14 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { FormScrollView } from './FormScrollView';
 import { layoutStyles } from './layoutStyles';
 
-interface ScrollContentProps {
-  ref?: Ref<ScrollView>;
-  children: ReactNode;
-}
-
 /** The scrolling body of a screen, with the standard margins and spacing. */
-export function ScrollContent({
-  ref,
-  children,
-}: ScrollContentProps): ReactElement {
+export function ScrollContent({ children }: PropsWithChildren): ReactElement {
   return (
-    <ScrollView
-      ref={ref}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
+    <FormScrollView
       contentContainerStyle={[layoutStyles.screenContent, layoutStyles.stack]}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
