@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { PressableArea } from '../controls/PressableArea';
 import { CountBadge } from '../display/CountBadge';
 import { Icon } from '../display/Icon';
@@ -20,22 +21,30 @@ const TABS = [
   { routeName: 'Analytics', label: 'Analytics', icon: 'chart-line' },
 ] as const;
 
+type TabName = (typeof TABS)[number]['routeName'];
+
 export const TabBar = observer(function TabBar(): ReactElement {
   const { dueTaskCount } = useAppStores().tasks;
   const navigation = useAppNavigation();
   const route = useRoute();
+
+  // Resetting the stack keeps tab switches out of the back history.
+  function selectTab(name: TabName): void {
+    if (name !== route.name) {
+      navigation.reset({ routes: [{ name }] });
+    }
+  }
+
+  useHardwareBack(
+    route.name === 'ProjectList' ? undefined : () => selectTab('ProjectList'),
+  );
+
   return (
     <View role="tablist" style={styles.bar}>
       {TABS.map(({ routeName, label, icon }) => {
         const isSelected = route.name === routeName;
         const color = isSelected ? 'primaryAction' : 'mutedText';
         const badgeCount = routeName === 'Today' ? dueTaskCount : 0;
-        // Resetting the stack keeps tab switches out of the back history.
-        const selectTab = (): void => {
-          if (!isSelected) {
-            navigation.reset({ routes: [{ name: routeName }] });
-          }
-        };
         return (
           <PressableArea
             key={routeName}
@@ -44,7 +53,7 @@ export const TabBar = observer(function TabBar(): ReactElement {
               badgeCount > 0 ? `${label}, ${badgeCount} to do` : label
             }
             aria-selected={isSelected}
-            onPress={selectTab}
+            onPress={() => selectTab(routeName)}
             style={styles.tab}
           >
             <Icon name={icon} size={26} color={color} />

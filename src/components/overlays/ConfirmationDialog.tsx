@@ -27,6 +27,8 @@ export function ConfirmationDialog({
     <View
       role="alertdialog"
       aria-label={title}
+      // A flattened view would not receive its children's escape gesture.
+      collapsable={false}
       onAccessibilityEscape={onCancel}
       style={[StyleSheet.absoluteFill, styles.container]}
     >

@@ -5,8 +5,9 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { type Dialogs, DialogsContext } from '../../hooks/useDialogs';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { layoutStyles } from '../layout/layoutStyles';
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { MenuSheet } from './MenuSheet';
@@ -58,19 +59,11 @@ export function DialogHost({
     [],
   );
 
+  useHardwareBack(overlay?.onCancel);
   useEffect(() => {
-    if (!overlay) {
-      return;
+    if (overlay) {
+      Keyboard.dismiss();
     }
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        overlay.onCancel();
-        return true;
-      },
-    );
-    return () => subscription.remove();
   }, [overlay]);
 
   return (
