@@ -204,6 +204,7 @@ export function getStatus({
   temperature,
   moisture,
   overheatedPoint,
+  isFireRisk,
   isReheating,
   isStale,
   openSymptoms,
@@ -214,7 +215,7 @@ export function getStatus({
     overheatedPoint?.status,
     ...openSymptoms.map(({ severity }) => severity),
   ];
-  if (isReheating || statuses.includes('problem')) {
+  if (isFireRisk || isReheating || statuses.includes('problem')) {
     return 'problem';
   }
   return isStale || statuses.includes('attention') ? 'attention' : 'ok';

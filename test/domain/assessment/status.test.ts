@@ -37,6 +37,13 @@ describe('status', () => {
     expect(assessOnDay(2, { entries }).status).toBe('problem');
   });
 
+  it('rates a fire risk as a problem even without a temperature range', () => {
+    const entries = [createReading(1, { tempC: 80 })];
+    expect(assessOnDay(1, { method: 'bokashi', entries }).status).toBe(
+      'problem',
+    );
+  });
+
   it('applies no range to bokashi', () => {
     const entries = [createReading(1, { tempC: 2, moisturePct: 99 })];
     expect(assessOnDay(1, { method: 'bokashi', entries }).status).toBe('ok');
