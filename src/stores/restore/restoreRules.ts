@@ -1,5 +1,4 @@
 import type { Photo } from '../../domain/log/logEntry';
-import { getCopyId } from '../../domain/restore/getCopyId';
 import {
   convertToEntity,
   type RecordReference,
@@ -13,28 +12,6 @@ import { compareVersions } from '../../sync/mergeRules';
  */
 export function isCopiedIfDeleted({ kind }: RecordReference): boolean {
   return kind === 'project' || kind === 'recipe' || kind === 'ingredient';
-}
-
-/** `copyRootId` becomes the project id of a record that has one. */
-export function convertToCopy(
-  record: StoredRecord,
-  copyRootId: string,
-): StoredRecord {
-  const { id, projectId, body } = record;
-  return {
-    ...record,
-    id: getCopyId(id),
-    projectId: projectId && copyRootId,
-    body:
-      body && 'photoId' in body && typeof body.photoId === 'string'
-        ? { ...body, photoId: getCopyId(body.photoId) }
-        : body,
-    syncState: 'pending',
-    syncError: undefined,
-    wasSynced: undefined,
-    uploadState: record.kind === 'photo' && body ? 'pending' : undefined,
-    cloudRef: undefined,
-  };
 }
 
 /** The last write wins, but an unsupported body never hides a readable one. */
