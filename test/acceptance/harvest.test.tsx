@@ -30,7 +30,7 @@ describe('a 20 kg harvest of a curing project', () => {
     await act(async () => services.clock.advanceTime(4000));
 
     expect(screen.getByLabelText('Yield: 20 kg')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Turns: 1')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Turn: 1')).toBeOnTheScreen();
     expect(screen.getByLabelText('Days: 54')).toBeOnTheScreen();
     expect(
       screen.getByLabelText(/^Temperature chart.*highest 64°C on day 3/),

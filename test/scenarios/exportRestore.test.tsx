@@ -70,7 +70,7 @@ it('moves a batch and its reading to a new phone', async () => {
 
 it('previews what the export holds', async () => {
   await previewOnNewPhone();
-  for (const label of ['Batches: 1', 'Readings: 1', 'Photos: 1']) {
+  for (const label of ['Batch: 1', 'Reading: 1', 'Photo: 1']) {
     expect(await screen.findByLabelText(label)).toBeVisible();
   }
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { DisplayFormat } from '../../domain/format/displayFormat';
 import { formatNumber } from '../../domain/format/formatQuantities';
+import { pluralizeNoun } from '../../utils/pluralizeNoun';
 import { BannerCard } from '../layout/BannerCard';
 import { Divider } from '../layout/Card';
 import { layoutStyles } from '../layout/layoutStyles';
@@ -19,13 +20,22 @@ interface ContentsBannerProps {
 export function ContentsBanner({
   title,
   subtitle,
-  counts,
+  counts: { projectCount, readingCount, photoCount },
   format,
 }: ContentsBannerProps): ReactElement {
   const metrics = [
-    { label: 'Batches', value: formatNumber(counts.projectCount, format) },
-    { label: 'Readings', value: formatNumber(counts.readingCount, format) },
-    { label: 'Photos', value: formatNumber(counts.photoCount, format) },
+    {
+      label: pluralizeNoun(projectCount, 'Batch', 'Batches'),
+      value: formatNumber(projectCount, format),
+    },
+    {
+      label: pluralizeNoun(readingCount, 'Reading'),
+      value: formatNumber(readingCount, format),
+    },
+    {
+      label: pluralizeNoun(photoCount, 'Photo'),
+      value: formatNumber(photoCount, format),
+    },
   ];
   return (
     <BannerCard style={layoutStyles.stack}>

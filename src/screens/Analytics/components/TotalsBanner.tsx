@@ -11,6 +11,7 @@ import {
   formatNumber,
 } from '../../../domain/format/formatQuantities';
 import { formatYield } from '../../../domain/harvest/formatYield';
+import { pluralizeNoun } from '../../../utils/pluralizeNoun';
 
 interface TotalsBannerProps {
   statistics: ProjectStatistics;
@@ -25,7 +26,7 @@ export function TotalsBanner({
   const [firstTotal, secondTotal] = statistics.totalYields;
   const metrics = [
     {
-      label: projectCount === 1 ? 'Batch' : 'Batches',
+      label: pluralizeNoun(projectCount, 'Batch', 'Batches'),
       value: formatNumber(projectCount, format),
     },
     {
