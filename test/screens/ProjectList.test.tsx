@@ -46,6 +46,11 @@ describe('ProjectListScreen', () => {
     expect(screen.getByText('A little warm: feed less')).toBeOnTheScreen();
   });
 
+  it('explains a problem status below a countdown', async () => {
+    await renderApp({ seedData: seedProjects });
+    expect(screen.getByText(/^Below thermophilic range/)).toBeOnTheScreen();
+  });
+
   it('hides a temperature from the previous phase', async () => {
     await renderApp({
       async seedData(stores) {

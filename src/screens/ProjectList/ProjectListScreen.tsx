@@ -2,13 +2,11 @@ import { group } from 'd3-array';
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useState } from 'react';
 import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native';
-import { ChipGroup } from '../../components/controls/ChipGroup';
 import { IconButton } from '../../components/controls/IconButton';
 import { SearchField } from '../../components/forms/SearchField';
 import { layoutStyles } from '../../components/layout/layoutStyles';
 import { TabScreenLayout } from '../../components/layout/TabScreenLayout';
 import { UnreadableDataNotice } from '../../components/states/UnreadableDataNotice';
-import { PHASE_LABELS } from '../../data/labels';
 import type { Assessment } from '../../domain/assessment/assessProject';
 import {
   getPhaseFilter,
@@ -20,6 +18,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
 import { spacingScale } from '../../theme/metrics';
 import { EmptyFilterMessage } from './components/EmptyFilterMessage';
+import { FilterChips } from './components/FilterChips';
 import { FirstUseMessage } from './components/FirstUseMessage';
 import { NoMatchesMessage } from './components/NoMatchesMessage';
 import { ProjectCard } from './components/ProjectCard';
@@ -47,10 +46,6 @@ export const ProjectListScreen = observer(
     const assessmentsByFilter = group(matches, ({ project }) =>
       getPhaseFilter(project.phase),
     );
-    const filterOptions = PROJECT_FILTERS.map((value) => ({
-      value,
-      label: `${PHASE_LABELS[value]} ${assessmentsByFilter.get(value)?.length ?? 0}`,
-    }));
     const offersSearch =
       isSearching ||
       [...assessmentsByFilter.values()].some(
@@ -128,9 +123,8 @@ export const ProjectListScreen = observer(
               <UnreadableDataNotice />
               <SyncNotices />
               {hasProjects && (
-                <ChipGroup
-                  label="Phase"
-                  options={filterOptions}
+                <FilterChips
+                  assessmentsByFilter={assessmentsByFilter}
                   value={filter}
                   onChange={setFilter}
                 />

@@ -11,7 +11,7 @@ const MESSAGES = {
   },
   curing: {
     icon: 'timer-sand',
-    title: 'Nothing is resting',
+    title: 'Nothing is curing',
     message:
       'Batches show up here while they cure, and bokashi while it is in the soil.',
   },

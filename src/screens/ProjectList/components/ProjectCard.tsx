@@ -10,34 +10,18 @@ import { Typography } from '../../../components/display/Typography';
 import { Card } from '../../../components/layout/Card';
 import { layoutStyles } from '../../../components/layout/layoutStyles';
 import { ProjectSyncMark } from '../../../components/sync/SyncMark';
-import { GUIDANCE_TEXT } from '../../../data/guidanceText';
-import { METHOD_LABELS, PHASE_LABELS } from '../../../data/labels';
 import {
   type Assessment,
   getDisplayedTemperature,
 } from '../../../domain/assessment/assessProject';
 import { getTargets } from '../../../domain/assessment/conditions';
-import {
-  formatCountdown,
-  formatOverdueDays,
-  isCountdownDue,
-} from '../../../domain/assessment/countdown';
+import { isCountdownDue } from '../../../domain/assessment/countdown';
 import { formatDegrees } from '../../../domain/format/formatQuantities';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppStores } from '../../../hooks/useAppStores';
 import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
 import { spacingScale } from '../../../theme/metrics';
-
-/** Explains the badge of a project whose countdown has no deadline to show. */
-function findStatusReason({
-  countdown,
-  status,
-  guidance: [firstGuidance],
-}: Assessment): string | undefined {
-  return countdown.kind === 'dayCount' && status !== 'ok' && firstGuidance
-    ? GUIDANCE_TEXT[firstGuidance.id].title
-    : undefined;
-}
+import { describeCard } from '../describeCard';
 
 export const ProjectCard = observer(function ProjectCard({
   assessment,
@@ -47,20 +31,12 @@ export const ProjectCard = observer(function ProjectCard({
   const { format } = useAppStores().preferences;
   const navigation = useAppNavigation();
   const isCompactWidth = useIsCompactWidth();
-  const { project, summary, countdown, dayCount } = assessment;
+  const { project, summary, countdown } = assessment;
   const latestTemperature = getDisplayedTemperature(assessment);
-  const statusReason = findStatusReason(assessment);
-  const overdueText = formatOverdueDays(countdown);
-
-  const textSegments = [
-    METHOD_LABELS[project.method].name,
-    PHASE_LABELS[project.phase],
-  ];
-  const countdownShowsDayCount =
-    countdown.kind === 'dayCount' || countdown.kind === 'finished';
-  if (!countdownShowsDayCount || statusReason !== undefined) {
-    textSegments.push(`Day\u00A0${dayCount}`);
-  }
+  const { subtitle, statusText, statusCaption } = describeCard(
+    assessment,
+    format,
+  );
 
   const openDetail = (): void =>
     navigation.navigate('ProjectDetail', { projectId: project.id });
@@ -74,7 +50,7 @@ export const ProjectCard = observer(function ProjectCard({
             {project.name}
           </Typography>
           <Typography variant="caption" color="mutedText">
-            {textSegments.join(' · ')}
+            {subtitle}
           </Typography>
         </View>
         {latestTemperature && (
@@ -94,13 +70,15 @@ export const ProjectCard = observer(function ProjectCard({
       <View style={styles.footer}>
         <PressableArea onPress={openDetail} style={styles.status}>
           <ProjectStatusBadge assessment={assessment} />
-          <View style={layoutStyles.shrink}>
+          <View
+            style={isCompactWidth ? layoutStyles.shrink : layoutStyles.fill}
+          >
             <Typography variant={isCountdownDue(countdown) ? 'label' : 'body'}>
-              {statusReason ?? formatCountdown(countdown)}
+              {statusText}
             </Typography>
-            {overdueText !== undefined && (
+            {statusCaption !== undefined && (
               <Typography variant="caption" color="mutedText">
-                {overdueText}
+                {statusCaption}
               </Typography>
             )}
           </View>
