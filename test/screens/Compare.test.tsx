@@ -28,6 +28,20 @@ it('explains that one project is too few', async () => {
   expect(screen.getByText('It takes two to compare')).toBeOnTheScreen();
 });
 
+it('explains that the selected projects have no readings', async () => {
+  await renderApp({
+    async seedData(stores) {
+      await insertProject(stores, { name: 'Bay 1' });
+      await insertProject(stores, { name: 'Bay 2' });
+    },
+  });
+  await openCompare();
+  await toggleProjects('Bay 1', 'Bay 2');
+  await pressButton('Compare 2 batches');
+
+  expect(screen.getByText('No readings to compare')).toBeOnTheScreen();
+});
+
 it('filters a long list by name', async () => {
   await renderApp({
     seedData: (stores) => loadSample(stores, createFarmSample(30, 30)),

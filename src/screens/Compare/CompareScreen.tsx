@@ -1,15 +1,14 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useState } from 'react';
+import { ActionButton } from '../../components/controls/ActionButton';
 import { Chip } from '../../components/controls/Chip';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { WrappingRow } from '../../components/layout/WrappingRow';
-import {
-  MAX_COMPARED_COUNT,
-  MIN_COMPARED_COUNT,
-} from '../../domain/analytics/comparison';
+import { EmptyListMessage } from '../../components/states/EmptyListMessage';
+import { MIN_COMPARED_COUNT } from '../../domain/analytics/comparison';
 import { CandidateList } from './components/CandidateList';
 import { ComparisonCharts } from './components/ComparisonCharts';
 import { MethodChip } from './components/MethodChip';
@@ -65,19 +64,37 @@ export const CompareScreen = observer(function CompareScreen({
       </ScreenLayout>
     );
   }
+  const hasReadings = selectedStates.some(
+    ({ summary }) => summary.readingCount > 0,
+  );
   return (
     <ScreenLayout header={header}>
       <ScrollContent>
         <WrappingRow>
           {methodChip}
           <Chip
-            label={`${selectedStates.length} of ${MAX_COMPARED_COUNT} batches`}
+            label={`${selectedStates.length} of ${candidates.length} batches`}
             trailingIcon="chevron-down"
             onPress={() => setIsConfirmed(false)}
           />
         </WrappingRow>
-        <ComparisonCharts method={method} states={selectedStates} />
-        <PeakTable states={selectedStates} />
+        {hasReadings ? (
+          <>
+            <ComparisonCharts method={method} states={selectedStates} />
+            <PeakTable states={selectedStates} />
+          </>
+        ) : (
+          <EmptyListMessage
+            icon="chart-line"
+            title="No readings to compare"
+            message="Log a temperature or moisture reading for these batches, or pick others."
+          >
+            <ActionButton
+              label="Pick other batches"
+              onPress={() => setIsConfirmed(false)}
+            />
+          </EmptyListMessage>
+        )}
       </ScrollContent>
     </ScreenLayout>
   );

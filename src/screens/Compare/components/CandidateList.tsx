@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Typography } from '../../../components/display/Typography';
-import { TextField } from '../../../components/forms/TextField';
+import { SearchField } from '../../../components/forms/SearchField';
 import { CardSegment } from '../../../components/layout/CardSegment';
 import { layoutStyles } from '../../../components/layout/layoutStyles';
 import { WrappingRow } from '../../../components/layout/WrappingRow';
@@ -61,11 +61,8 @@ export function CandidateList({
             </Typography>
           </WrappingRow>
           {(candidates.length >= MIN_SEARCHABLE_COUNT || query !== '') && (
-            <TextField
-              label="Search"
+            <SearchField
               placeholder="Batch name"
-              inputMode="search"
-              autoCorrect={false}
               value={query}
               onChange={setQuery}
             />

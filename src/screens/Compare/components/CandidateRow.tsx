@@ -6,6 +6,7 @@ import type { ProjectState } from '../../../domain/assessment/projectState';
 import { formatCalendarDate } from '../../../domain/format/formatDates';
 import { formatDegrees } from '../../../domain/format/formatQuantities';
 import { useAppStores } from '../../../hooks/useAppStores';
+import { preventLineBreaks } from '../../../utils/preventLineBreaks';
 
 interface CandidateRowProps {
   state: ProjectState;
@@ -24,7 +25,9 @@ export const CandidateRow = observer(function CandidateRow({
     formatCalendarDate(project.startedAt, today, format),
     PHASE_LABELS[project.phase],
     summary.peakTemperature
-      ? `Peak\u00A0${formatDegrees(summary.peakTemperature.value, format)}`
+      ? preventLineBreaks(
+          `Peak ${formatDegrees(summary.peakTemperature.value, format)}`,
+        )
       : 'No temperatures',
   ].join(' · ');
   return (
