@@ -26,7 +26,8 @@ const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
     top: -spacingScale.xs,
-    transform: [{ translateX: spacingScale.lg }],
+    left: '50%',
+    transform: [{ translateX: spacingScale.sm }],
     alignItems: 'center',
     minWidth: 20,
     paddingHorizontal: spacingScale.xs,

@@ -25,10 +25,14 @@ export function EmptyListMessage({
 }: EmptyListMessageProps): ReactElement {
   const isCompactHeight = useIsCompactHeight();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, !isCompactHeight && styles.padded]}>
       {icon ? (
         <View style={styles.halo}>
-          <Icon name={icon} size={44} color="primaryAction" />
+          <Icon
+            name={icon}
+            size={isCompactHeight ? 32 : 44}
+            color="primaryAction"
+          />
         </View>
       ) : (
         <PileIllustration width={isCompactHeight ? 160 : 264} />
@@ -54,8 +58,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacingScale.md,
-    padding: spacingScale.lg,
   },
+  padded: { padding: spacingScale.lg },
   halo: {
     padding: spacingScale.xl,
     borderRadius: radiusScale.pill,

@@ -1,9 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ProjectLog } from '../../stores/ProjectLog';
 import { ActionButton } from '../controls/ActionButton';
-import { InlineMessage } from '../display/InlineMessage';
+import { EmptyListMessage } from './EmptyListMessage';
 import { LoadingIndicator } from './LoadingIndicator';
+
+const FAILURE_MESSAGE = 'Tilth couldn’t read this batch’s log.';
 
 /** The loading and error states of a log. Renders nothing once it is loaded. */
 export const LogLoadState = observer(function LogLoadState({
@@ -11,6 +14,7 @@ export const LogLoadState = observer(function LogLoadState({
 }: {
   log: ProjectLog;
 }): ReactElement | null {
+  useAnnouncement(log.state.status === 'failed' ? FAILURE_MESSAGE : undefined);
   switch (log.state.status) {
     case 'loaded':
       return null;
@@ -18,17 +22,16 @@ export const LogLoadState = observer(function LogLoadState({
       return <LoadingIndicator label="Loading the log" />;
     case 'failed':
       return (
-        <InlineMessage
-          status="problem"
-          text="Tilth couldn’t read this batch’s log."
+        <EmptyListMessage
+          icon="alert-outline"
+          title="The log didn’t load"
+          message={FAILURE_MESSAGE}
         >
           <ActionButton
             label="Try again"
-            emphasis="outlined"
-            isCompact
             onPress={() => void log.loadEntries()}
           />
-        </InlineMessage>
+        </EmptyListMessage>
       );
   }
 });
