@@ -9,12 +9,16 @@ import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
 import { spacingScale } from '../../../theme/metrics';
 import { AmountStepper, type AmountStepperProps } from './AmountStepper';
 
+/** A longer name moves the stepper to a line of its own. */
+const MAX_INLINE_NAME_LENGTH = 30;
+
 export const RecipeItemRow = observer(function RecipeItemRow(
   props: AmountStepperProps,
 ): ReactElement {
   const { format } = useAppStores().preferences;
   const isCompactWidth = useIsCompactWidth();
   const { item, onEdit } = props;
+  const isStacked = isCompactWidth || item.name.length > MAX_INLINE_NAME_LENGTH;
   const stepper = <AmountStepper {...props} />;
   return (
     <View>
@@ -22,10 +26,10 @@ export const RecipeItemRow = observer(function RecipeItemRow(
         title={item.name}
         detail={describeItem(item, format)}
         leading={<IngredientTile ingredient={item} />}
-        trailing={isCompactWidth ? null : stepper}
+        trailing={isStacked ? null : stepper}
         onPress={onEdit}
       />
-      {isCompactWidth && <View style={styles.stepperLine}>{stepper}</View>}
+      {isStacked && <View style={styles.stepperLine}>{stepper}</View>}
     </View>
   );
 });
