@@ -40,7 +40,7 @@ function NoteEditor({ projectName, record }: NoteEditorProps): ReactElement {
   });
   return (
     <SheetLayout
-      title="Edit note"
+      title={initialNote ? 'Edit note' : 'Add a note'}
       subtitle={projectName}
       footer={<SubmitButton form={form} />}
     >

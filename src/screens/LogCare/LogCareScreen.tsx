@@ -42,7 +42,7 @@ const CareEditor = observer(function CareEditor({
 
   return (
     <EntrySheet
-      title={storedEvent ? 'Edit Care' : 'Log Care'}
+      title={storedEvent ? 'Edit care' : 'Log care'}
       noun="entry"
       project={project}
       form={form}

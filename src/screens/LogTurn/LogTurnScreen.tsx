@@ -29,7 +29,7 @@ const TurnEditor = observer(function TurnEditor({
   });
   return (
     <EntrySheet
-      title={storedTurn ? 'Edit Turn' : 'Log Turn'}
+      title={storedTurn ? 'Edit turn' : 'Log Turn'}
       noun="turn"
       project={project}
       form={form}

@@ -100,7 +100,7 @@ const DiagnosisSheet = observer(function DiagnosisSheet({
         <Typography variant="caption" color="mutedText">
           {[
             evidenceText,
-            `Once logged, the sign counts as ${STATUS_LABELS[symptom.severity]} until you mark it resolved.`,
+            `Once logged, the sign counts as “${STATUS_LABELS[symptom.severity]}” until you mark it as resolved.`,
           ]
             .filter(Boolean)
             .join(' ')}

@@ -9,7 +9,6 @@ import { Typography } from '../../../components/display/Typography';
 import { RowsCard } from '../../../components/layout/Card';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { LARGE_EXPORT_BYTE_COUNT } from '../../../domain/export/exportEstimate';
-import { EXPORT_FILE_NAMES } from '../../../domain/export/exportFormat';
 import { formatFileSize } from '../../../domain/format/formatFileSize';
 import { useAppStores } from '../../../hooks/useAppStores';
 
@@ -31,7 +30,7 @@ export const ExportOverview = observer(function ExportOverview(): ReactElement {
         />
       )}
       <ContentsBanner
-        title={isPartial ? 'On this phone so far' : 'All your data in one zip'}
+        title={isPartial ? 'On this phone so far' : 'All in one zip file'}
         subtitle={
           estimate.projectCount === 0
             ? 'No batches yet, so just your recipes and settings'
@@ -45,12 +44,12 @@ export const ExportOverview = observer(function ExportOverview(): ReactElement {
         <ListRow
           leading={<IconTile icon="table-large" color="statusOk" />}
           title="Readings"
-          detail={`${EXPORT_FILE_NAMES.readings} opens in any spreadsheet`}
+          detail="A table that opens in any spreadsheet"
         />
         <ListRow
           leading={<IconTile icon="sprout-outline" color="primaryAction" />}
           title="Batches"
-          detail={`${EXPORT_FILE_NAMES.projects} has dates, notes and harvests`}
+          detail="Dates, notes and harvests"
         />
         <ListRow
           leading={
