@@ -5,7 +5,7 @@ import { DeviceValue } from './DeviceValue';
 import { ERASURE_MARKER, ERASURE_MARKER_KEY } from './erasureMarker';
 import { checkFormatVersion } from './formatVersion';
 import type { JsonStorage } from './JsonStorage';
-import { convertToLog } from './partitions/convertToLog';
+import type { Partition } from './partitions/Partition';
 import { PartitionCache } from './partitions/PartitionCache';
 import type { PartitionHeader } from './partitions/partitionHeader';
 import { PartitionStorage } from './partitions/PartitionStorage';
@@ -93,22 +93,37 @@ export class RecordRepository {
 
   /** Returns every record of a partition, including tombstones. */
   loadRecords(partitionId: string): Promise<StoredRecord[]> {
-    return this.runOperation(async () => {
-      const catalog = await this.cache.loadPartition(CATALOG_PARTITION_ID);
-      // A deleted project's log is still stored if its removal failed.
-      if (catalog.findRecord({ kind: 'project', id: partitionId })?.deleted) {
-        return [];
-      }
-      const partition = await this.cache.loadPartition(partitionId);
-      // Loading a damaged page changes the header.
-      this.emitChange('load');
+    return this.readPartition(partitionId, async (partition) => {
+      await this.cache.loadPages(partition);
       return partition.listRecords();
     });
   }
 
   /** Returns a project's log entries, oldest first. */
-  async loadLog(projectId: string): Promise<LogEntry[]> {
-    return convertToLog(await this.loadRecords(projectId));
+  loadLog(projectId: string): Promise<readonly LogEntry[]> {
+    return this.readPartition(projectId, async (partition) => {
+      await this.cache.loadPages(partition);
+      return partition.getSortedLog().listEntries();
+    });
+  }
+
+  /** Reads backwards until it has as many pending records as the header counts. */
+  loadPendingRecords(
+    partitionId: string,
+    stateField: 'syncState' | 'uploadState',
+  ): Promise<StoredRecord[]> {
+    const countField =
+      stateField === 'syncState' ? 'pendingCount' : 'pendingUploadCount';
+    return this.readPartition(partitionId, async (partition) => {
+      let records: StoredRecord[] = [];
+      await this.cache.loadLatestPages(partition, (firstPageIndex) => {
+        records = partition
+          .listRecords(firstPageIndex)
+          .filter((record) => record[stateField] === 'pending');
+        return records.length === partition.header.outbox[countField];
+      });
+      return records;
+    });
   }
 
   /**
@@ -187,6 +202,25 @@ export class RecordRepository {
         this.cache.evictExcessPartitions();
       }
       this.emitChange('load');
+    });
+  }
+
+  private readPartition<Items extends readonly unknown[]>(
+    partitionId: string,
+    readItems: (partition: Partition) => Promise<Items>,
+  ): Promise<Items | []> {
+    return this.runOperation(async () => {
+      const catalog = await this.cache.loadPartition(CATALOG_PARTITION_ID);
+      // A deleted project's log is still stored if its removal failed.
+      if (catalog.findRecord({ kind: 'project', id: partitionId })?.deleted) {
+        return [];
+      }
+      const items = await readItems(
+        await this.cache.openPartition(partitionId),
+      );
+      // Loading a damaged page changes the header.
+      this.emitChange('load');
+      return items;
     });
   }
 

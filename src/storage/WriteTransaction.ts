@@ -1,11 +1,14 @@
 import { group } from 'd3-array';
-import { getEntryTime } from '../domain/log/logEntry';
+import {
+  compareEntries,
+  getEntryTime,
+  type LogEntry,
+} from '../domain/log/logEntry';
 import { extendSummary, summarizeLog } from '../domain/log/logSummary';
 import type { Timestamp } from '../types/compost';
-import { splitIntoChunks } from '../utils/splitIntoChunks';
-import { convertToLog } from './partitions/convertToLog';
 import type { Partition } from './partitions/Partition';
 import type { PartitionCache } from './partitions/PartitionCache';
+import type { SortedLog } from './partitions/SortedLog';
 import {
   CATALOG_PARTITION_ID,
   convertToEntity,
@@ -14,7 +17,7 @@ import {
   type RecordReference,
   type StoredRecord,
 } from './storedRecord';
-import { STEPS_PER_REPORT, type WriteProgress } from './WriteProgress';
+import type { WriteProgress } from './WriteProgress';
 
 export interface RecordWrite extends RecordReference {
   /** The id was just generated, so the log need not be searched for it. */
@@ -34,6 +37,13 @@ export interface DeletedProject {
   unsyncedRecordCount: number;
 }
 
+interface ResolvedWrites {
+  records: StoredRecord[];
+  /** The entries of the records that the log did not hold, oldest first. */
+  newEntries: LogEntry[];
+  hasEditedBody: boolean;
+}
+
 /** Applies a list of writes in memory, then commits them atomically. */
 export class WriteTransaction<Write extends RecordWrite> {
   readonly writtenRecords: StoredRecord[] = [];
@@ -41,7 +51,6 @@ export class WriteTransaction<Write extends RecordWrite> {
   /** Writes that were ignored because their project is deleted. */
   droppedWriteCount = 0;
   private readonly changedLogs: Partition[] = [];
-  private readonly recordCountsByLogId = new Map<string, number>();
 
   constructor(
     private readonly cache: PartitionCache,
@@ -77,9 +86,7 @@ export class WriteTransaction<Write extends RecordWrite> {
       ? [this.catalog, ...this.changedLogs]
       : this.changedLogs;
     if (partitions.length > 0) {
-      await this.cache.commitPartitions(partitions, ({ id }) =>
-        this.progress.addSteps(this.recordCountsByLogId.get(id) ?? 0),
-      );
+      await this.cache.commitPartitions(partitions, this.progress);
     }
   }
 
@@ -110,7 +117,7 @@ export class WriteTransaction<Write extends RecordWrite> {
     const log = await this.cache.openPartition(projectId);
     const { pendingCount, failedCount } = log.header.outbox;
     if (pendingCount + failedCount > 0) {
-      await this.cache.loadPages(log, 'all');
+      await this.cache.loadPages(log);
     }
     const children = this.catalog
       .listRecords()
@@ -132,75 +139,79 @@ export class WriteTransaction<Write extends RecordWrite> {
   ): Promise<void> {
     const log = await this.cache.openPartition(projectId);
     if (writes.length > 0) {
-      await this.cache.loadPages(
-        log,
-        writes.every((write) => write.isNew) ? 'last' : 'all',
+      await this.cache.loadLatestPages(log, () =>
+        writes.every((write) => write.isNew || log.canResolveReference(write)),
       );
     }
-
-    const records: StoredRecord[] = [];
-    const insertedRecords: StoredRecord[] = [];
-    let hasEditedBody = false;
-    for (const chunk of splitIntoChunks(writes, STEPS_PER_REPORT)) {
-      for (const write of chunk) {
-        const existing = log.findRecord(write);
-        const record = this.resolveWrite(write, existing);
-        if (record) {
-          records.push(record);
-          if (existing) {
-            hasEditedBody ||= record.body !== existing.body;
-          } else {
-            insertedRecords.push(record);
-          }
-        }
-      }
-      await this.progress.addSteps(chunk.length);
-    }
-    this.recordCountsByLogId.set(projectId, records.length);
+    const { records, newEntries, hasEditedBody } = await this.resolveLogWrites(
+      log,
+      writes,
+    );
 
     // Entries and a phase change that follow the whole log extend its summary.
     // Any other change requires the summary to be computed from every page.
     const { summary } = log.header;
     const phaseChangedAt = await this.cache.getPhaseChangeTime(projectId);
     const hasNewPhase = phaseChangedAt !== summary.phaseChangedAt;
-    const newEntries = convertToLog(insertedRecords);
     const isBackdated = (time: Timestamp | undefined): boolean =>
       time !== undefined && time <= (summary.lastEntryAt ?? -1);
     const needsFullSummary =
       hasEditedBody ||
       isBackdated(newEntries[0] && getEntryTime(newEntries[0])) ||
       (hasNewPhase && isBackdated(phaseChangedAt));
+    let sortedLog: SortedLog | undefined;
     if (needsFullSummary) {
-      await this.cache.loadPages(log, 'all');
-    }
-    for (const chunk of splitIntoChunks(records, STEPS_PER_REPORT)) {
-      for (const record of chunk) {
-        log.putRecord(record);
-        this.writtenRecords.push(record);
-      }
-      await this.progress.addSteps(chunk.length);
-    }
-    if (needsFullSummary) {
-      log.header.summary = summarizeLog(
-        convertToLog(log.listRecords()),
-        phaseChangedAt,
-      );
+      await this.cache.loadPages(log);
+      sortedLog = log.getSortedLog();
+      log.header.summary = summarizeLog([], phaseChangedAt);
     } else if (hasNewPhase) {
-      log.header.summary = extendSummary(
-        {
-          ...summary,
-          phaseChangedAt,
-          phaseBaseline: undefined,
-          reheatStartedAt: undefined,
-        },
-        newEntries,
-      );
-    } else if (newEntries.length > 0) {
-      log.header.summary = extendSummary(summary, newEntries);
+      log.header.summary = {
+        ...summary,
+        phaseChangedAt,
+        phaseBaseline: undefined,
+        reheatStartedAt: undefined,
+      };
     }
+
+    await this.progress.visitChunks(records, (chunk) => {
+      chunk.forEach((record) => log.putRecord(record));
+      this.writtenRecords.push(...chunk);
+    });
+    await this.progress.visitChunks(
+      sortedLog?.listEntries() ?? newEntries,
+      (entries) => {
+        log.header.summary = extendSummary(log.header.summary, entries);
+      },
+    );
     if (hasNewPhase || log.isDirty) {
       this.changedLogs.push(log);
     }
+  }
+
+  private async resolveLogWrites(
+    log: Partition,
+    writes: Write[],
+  ): Promise<ResolvedWrites> {
+    const records: StoredRecord[] = [];
+    const newEntries: LogEntry[] = [];
+    let hasEditedBody = false;
+    await this.progress.visitChunks(writes, (chunk) => {
+      for (const write of chunk) {
+        const existing = log.findRecord(write);
+        const record = this.resolveWrite(write, existing);
+        if (!record) {
+          continue;
+        }
+        records.push(record);
+        if (existing) {
+          hasEditedBody ||= record.body !== existing.body;
+        } else if (record.body) {
+          newEntries.push(convertToEntity(record) as LogEntry);
+        }
+      }
+    });
+    newEntries.sort(compareEntries);
+    return { records, newEntries, hasEditedBody };
   }
 
   private isProjectDeleted(projectId: string): boolean {

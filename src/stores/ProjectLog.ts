@@ -12,7 +12,7 @@ type LogState =
   | { status: 'loading' | 'failed' }
   | {
       status: 'loaded';
-      entries: LogEntry[];
+      entries: readonly LogEntry[];
     };
 
 const NO_ENTRIES: LogEntry[] = [];

@@ -51,8 +51,9 @@ async function* generateBatches(
   let batch: RecordEnvelope[] = [];
   let batchBodyLength = 0;
   for (const partitionId of partitionIds) {
-    const pendingRecords = (await repository.loadRecords(partitionId)).filter(
-      (record) => record.syncState === 'pending',
+    const pendingRecords = await repository.loadPendingRecords(
+      partitionId,
+      'syncState',
     );
     discardDetector.trackPush(pendingRecords);
     for (const envelope of pendingRecords.map(convertToEnvelope)) {

@@ -4,6 +4,7 @@ import { listPhotos } from '../domain/photos/photoEntries';
 import { getPhotoPath, PHOTO_MIME_TYPES } from '../domain/photos/photoPaths';
 import type { OutboxState } from '../domain/records/recordKinds';
 import { hasStatus } from '../services/sync/ApiError';
+import { convertToLog } from '../storage/partitions/convertToLog';
 import type { RecordRepository } from '../storage/RecordRepository';
 import { listPartitionIds } from './outbox';
 import { getRefusalMessage } from './refusals';
@@ -51,9 +52,12 @@ async function* generateUploads(
   );
   const failedPhotos: Photo[] = [];
   for (const projectId of projectIds) {
-    const photos = listPhotos(await repository.loadLog(projectId)).filter(
-      (photo) =>
-        photo.uploadState === 'pending' && photo.syncState === 'synced',
+    const records = await repository.loadPendingRecords(
+      projectId,
+      'uploadState',
+    );
+    const photos = listPhotos(convertToLog(records)).filter(
+      (photo) => photo.syncState === 'synced',
     );
     failedPhotos.push(...photos.filter(({ id }) => failureCountsById.has(id)));
     yield* photos.filter(({ id }) => !failureCountsById.has(id));

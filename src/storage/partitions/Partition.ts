@@ -1,23 +1,32 @@
+import { range } from 'd3-array';
+import type { RecordReference, StoredRecord } from '../storedRecord';
 import {
-  getRecordKey,
-  type RecordReference,
-  type StoredRecord,
-} from '../storedRecord';
-import { adjustOutboxCounts, type PartitionHeader } from './partitionHeader';
+  addRecordToHeader,
+  adjustOutboxCounts,
+  type PartitionHeader,
+} from './partitionHeader';
+import { RecordIndex, type RecordLocation } from './RecordIndex';
+import { SortedLog } from './SortedLog';
 
 /** Bounds the bytes that one save writes, whatever the partition's size. */
 const MAX_RECORDS_PER_PAGE = 50;
 /** At 3 UTF-8 bytes per character, keeps a stored value below 1 MB. */
 const MAX_PAGE_TEXT_LENGTH = 300_000;
 
-type Page = Map<string, StoredRecord>;
+interface SerializedPage {
+  pageIndex: number;
+  recordCount: number;
+  text: string;
+}
 
 /** The in-memory working copy of a partition. Pages are loaded on demand. */
 export class Partition {
   readonly header: PartitionHeader;
-  private readonly pages = new Map<number, Page>();
-  private readonly pageIndexByKey = new Map<string, number>();
+  loadedRecordCount = 0;
+  private readonly pages = new Map<number, StoredRecord[]>();
   private readonly dirtyPageIndexes = new Set<number>();
+  private readonly index = new RecordIndex(this.pages);
+  private sortedLog?: SortedLog;
 
   constructor(
     readonly id: string,
@@ -26,12 +35,12 @@ export class Partition {
     this.header = { ...storedHeader, outbox: { ...storedHeader.outbox } };
   }
 
-  get loadedRecordCount(): number {
-    return this.pageIndexByKey.size;
-  }
-
   get isDirty(): boolean {
     return this.dirtyPageIndexes.size > 0;
+  }
+
+  get isFullyLoaded(): boolean {
+    return this.pages.size === this.header.pageCount;
   }
 
   isPageLoaded(pageIndex: number): boolean {
@@ -39,56 +48,63 @@ export class Partition {
   }
 
   addLoadedPage(pageIndex: number, records: StoredRecord[]): void {
-    const page: Page = new Map();
-    for (const record of records) {
-      const key = getRecordKey(record);
-      page.set(key, record);
-      this.pageIndexByKey.set(key, pageIndex);
-    }
-    this.pages.set(pageIndex, page);
+    this.pages.set(pageIndex, records);
+    this.loadedRecordCount += records.length;
+    this.index.trackRecords(pageIndex, 0);
   }
 
   /** Searches the loaded pages only. */
   findRecord(reference: RecordReference): StoredRecord | undefined {
-    const key = getRecordKey(reference);
-    const pageIndex = this.pageIndexByKey.get(key);
-    return pageIndex === undefined
-      ? undefined
-      : this.getPage(pageIndex).get(key);
+    const location = this.findLocation(reference);
+    return location && this.getPage(location.pageIndex)[location.recordIndex];
+  }
+
+  /** True if `findRecord` would return the same with every page loaded. */
+  canResolveReference(reference: RecordReference): boolean {
+    return (
+      reference.id > this.header.maxRecordId ||
+      this.findLocation(reference) !== undefined
+    );
   }
 
   /** Lists the loaded pages only. */
-  listRecords(): StoredRecord[] {
+  listRecords(firstPageIndex = 0): StoredRecord[] {
     const records: StoredRecord[] = [];
-    for (let pageIndex = 0; pageIndex < this.header.pageCount; pageIndex += 1) {
-      this.pages.get(pageIndex)?.forEach((record) => records.push(record));
+    for (const pageIndex of range(firstPageIndex, this.header.pageCount)) {
+      records.push(...(this.pages.get(pageIndex) ?? []));
     }
     return records;
   }
 
+  /** Requires a fully loaded log. Later writes keep the result current. */
+  getSortedLog(): SortedLog {
+    this.sortedLog ??= new SortedLog(this.listRecords());
+    return this.sortedLog;
+  }
+
   /** Replaces the loaded record with the same key, or appends `record`. */
   putRecord(record: StoredRecord): void {
-    const key = getRecordKey(record);
-    const pageIndex = this.pageIndexByKey.get(key) ?? this.getAppendPageIndex();
-    const page = this.getPage(pageIndex);
-    const previous = page.get(key);
+    const location = this.findLocation(record);
+    if (!location) {
+      this.appendRecord(record);
+      return;
+    }
+    const page = this.getPage(location.pageIndex);
+    const previous = page[location.recordIndex];
     if (previous) {
       adjustOutboxCounts(this.header.outbox, previous, -1);
     }
-    adjustOutboxCounts(this.header.outbox, record, 1);
-    page.set(key, record);
-    this.pageIndexByKey.set(key, pageIndex);
-    this.markPageDirty(pageIndex);
+    page[location.recordIndex] = record;
+    this.trackWrite(record, location.pageIndex);
   }
 
+  /** In a log, `record` must be a tombstone: the sorted log is not updated. */
   removeRecord(record: StoredRecord): void {
-    const key = getRecordKey(record);
-    const pageIndex = this.pageIndexByKey.get(key);
-    if (pageIndex !== undefined) {
+    const location = this.findLocation(record);
+    if (location) {
       adjustOutboxCounts(this.header.outbox, record, -1);
-      this.getPage(pageIndex).delete(key);
-      this.pageIndexByKey.delete(key);
-      this.markPageDirty(pageIndex);
+      this.extractRecords(location.pageIndex, location.recordIndex, 1);
+      this.markPageDirty(location.pageIndex);
     }
   }
 
@@ -96,35 +112,68 @@ export class Partition {
     this.dirtyPageIndexes.add(pageIndex);
   }
 
-  /** Returns the JSON text of each dirty page by index, and marks it clean. */
-  flushDirtyPages(): Map<number, string> {
-    const texts = new Map<number, string>();
+  /** Yields each dirty page as JSON text, and then marks all of them clean. */
+  *flushDirtyPages(): Generator<SerializedPage> {
     // Pages that `splitPage` adds to the set are visited by this loop too.
     for (const pageIndex of this.dirtyPageIndexes) {
       const page = this.getPage(pageIndex);
-      let text = JSON.stringify(Array.from(page.values()));
-      while (text.length > MAX_PAGE_TEXT_LENGTH && page.size > 1) {
-        this.splitPage(page);
-        text = JSON.stringify(Array.from(page.values()));
+      let text = JSON.stringify(page);
+      while (text.length > MAX_PAGE_TEXT_LENGTH && page.length > 1) {
+        this.splitPage(pageIndex);
+        text = JSON.stringify(page);
       }
-      texts.set(pageIndex, text);
+      yield { pageIndex, recordCount: page.length, text };
     }
     this.dirtyPageIndexes.clear();
-    return texts;
   }
 
-  private splitPage(page: Page): void {
-    const movedRecords = Array.from(page.values()).slice(
-      Math.floor(page.size / 2),
+  private appendRecord(record: StoredRecord): void {
+    const pageIndex = this.getAppendPageIndex();
+    const page = this.getPage(pageIndex);
+    page.push(record);
+    this.loadedRecordCount += 1;
+    this.index.trackRecords(pageIndex, page.length - 1);
+    this.trackWrite(record, pageIndex);
+  }
+
+  private trackWrite(record: StoredRecord, pageIndex: number): void {
+    addRecordToHeader(this.header, record);
+    this.sortedLog?.putRecord(record);
+    this.markPageDirty(pageIndex);
+  }
+
+  private findLocation(reference: RecordReference): RecordLocation | undefined {
+    return reference.id > this.header.maxRecordId
+      ? undefined
+      : this.index.findLocation(reference);
+  }
+
+  /** Removes and returns `count` records of a page. */
+  private extractRecords(
+    pageIndex: number,
+    startIndex: number,
+    count: number,
+  ): StoredRecord[] {
+    this.index.invalidatePage(pageIndex);
+    this.loadedRecordCount -= count;
+    return this.getPage(pageIndex).splice(startIndex, count);
+  }
+
+  private splitPage(pageIndex: number): void {
+    const { length } = this.getPage(pageIndex);
+    const middleIndex = Math.floor(length / 2);
+    const movedRecords = this.extractRecords(
+      pageIndex,
+      middleIndex,
+      length - middleIndex,
     );
-    movedRecords.forEach((record) => page.delete(getRecordKey(record)));
     this.markPageDirty(this.appendPage(movedRecords));
   }
 
   private getAppendPageIndex(): number {
     const lastIndex = this.header.pageCount - 1;
     const hasCapacity =
-      lastIndex >= 0 && this.getPage(lastIndex).size < MAX_RECORDS_PER_PAGE;
+      lastIndex >= 0 && this.getPage(lastIndex).length < MAX_RECORDS_PER_PAGE;
     return hasCapacity ? lastIndex : this.appendPage([]);
   }
 
@@ -135,7 +184,7 @@ export class Partition {
     return pageIndex;
   }
 
-  private getPage(pageIndex: number): Page {
+  private getPage(pageIndex: number): StoredRecord[] {
     const page = this.pages.get(pageIndex);
     if (!page) {
       throw new Error(

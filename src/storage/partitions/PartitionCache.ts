@@ -3,10 +3,11 @@ import { LOG_SUMMARY_VERSION, summarizeLog } from '../../domain/log/logSummary';
 import { getPhaseChangeTime } from '../../domain/project/project';
 import type { Timestamp } from '../../types/compost';
 import { CATALOG_PARTITION_ID, convertToEntity } from '../storedRecord';
+import type { WriteProgress } from '../WriteProgress';
 import { convertToLog } from './convertToLog';
 import { Partition } from './Partition';
 import {
-  adjustOutboxCounts,
+  addRecordToHeader,
   createEmptyHeader,
   type PartitionHeader,
 } from './partitionHeader';
@@ -63,19 +64,37 @@ export class PartitionCache {
   /** Returns the partition with every page loaded. */
   async loadPartition(id: string): Promise<Partition> {
     const partition = await this.openPartition(id);
-    await this.loadPages(partition, 'all');
+    await this.loadPages(partition);
     return partition;
   }
 
-  async loadPages(partition: Partition, extent: 'all' | 'last'): Promise<void> {
-    const { pageCount } = partition.header;
-    const firstIndex = extent === 'all' ? 0 : Math.max(0, pageCount - 1);
+  async loadPages(partition: Partition, firstPageIndex = 0): Promise<void> {
+    if (partition.isFullyLoaded) {
+      return;
+    }
     const damagedPageCount = await this.readPages(
       partition,
-      range(firstIndex, pageCount),
+      range(firstPageIndex, partition.header.pageCount),
     );
     if (damagedPageCount > 0) {
       await this.rebuildHeader(partition);
+    }
+  }
+
+  /** Loads the last 1, 2, 4, ... pages, until `isSufficient` or none remains. */
+  async loadLatestPages(
+    partition: Partition,
+    isSufficient: (firstPageIndex: number) => boolean,
+  ): Promise<void> {
+    for (let pageCount = 1; ; pageCount *= 2) {
+      const firstPageIndex = Math.max(
+        0,
+        partition.header.pageCount - pageCount,
+      );
+      await this.loadPages(partition, firstPageIndex);
+      if (isSufficient(firstPageIndex) || firstPageIndex === 0) {
+        return;
+      }
     }
   }
 
@@ -88,18 +107,22 @@ export class PartitionCache {
   /** Stores the headers and dirty pages of `partitions` in one atomic write. */
   async commitPartitions(
     partitions: Partition[],
-    onSerialized?: (partition: Partition) => Promise<void>,
+    progress?: WriteProgress,
   ): Promise<void> {
     const writes: PartitionWrite[] = [];
     for (const partition of partitions) {
+      // Precedes the copy of the header, because flushing can split a page.
+      const pageTexts = new Map<number, string>();
+      for (const page of partition.flushDirtyPages()) {
+        pageTexts.set(page.pageIndex, page.text);
+        await progress?.addSteps(page.recordCount);
+      }
       writes.push({
         partitionId: partition.id,
         storedPageCount: this.storedHeaders.get(partition.id)?.pageCount ?? 0,
-        // Precedes the header, because flushing can split a page.
-        pageTexts: partition.flushDirtyPages(),
+        pageTexts,
         header: { ...partition.header, outbox: { ...partition.header.outbox } },
       });
-      await onSerialized?.(partition);
     }
     await this.storage.writePartitions(writes);
     for (const { partitionId, header } of writes) {
@@ -167,7 +190,7 @@ export class PartitionCache {
     await this.readPages(partition, range(header.pageCount));
     Object.assign(header, createEmptyHeader(), { pageCount: header.pageCount });
     const records = partition.listRecords();
-    records.forEach((record) => adjustOutboxCounts(header.outbox, record, 1));
+    records.forEach((record) => addRecordToHeader(header, record));
     if (id !== CATALOG_PARTITION_ID) {
       header.summary = summarizeLog(
         convertToLog(records),

@@ -15,6 +15,8 @@ export interface OutboxCounts {
 /** Derived from a partition's pages, and written atomically with them. */
 export interface PartitionHeader {
   pageCount: number;
+  /** No record has a greater id. Ids ascend, so a new one needs no search. */
+  maxRecordId: string;
   outbox: OutboxCounts;
   summaryVersion: number;
   summary: LogSummary;
@@ -23,6 +25,7 @@ export interface PartitionHeader {
 export function createEmptyHeader(): PartitionHeader {
   return {
     pageCount: 0,
+    maxRecordId: '',
     outbox: {
       pendingCount: 0,
       failedCount: 0,
@@ -32,6 +35,17 @@ export function createEmptyHeader(): PartitionHeader {
     summaryVersion: LOG_SUMMARY_VERSION,
     summary: summarizeLog([]),
   };
+}
+
+/** Updates the outbox counts and `maxRecordId`, but not the summary. */
+export function addRecordToHeader(
+  header: PartitionHeader,
+  record: StoredRecord,
+): void {
+  adjustOutboxCounts(header.outbox, record, 1);
+  if (record.id > header.maxRecordId) {
+    header.maxRecordId = record.id;
+  }
 }
 
 /** Adds `record` to `counts` if `delta` is 1, or subtracts it if -1. */
