@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { AdviceCard } from '../../components/display/AdviceCard';
 import { GroupHeading } from '../../components/display/GroupHeading';
+import { TopicCard } from '../../components/display/TopicCard';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -18,11 +18,11 @@ export const HelpScreen = observer(function HelpScreen(): ReactElement {
       <ScrollContent>
         <GroupHeading title="The basics" />
         {TECHNIQUE_TOPICS.map((topic) => (
-          <AdviceCard key={topic.title} color="primaryAction" {...topic} />
+          <TopicCard key={topic.title} color="primaryAction" {...topic} />
         ))}
         <GroupHeading title="The six methods" />
         {METHODS.map((method) => (
-          <AdviceCard
+          <TopicCard
             key={method}
             icon={METHOD_LABELS[method].icon}
             color={method}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AdviceCard } from '../../components/display/AdviceCard';
+import { TopicCard } from '../../components/display/TopicCard';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -10,7 +10,7 @@ export function PrivacyScreen(): ReactElement {
     <ScreenLayout header={<ScreenHeader title="Privacy" />}>
       <ScrollContent>
         {PRIVACY_TOPICS.map((topic) => (
-          <AdviceCard key={topic.title} color="statusOk" {...topic} />
+          <TopicCard key={topic.title} color="statusOk" {...topic} />
         ))}
       </ScrollContent>
     </ScreenLayout>
