@@ -5,6 +5,7 @@ import { Typography } from '../../../components/display/Typography';
 import { SubmitButton } from '../../../components/forms/SubmitButton';
 import { WrappingRow } from '../../../components/layout/WrappingRow';
 import { CODE_LIFETIME_MINUTES } from '../../../domain/account/signInForms';
+import { useHardwareBack } from '../../../hooks/useHardwareBack';
 import { useCodeEntry } from '../useCodeEntry';
 import { CodeField } from './CodeField';
 import { StepLayout } from './StepLayout';
@@ -21,6 +22,7 @@ export function CodeStep({
   onSignedIn,
 }: CodeStepProps): ReactElement {
   const entry = useCodeEntry(email, onSignedIn);
+  useHardwareBack(onChangeEmail);
   const form = {
     submitForm: entry.submitCode,
     isSaving: entry.activeRequest === 'verify',
