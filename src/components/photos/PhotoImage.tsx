@@ -46,6 +46,7 @@ export const PhotoImage = observer(function PhotoImage({
       )}
       {status === 'downloading' && (
         <ActivityIndicator
+          accessible
           aria-label="Downloading the photo"
           color={palette.mutedText}
         />

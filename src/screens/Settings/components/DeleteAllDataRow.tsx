@@ -56,7 +56,11 @@ export function DeleteAllDataRow(): ReactElement {
       color="statusProblem"
       trailing={
         deletion.isRunning && (
-          <ActivityIndicator aria-label="Deleting" color={palette.mutedText} />
+          <ActivityIndicator
+            accessible
+            aria-label="Deleting"
+            color={palette.mutedText}
+          />
         )
       }
       onPress={() => void confirmDeletion()}
