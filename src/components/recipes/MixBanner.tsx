@@ -88,8 +88,8 @@ export const MixBanner = observer(function MixBanner({
 });
 
 const styles = StyleSheet.create({
-  headline: { alignItems: 'flex-end' },
-  message: { flexGrow: 1, flexBasis: 120 },
+  headline: { alignItems: 'flex-end', columnGap: spacingScale.lg },
+  message: { flexShrink: 1 },
   figures: { columnGap: spacingScale.lg, maxWidth: '100%', marginLeft: 'auto' },
   figure: { alignItems: 'flex-end' },
 });

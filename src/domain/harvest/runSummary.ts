@@ -1,5 +1,6 @@
 import type { Method, Phase, Timestamp } from '../../types/compost';
 import { formatCount } from '../../utils/formatCount';
+import { preventLineBreaks } from '../../utils/preventLineBreaks';
 import { listPhaseSteps } from '../assessment/phaseProgress';
 import type { ProjectState } from '../assessment/projectState';
 import { getDayIndex, getLocalDate } from '../calendar';
@@ -30,9 +31,8 @@ export function describeRun(
   harvest: Harvest,
   format: DisplayFormat,
 ): string {
-  // No-break spaces keep each date on one line.
   const dates = [project.startedAt, getLocalDate(harvest.harvestedAt)].map(
-    (date) => formatCalendarDate(date, today, format).replaceAll(' ', '\u00A0'),
+    (date) => preventLineBreaks(formatCalendarDate(date, today, format)),
   );
   return `${PRODUCT_NAMES[project.method]} · ${Array.from(new Set(dates)).join(' to ')}`;
 }

@@ -1,4 +1,5 @@
 import { formatCount } from '../../utils/formatCount';
+import { preventLineBreaks } from '../../utils/preventLineBreaks';
 import type { DisplayFormat } from '../format/displayFormat';
 import {
   formatMass,
@@ -89,7 +90,7 @@ export function describeRecipeSize(
   format: DisplayFormat,
 ): string {
   const massText = formatMixMass(analyzeMix(items), format);
-  return `${formatCount(items.length, 'ingredient')} · ${massText.replace(' ', '\u00A0')}`;
+  return `${formatCount(items.length, 'ingredient')} · ${preventLineBreaks(massText)}`;
 }
 
 /** Returns "31:1 · Balanced", or the verdict alone if there is no ratio. */

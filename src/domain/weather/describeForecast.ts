@@ -1,4 +1,5 @@
 import type { Timestamp } from '../../types/compost';
+import { preventLineBreaks } from '../../utils/preventLineBreaks';
 import { getDayIndex, getLocalDate } from '../calendar';
 import type { DisplayFormat, UnitSystem } from '../format/displayFormat';
 import { formatClockTime } from '../format/formatDates';
@@ -56,5 +57,6 @@ export function describeForecast(
   const rainfall = describeRainfall(snapshot.rainNext24hMm, format);
   const minimum = formatDegrees(snapshot.minTempNext24hC, format);
   const maximum = formatDegrees(snapshot.maxTempNext24hC, format);
-  return `${rainfall} ${describePeriod(snapshot, now, format)} · ${minimum}\u00A0to\u00A0${maximum}`;
+  const rangeSuffix = preventLineBreaks(` · ${minimum} to ${maximum}`);
+  return `${rainfall} ${describePeriod(snapshot, now, format)}${rangeSuffix}`;
 }

@@ -54,7 +54,7 @@ const ReadingEditor = observer(function ReadingEditor({
 
   return (
     <ReadingSheet
-      title={storedReading ? 'Edit Reading' : 'Log Reading'}
+      title={storedReading ? 'Edit reading' : 'Log Reading'}
       subtitle={project.name}
       assessment={assessment}
       definition={definition}

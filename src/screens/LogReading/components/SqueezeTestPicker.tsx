@@ -64,11 +64,12 @@ export function SqueezeTestPicker({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacingScale.sm },
   option: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: 54,
-    paddingVertical: spacingScale.xs,
+    padding: spacingScale.xs,
     borderWidth: 1,
     borderRadius: radiusScale.button,
   },

@@ -8,6 +8,7 @@ import {
   getPhaseProgress,
   listPhaseSteps,
 } from '../../../../domain/assessment/phaseProgress';
+import { useIsCompactWidth } from '../../../../hooks/useIsCompactWidth';
 import { BannerCaption } from './BannerCaption';
 
 /** The banner of a project whose progress is measured in days. */
@@ -16,11 +17,14 @@ export function CountdownHeadline({
 }: {
   assessment: Assessment;
 }): ReactElement {
+  const isCompactWidth = useIsCompactWidth();
   const { project, countdown } = assessment;
   const progress = getPhaseProgress(assessment);
   return (
     <>
-      <Typography variant="title">{formatCountdown(countdown)}</Typography>
+      <Typography variant={isCompactWidth ? 'metric' : 'title'}>
+        {formatCountdown(countdown)}
+      </Typography>
       <BannerCaption assessment={assessment} includesTemperature />
       {progress && (
         <ProgressBar

@@ -9,6 +9,7 @@ import { METHOD_LABELS, PHASE_LABELS } from '../../../../data/labels';
 import type { Assessment } from '../../../../domain/assessment/assessProject';
 import { getExpectedDayCount } from '../../../../domain/project/projectSchedule';
 import { spacingScale } from '../../../../theme/metrics';
+import { preventLineBreaks } from '../../../../utils/preventLineBreaks';
 import { MarkFullButton } from '../care/MarkFullButton';
 import { CountdownHeadline } from './CountdownHeadline';
 import { HarvestHeadline } from './HarvestHeadline';
@@ -44,7 +45,7 @@ function describeAge({
   if (['ferment', 'dayCount', 'finished'].includes(countdown.kind)) {
     return undefined;
   }
-  const dayText = `Day ${dayCount}`;
+  const dayText = preventLineBreaks(`Day ${dayCount}`);
   if (countdown.kind !== 'turn') {
     return dayText;
   }
@@ -52,9 +53,8 @@ function describeAge({
   if (expectedDayCount === undefined) {
     return `${dayText} · Filling`;
   }
-  return dayCount > expectedDayCount
-    ? dayText
-    : `${dayText} of about ${expectedDayCount}`;
+  const expectedText = preventLineBreaks(`of about ${expectedDayCount}`);
+  return dayCount > expectedDayCount ? dayText : `${dayText} ${expectedText}`;
 }
 
 export function PhaseBanner({
