@@ -1,8 +1,10 @@
-/** Returns "1 day" or "3 days". Hermes has no `Intl.PluralRules`. */
+import { pluralizeNoun } from './pluralizeNoun';
+
+/** Returns "1 day" or "3 days". */
 export function formatCount(
   count: number,
   singular: string,
-  plural = `${singular}s`,
+  plural?: string,
 ): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return `${count} ${pluralizeNoun(count, singular, plural)}`;
 }
