@@ -2,7 +2,7 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { Modal, Platform, StyleSheet } from 'react-native';
+import { Keyboard, Modal, Platform, StyleSheet } from 'react-native';
 import { ActionButton } from '../../components/controls/ActionButton';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import type { DatePickerProps } from '../../services/NativeViews';
@@ -22,6 +22,8 @@ function IosDatePicker(props: DatePickerProps): ReactElement {
   const { title, mode, value, onConfirm, onCancel } = props;
   const palette = usePalette();
   const [date, setDate] = useState(new Date(value));
+  // A small screen has no space for the picker above the keyboard.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal transparent animationType="fade" onRequestClose={onCancel}>
       <BottomSheet

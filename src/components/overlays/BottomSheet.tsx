@@ -1,10 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   SlideInDown,
@@ -13,10 +8,12 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { radiusScale, spacingScale } from '../../theme/metrics';
 import { usePalette } from '../../theme/ThemeContext';
 import { IconButton } from '../controls/IconButton';
 import { Typography } from '../display/Typography';
+import { FormScrollView } from '../layout/FormScrollView';
 import { layoutStyles } from '../layout/layoutStyles';
 import { WrappingRow } from '../layout/WrappingRow';
 import { Backdrop } from './Backdrop';
@@ -44,6 +41,7 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const bottomPadding = useBottomPadding(spacingScale.sm);
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: dragOffset.get() }],
@@ -61,10 +59,7 @@ export function BottomSheet({
   });
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[StyleSheet.absoluteFill, styles.container]}
-    >
+    <View style={[StyleSheet.absoluteFill, styles.container]}>
       <Backdrop onPress={onClose} />
       <Animated.View
         entering={ENTER_ANIMATION}
@@ -82,7 +77,7 @@ export function BottomSheet({
             styles.sheet,
             {
               backgroundColor: palette.cardSurface,
-              paddingBottom: Math.max(insets.bottom, spacingScale.sm),
+              paddingBottom: bottomPadding,
             },
             dragStyle,
           ]}
@@ -118,18 +113,16 @@ export function BottomSheet({
               </View>
             </View>
           </GestureDetector>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </Animated.View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
