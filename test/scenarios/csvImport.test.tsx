@@ -192,6 +192,16 @@ it('keeps the preview after a failed save, so that it can be retried', async () 
   expect(await loadTemperatures(app)).toEqual([55, 61]);
 });
 
+it('cannot be left during a save', async () => {
+  const { stores } = await renderImport(CLEAN_TEXT);
+  jest
+    .spyOn(stores.csvImport, 'saveImport')
+    .mockReturnValue(new Promise(() => {}));
+  await pressButton('Import 2 readings');
+  await pressButton('Back');
+  expect(screen.getByText('Wait for the import to finish.')).toBeOnTheScreen();
+});
+
 it('refuses a file above 20 MB', async () => {
   await renderImport('x'.repeat(20_000_001));
   expect(screen.getByText(/larger than the 20 MB limit/)).toBeOnTheScreen();
