@@ -4,6 +4,7 @@ import type { IconName } from '../../types/icon';
 import { formatCount } from '../../utils/formatCount';
 import { HOUR_MS } from '../calendar';
 import type { DisplayFormat } from '../format/displayFormat';
+import { formatNumber } from '../format/formatQuantities';
 import { isInRange } from '../ranges';
 import { formatRatio } from '../recipes/describeMix';
 import { formatRatioRange } from './describeRule';
@@ -44,12 +45,13 @@ export function countElapsedHours({
 function describeRun(
   run: DayInterval,
   formatInterval: IntervalFormatter,
+  format: DisplayFormat,
 ): string {
   const hourCount = countElapsedHours(run);
   const turnText = formatCount(run.turnCount, 'turn');
   return hourCount === undefined
     ? `${formatInterval(run)}, with ${turnText}. The hours are unknown, because its first or last reading has no time.`
-    : `${formatInterval(run)}: ${formatCount(hourCount, 'hour')} from first reading to last, with ${turnText}.`;
+    : `${formatInterval(run)}: ${formatNumber(hourCount, format)} ${hourCount === 1 ? 'hour' : 'hours'} from first reading to last, with ${turnText}.`;
 }
 
 function describeQualifyingDays(
@@ -73,6 +75,7 @@ function describeQualifyingDays(
 function describeLongestRun(
   { rule, longestRun }: ProcessRecord,
   formatInterval: IntervalFormatter,
+  format: DisplayFormat,
 ): Finding {
   const dayCount = longestRun?.dayCount ?? 0;
   return {
@@ -80,7 +83,7 @@ function describeLongestRun(
     icon: 'timer-outline',
     value: formatCount(dayCount, 'day'),
     detail: longestRun
-      ? describeRun(longestRun, formatInterval)
+      ? describeRun(longestRun, formatInterval, format)
       : 'A run is qualifying days in a row.',
     comparison: rule.requiresConsecutiveDays
       ? compareCount(dayCount, rule.minDayCount)
@@ -173,7 +176,7 @@ export function listFindings(
       : `${formatDate(startDate)} to ${formatDate(endDate)}`;
   return [
     describeQualifyingDays(record, formatInterval),
-    describeLongestRun(record, formatInterval),
+    describeLongestRun(record, formatInterval, format),
     describeTurns(record),
     describeGaps(record, formatInterval),
     describeStartingRatio(record, format),

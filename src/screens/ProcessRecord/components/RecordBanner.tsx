@@ -56,10 +56,10 @@ export function RecordBanner({
             value: longestRun && formatCount(longestRun.dayCount, 'day'),
           },
           {
-            label: 'Time in that run',
+            label: 'Run time',
             value: longestRun && elapsedText,
           },
-          { label: 'Turns counted', value: String(countedTurnCount) },
+          { label: 'Turns', value: String(countedTurnCount) },
         ]}
       />
     </BannerCard>
