@@ -10,6 +10,8 @@ MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 # Longer than the 60 seconds for which proxies commonly reuse an idle connection.
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
 SHUTDOWN_TIMEOUT_SECONDS = 10
+# On a busy host, imports outlast uvicorn's 5 seconds, and it kills every new worker.
+WORKER_HEALTH_CHECK_TIMEOUT_SECONDS = 60
 
 
 def run_workers(app_factory_path: str, config: UvicornConfig) -> None:
@@ -25,6 +27,7 @@ def run_workers(app_factory_path: str, config: UvicornConfig) -> None:
         server_header=False,
         timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=WORKER_HEALTH_CHECK_TIMEOUT_SECONDS,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         ws_per_message_deflate=False,
     )
