@@ -12,7 +12,7 @@ from tilth_server.accounts.routes import router as account_router
 from tilth_server.auth.routes import router as auth_router
 from tilth_server.config import Config
 from tilth_server.context import AppContext
-from tilth_server.database import create_database_engine
+from tilth_server.database import create_database_engine, create_read_engine
 from tilth_server.error_handlers import register_error_handlers
 from tilth_server.health.routes import router as health_router
 from tilth_server.logs import RequestLogMiddleware
@@ -30,10 +30,12 @@ def create_app(config: Config, services: Services) -> FastAPI:
     @asynccontextmanager
     async def manage_lifespan(_: FastAPI) -> AsyncIterator[dict[str, AppContext]]:
         engine = create_database_engine(config.database_url, config.database_pool_size)
+        read_engine = create_read_engine(config.database_url, config.database_pool_size)
         context = AppContext(
             config=config,
             services=services,
             engine=engine,
+            read_engine=read_engine,
             change_listener=ChangeListener(config.database_url),
             large_body_semaphore=asyncio.Semaphore(MAX_CONCURRENT_LARGE_BODIES),
         )
@@ -47,6 +49,7 @@ def create_app(config: Config, services: Services) -> FastAPI:
         listener_task.cancel()
         await asyncio.wait([listener_task])
         await engine.dispose()
+        await read_engine.dispose()
 
     return create_api(manage_lifespan)
 

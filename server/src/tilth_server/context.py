@@ -18,6 +18,7 @@ class AppContext:
     config: Config
     services: Services
     engine: AsyncEngine
+    read_engine: AsyncEngine
     change_listener: ChangeListener
     large_body_semaphore: Semaphore
 

@@ -27,6 +27,10 @@ BLOCK_UPLOAD = "SELECT FROM media_files FOR KEY SHARE"
 SELECT_BLOCKED_BACKEND = """
     SELECT pid FROM pg_stat_activity WHERE %s = ANY(pg_blocking_pids(pid))
 """
+TERMINATE_POOLED_CONNECTIONS = """
+    SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+    WHERE datname = current_database() AND state = 'idle' AND query NOT LIKE 'LISTEN %'
+"""
 
 
 @pytest.fixture
@@ -66,6 +70,13 @@ def registered_photo(device, database):
         "INSERT INTO media_files VALUES (%s, %s, 'image/jpeg', 0)",
         [device.account_id, PHOTO_ID],
     )
+
+
+def test_pull_replaces_a_connection_that_was_lost_while_idle(device, database):
+    device.push_records(*RECORDS)
+    database.execute(TERMINATE_POOLED_CONNECTIONS)
+
+    assert device.pull_records() == RECORDS
 
 
 class TestConnectionLossDuringPush:

@@ -7,7 +7,7 @@ that upper bound passes the limit.
 
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from tilth_server.errors import UnauthorizedError
@@ -16,6 +16,13 @@ from tilth_server.models import Account, MediaFile, Record
 
 # Approximates the row header, envelope columns and index entries of one record.
 RECORD_OVERHEAD_BYTES = 256
+
+RESERVE_BYTES = (
+    update(Account)
+    .where(Account.id == bindparam("account_id"))
+    .values(reserved_bytes=Account.reserved_bytes + bindparam("size_bytes"))
+    .returning(Account.reserved_bytes)
+)
 
 
 async def reserve_storage(
@@ -26,11 +33,8 @@ async def reserve_storage(
     Locks the account row until the transaction ends. Raises `UnauthorizedError` if
     the account was deleted after the request was authenticated.
     """
-    update_account = update(Account).where(Account.id == account_id)
     reserved_bytes = await connection.scalar(
-        update_account.values(
-            reserved_bytes=Account.reserved_bytes + size_bytes
-        ).returning(Account.reserved_bytes)
+        RESERVE_BYTES, {"account_id": account_id, "size_bytes": size_bytes}
     )
     if reserved_bytes is None:
         raise UnauthorizedError
@@ -41,7 +45,11 @@ async def reserve_storage(
     has_capacity = used_bytes + size_bytes <= limit_bytes
     if has_capacity:
         used_bytes += size_bytes
-    await connection.execute(update_account.values(reserved_bytes=used_bytes))
+    await connection.execute(
+        update(Account)
+        .where(Account.id == account_id)
+        .values(reserved_bytes=used_bytes)
+    )
     return has_capacity
 
 

@@ -5,16 +5,21 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import delete, insert, select
+from sqlalchemy import bindparam, delete, insert, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from tilth_server.config import Config
 from tilth_server.context import AppContext
+from tilth_server.database import execute_read
 from tilth_server.errors import UnauthorizedError
 from tilth_server.models import DeviceSession
 
 SESSION_LIFETIME = timedelta(days=365)
 TOKEN_ALGORITHM = "HS256"
+
+SELECT_ACCOUNT_ID = select(DeviceSession.account_id).where(
+    DeviceSession.id == bindparam("session_id")
+)
 
 
 @dataclass(frozen=True)
@@ -51,12 +56,10 @@ async def authenticate_token(context: AppContext, token: str) -> AuthenticatedSe
         raise UnauthorizedError from error
 
     session_id = UUID(claims["jti"])
-    async with context.engine.connect() as connection:
-        # Saves the round trips of BEGIN and ROLLBACK on every request.
-        await connection.execution_options(isolation_level="AUTOCOMMIT")
-        account_id = await connection.scalar(
-            select(DeviceSession.account_id).where(DeviceSession.id == session_id)
-        )
+    result = await execute_read(
+        context.read_engine, SELECT_ACCOUNT_ID, {"session_id": session_id}
+    )
+    account_id = result.scalar()
     if account_id is None:
         raise UnauthorizedError
     return AuthenticatedSession(id=session_id, account_id=account_id)

@@ -7,7 +7,7 @@ from contextlib import contextmanager
 from uuid import UUID
 
 import psycopg
-from sqlalchemy import func, make_url, select
+from sqlalchemy import make_url, text
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from tilth_server.database import CONNECTION_PARAMETERS
@@ -15,12 +15,14 @@ from tilth_server.database import CONNECTION_PARAMETERS
 CHANNEL = "account_changes"
 RECONNECT_DELAY_SECONDS = 1
 
+NOTIFY_WORKERS = text(f"SELECT pg_notify('{CHANNEL}', :account_id)")
+
 logger = logging.getLogger(__name__)
 
 
 async def publish_change(connection: AsyncConnection, account_id: UUID) -> None:
     """Notify every worker when the transaction of `connection` commits."""
-    await connection.execute(select(func.pg_notify(CHANNEL, str(account_id))))
+    await connection.execute(NOTIFY_WORKERS, {"account_id": str(account_id)})
 
 
 class ChangeListener:

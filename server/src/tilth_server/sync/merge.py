@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import delete, text, update
+from sqlalchemy import bindparam, delete, text, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from tilth_server.models import Account, Record
@@ -49,6 +49,13 @@ RESEQUENCE_PROJECT_TOMBSTONES = text("""
         AND id = ANY(CAST(:project_ids AS text[]))
     RETURNING id
 """)
+
+ALLOCATE_SEQUENCES = (
+    update(Account)
+    .where(Account.id == bindparam("account_id"))
+    .values(last_sequence=Account.last_sequence + bindparam("count"))
+    .returning(Account.last_sequence)
+)
 
 
 async def merge_records(
@@ -116,9 +123,6 @@ async def _allocate_sequences(
     in increasing order, and a cursor cannot pass a row that commits later.
     """
     result = await connection.execute(
-        update(Account)
-        .where(Account.id == account_id)
-        .values(last_sequence=Account.last_sequence + count)
-        .returning(Account.last_sequence)
+        ALLOCATE_SEQUENCES, {"account_id": account_id, "count": count}
     )
     return result.scalar_one() - count
