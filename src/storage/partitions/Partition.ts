@@ -62,6 +62,7 @@ export class Partition {
   /** True if `findRecord` would return the same with every page loaded. */
   canResolveReference(reference: RecordReference): boolean {
     return (
+      this.isFullyLoaded ||
       reference.id > this.header.maxRecordId ||
       this.findLocation(reference) !== undefined
     );
