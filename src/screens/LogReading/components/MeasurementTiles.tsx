@@ -23,6 +23,7 @@ import {
   SQUEEZE_MOISTURE_PCT,
 } from '../../../domain/log/entryForms';
 import { useAppStores } from '../../../hooks/useAppStores';
+import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
 import type { SchemaForm } from '../../../hooks/useSchemaForm';
 import { spacingScale } from '../../../theme/metrics';
 import { MeasurementTile, type RatingLabel } from './MeasurementTile';
@@ -55,6 +56,9 @@ export const MeasurementTiles = observer(function MeasurementTiles({
   onSelect,
 }: MeasurementTilesProps): ReactElement {
   const { format } = useAppStores().preferences;
+  const temperatureLabel = useIsCompactWidth()
+    ? 'Core temp.'
+    : 'Core temperature';
   const { values } = form;
   const targets = getTargets(assessment.project);
   const { temperatureRangeC, moistureRangePct } = targets;
@@ -76,7 +80,7 @@ export const MeasurementTiles = observer(function MeasurementTiles({
         label={
           values.probeTempsC.length > 0
             ? `Probe point ${values.probeTempsC.length + 1}`
-            : 'Core temperature'
+            : temperatureLabel
         }
         text={values.tempC}
         unit={TEMPERATURE_UNITS[format.temperatureUnit].symbol}

@@ -6,7 +6,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../../components/controls/Chip';
 import { EntryTimeChip } from '../../../components/forms/EntryTimeChip';
 import { FieldError } from '../../../components/forms/FieldError';
@@ -69,6 +69,9 @@ export const ReadingSheet = observer(function ReadingSheet({
   // The first number typed in a selected field replaces its previous value.
   const isFirstKeyPress = useRef(true);
   const typedTempC = definition.parseMeasurement('tempC', values.tempC);
+  const firstError = VALIDATED_FIELDS.map(
+    (name) => form.getFieldProps(name).error,
+  ).find(Boolean);
 
   // Sequential logging keeps the sheet mounted from one project to the next.
   useEffect(() => setActiveField('tempC'), [project.id]);
@@ -143,9 +146,15 @@ export const ReadingSheet = observer(function ReadingSheet({
       }
       footer={
         <>
-          {VALIDATED_FIELDS.map((name) => (
-            <FieldError key={name} error={form.getFieldProps(name).error} />
-          ))}
+          {firstError !== undefined && (
+            <ScrollView
+              tabIndex={0}
+              alwaysBounceVertical={false}
+              style={styles.error}
+            >
+              <FieldError error={firstError} />
+            </ScrollView>
+          )}
           {activeField === 'note' ? (
             <TextField
               label="Note"
@@ -209,4 +218,9 @@ export const ReadingSheet = observer(function ReadingSheet({
       {isTurnFirst && squeezeTestPicker}
     </SheetLayout>
   );
+});
+
+const styles = StyleSheet.create({
+  // With large text, a taller error would push the fields off the screen.
+  error: { maxHeight: 76 },
 });

@@ -4,6 +4,7 @@ import { PressableArea } from '../../../components/controls/PressableArea';
 import { Typography } from '../../../components/display/Typography';
 import { LabeledField } from '../../../components/forms/LabeledField';
 import { SQUEEZE_DESCRIPTIONS, SQUEEZE_LABELS } from '../../../data/labels';
+import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
 import { radiusScale, spacingScale } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/ThemeContext';
 import {
@@ -25,6 +26,7 @@ export function SqueezeTestPicker({
   onChange,
 }: SqueezeTestPickerProps): ReactElement {
   const palette = usePalette();
+  const isCompactWidth = useIsCompactWidth();
   return (
     <LabeledField label="Squeeze test">
       <View role="radiogroup" aria-label="Squeeze test" style={styles.row}>
@@ -42,7 +44,11 @@ export function SqueezeTestPicker({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(isSelected ? null : level)}
-              style={[styles.option, colors]}
+              style={[
+                styles.option,
+                !isCompactWidth && styles.equalWidth,
+                colors,
+              ]}
             >
               <Typography
                 variant="button"
@@ -63,6 +69,7 @@ export function SqueezeTestPicker({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacingScale.sm },
+  equalWidth: { flexBasis: 0 },
   option: {
     flexGrow: 1,
     flexShrink: 1,
