@@ -16,6 +16,12 @@ export const typeScale = {
   heading: { fontFamily, fontSize: 20, lineHeight: 26, maxScale: 1.6 },
   subheading: { fontFamily, fontSize: 17, lineHeight: 22, maxScale: 1.8 },
   button: { fontWeight: '600', fontSize: 16, lineHeight: 21, maxScale: 1.6 },
+  compactButton: {
+    fontWeight: '600',
+    fontSize: 15,
+    lineHeight: 21,
+    maxScale: 1.6,
+  },
   label: { fontWeight: '600', fontSize: 15, lineHeight: 21, maxScale: 2 },
   body: { fontSize: 15, lineHeight: 21, maxScale: 2 },
   caption: { fontSize: 13, lineHeight: 18, maxScale: 2 },

@@ -69,7 +69,7 @@ export function ActionButton({
       {isBusy && <ActivityIndicator aria-hidden color={palette[text]} />}
       {!isBusy && icon && <Icon name={icon} size={18} color={text} />}
       <Typography
-        variant={isCompact ? 'label' : 'button'}
+        variant={isCompact ? 'compactButton' : 'button'}
         color={text}
         align="center"
         style={styles.label}
