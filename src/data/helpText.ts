@@ -55,7 +55,7 @@ export const PRIVACY_TOPICS: HelpTopic[] = [
   {
     icon: 'weather-partly-cloudy',
     title: 'Weather',
-    body: 'For an outdoor batch with a location, Tilth asks its server for the forecast. The location is rounded to about 10 km (7 miles) first, and the request is not linked to your account.',
+    body: 'For an outdoor batch with a location, Tilth asks its server for the forecast. The location is rounded to about 10 km (6 miles) first, and the request is not linked to your account.',
   },
   {
     icon: 'camera-outline',

@@ -12,6 +12,7 @@ import {
 import type { ProcessRecord } from '../../../domain/processRecord/processRecord';
 import type { Project } from '../../../domain/project/project';
 import { formatCount } from '../../../utils/formatCount';
+import { pluralizeNoun } from '../../../utils/pluralizeNoun';
 import { ComparisonBadge } from './ComparisonBadge';
 
 interface RecordBannerProps {
@@ -37,7 +38,7 @@ export function RecordBanner({
       <WrappingRow isJustified>
         <LargeValue
           value={String(countedDayCount)}
-          unit={countedDayCount === 1 ? ' day' : ' days'}
+          unit={` ${pluralizeNoun(countedDayCount, 'day')}`}
         />
         <ComparisonBadge
           comparison={compareCount(countedDayCount, rule.minDayCount)}
@@ -59,7 +60,10 @@ export function RecordBanner({
             label: 'Run time',
             value: longestRun && elapsedText,
           },
-          { label: 'Turns', value: String(countedTurnCount) },
+          {
+            label: pluralizeNoun(countedTurnCount, 'Turn'),
+            value: String(countedTurnCount),
+          },
         ]}
       />
     </BannerCard>

@@ -20,7 +20,7 @@ export function RestoreWarnings({
       {manifest.missingPhotoCount > 0 && (
         <InlineMessage
           status="attention"
-          text={`This export was made without ${formatCount(manifest.missingPhotoCount, 'photo')} from another phone. Photos that have synced download when you’re signed in.`}
+          text={`This export was made without ${formatCount(manifest.missingPhotoCount, 'photo')} from another phone. When you’re signed in, Tilth downloads any that have synced.`}
         />
       )}
       {unsupportedRecordCount > 0 && (

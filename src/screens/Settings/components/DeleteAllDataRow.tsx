@@ -41,7 +41,7 @@ export function DeleteAllDataRow(): ReactElement {
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Delete all data?',
-      message: `${describeErasure(session)} This can’t be undone.`,
+      message: `This can’t be undone. ${describeErasure(session)}`,
       confirmLabel: 'Delete everything',
     });
     if (isConfirmed) {

@@ -15,8 +15,8 @@ interface AccountSwitchStepProps {
   onSignedIn: () => void;
 }
 
-function describeCopy({ email, absentPhotoCount }: AccountSwitch): string {
-  const text = `They stay here and sync to ${email}`;
+function describeCopy({ absentPhotoCount }: AccountSwitch): string {
+  const text = 'They stay here and sync to this account';
   return absentPhotoCount === 0
     ? `${text}.`
     : `${text}, without ${formatCount(absentPhotoCount, 'photo')} that you haven’t opened on this phone.`;
@@ -58,7 +58,7 @@ export function AccountSwitchStep({
     <StepLayout
       icon="account-switch-outline"
       title="Keep these batches?"
-      message={`The batches on this phone belong to ${previousOwner}. Nothing moves until you choose.`}
+      message={`You’re signing in as ${email}, but the batches on this phone belong to ${previousOwner}. Nothing moves until you choose.`}
     >
       {isRunning ? (
         <LoadingIndicator label="Signing in" />
@@ -73,7 +73,7 @@ export function AccountSwitchStep({
           <ListRow
             leading={<IconTile icon="cellphone-remove" color="statusProblem" />}
             title="Remove them from this phone"
-            detail={`You’ll see only the batches of ${email}.`}
+            detail="You’ll see only this account’s batches."
             onPress={() => void confirmRemoval()}
           />
         </RowsCard>

@@ -54,7 +54,7 @@ export const TodaySummary = observer(function TodaySummary(): ReactElement {
       </Typography>
       <Typography variant="caption" color="mutedText">
         {offersRound
-          ? 'Walk your batches in order and log as you go.'
+          ? 'Walk your batches and log as you go.'
           : 'When a job is done, one tap ticks it off.'}
       </Typography>
       {roundButton}
