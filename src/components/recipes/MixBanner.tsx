@@ -90,6 +90,11 @@ export const MixBanner = observer(function MixBanner({
 const styles = StyleSheet.create({
   headline: { alignItems: 'flex-end', columnGap: spacingScale.lg },
   message: { flexShrink: 1 },
-  figures: { columnGap: spacingScale.lg, maxWidth: '100%', marginLeft: 'auto' },
+  figures: {
+    justifyContent: 'flex-end',
+    columnGap: spacingScale.lg,
+    maxWidth: '100%',
+    marginLeft: 'auto',
+  },
   figure: { alignItems: 'flex-end' },
 });

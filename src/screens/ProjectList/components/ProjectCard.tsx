@@ -71,7 +71,7 @@ export const ProjectCard = observer(function ProjectCard({
         <PressableArea onPress={openDetail} style={styles.status}>
           <ProjectStatusBadge assessment={assessment} />
           <View
-            style={isCompactWidth ? layoutStyles.shrink : layoutStyles.fill}
+            style={isCompactWidth ? layoutStyles.shrink : styles.inlineText}
           >
             <Typography variant={isCountdownDue(countdown) ? 'label' : 'body'}>
               {statusText}
@@ -120,4 +120,5 @@ const styles = StyleSheet.create({
     columnGap: spacingScale.sm,
     rowGap: spacingScale.xs,
   },
+  inlineText: { flexGrow: 1, flexBasis: 80 },
 });

@@ -9,6 +9,7 @@ import {
   listPhaseSteps,
 } from '../../../../domain/assessment/phaseProgress';
 import { useIsCompactWidth } from '../../../../hooks/useIsCompactWidth';
+import { preventLineBreaks } from '../../../../utils/preventLineBreaks';
 import { BannerCaption } from './BannerCaption';
 
 /** The banner of a project whose progress is measured in days. */
@@ -23,7 +24,7 @@ export function CountdownHeadline({
   return (
     <>
       <Typography variant={isCompactWidth ? 'metric' : 'title'}>
-        {formatCountdown(countdown)}
+        {formatCountdown(countdown).replace(/\d+ of \d+/, preventLineBreaks)}
       </Typography>
       <BannerCaption assessment={assessment} includesTemperature />
       {progress && (
