@@ -46,7 +46,7 @@ export function Chip({
       ]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Typography variant="label" color={color} style={styles.label}>
+      <Typography variant="compactButton" color={color} style={styles.label}>
         {label}
       </Typography>
       {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
