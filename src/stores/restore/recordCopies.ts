@@ -67,19 +67,20 @@ export function convertRecordIds(
   record: StoredRecord,
   { rootId, convertId }: IdConversion,
 ): StoredRecord {
-  const { id, projectId, body } = record;
+  const { kind, id, projectId, updatedAt, deleted, body, unsupportedBody } =
+    record;
   return {
-    ...record,
+    kind,
     id: convertId(id),
     projectId: projectId && rootId,
+    updatedAt,
+    deleted,
     body:
       body && 'photoId' in body && typeof body.photoId === 'string'
         ? { ...body, photoId: convertId(body.photoId) }
         : body,
+    unsupportedBody,
     syncState: 'pending',
-    syncError: undefined,
-    wasSynced: undefined,
-    uploadState: record.kind === 'photo' && body ? 'pending' : undefined,
-    cloudRef: undefined,
+    uploadState: kind === 'photo' && body ? 'pending' : undefined,
   };
 }
