@@ -1,6 +1,6 @@
 import type { TemperatureUnit } from '../../format/displayFormat';
 
-/** Matched against normalized names. The first match wins. */
+/** Matched against normalized names. Earlier patterns take precedence. */
 const ROLE_PATTERNS = [
   [
     'note',
@@ -36,6 +36,8 @@ const ROLE_PATTERNS = [
   ],
 ] as const;
 
+const DATE_WORD_PATTERN = /\b(date|timestamp)\b|^time\b|\btime$/;
+
 export type ColumnRole = (typeof ROLE_PATTERNS)[number][0];
 
 /** Returns lower-case words without accents: "tempC" becomes "temp c". */
@@ -51,10 +53,30 @@ export function normalizeName(name: string): string {
     .trim();
 }
 
-export function findColumnRole(name: string): ColumnRole | undefined {
+function listMatchingRoles(name: string): ColumnRole[] {
   const words = normalizeName(name);
-  const role = ROLE_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0];
-  return role ?? (findStatedUnit(name) && 'temperature');
+  const roles = ROLE_PATTERNS.filter(([, pattern]) => pattern.test(words)).map(
+    ([role]) => role,
+  );
+  return findStatedUnit(name) ? [...roles, 'temperature'] : roles;
+}
+
+export function findColumnRole(name: string): ColumnRole | undefined {
+  return listMatchingRoles(name)[0];
+}
+
+/** Ignores the `note` role, so "Temp F / notes" gives `temperature`. */
+export function findValueRole(name: string): ColumnRole | undefined {
+  return listMatchingRoles(name).find((role) => role !== 'note');
+}
+
+/** Also true for "Date temp taken", for which `findColumnRole` gives another role. */
+export function isDateName(name: string): boolean {
+  const role = findColumnRole(name);
+  if (role === 'timeSuffix' || role === 'duration') {
+    return false;
+  }
+  return role === 'dateOrTime' || DATE_WORD_PATTERN.test(normalizeName(name));
 }
 
 // A lone letter is a unit only in these positions: "Pile C" names a pile.

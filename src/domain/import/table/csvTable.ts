@@ -1,7 +1,10 @@
+import { isDateCell } from '../time/parseDate';
+import { parseTime } from '../time/parseTime';
 import {
   type ColumnRole,
   findColumnRole,
   findStatedUnit,
+  isDateName,
   normalizeName,
 } from './columnRoles';
 
@@ -34,11 +37,11 @@ export interface CsvTable {
 }
 
 export function createTable(
-  heading: Omit<CsvTable, 'columns' | 'rows'>,
+  header: Omit<CsvTable, 'columns' | 'rows'>,
 ): CsvTable {
   return {
-    ...heading,
-    columns: heading.headerCells.map((name, index) => ({
+    ...header,
+    columns: header.headerCells.map((name, index) => ({
       index,
       name: name.trim().replace(/\s+/g, ' ') || `Column ${index + 1}`,
       role: findColumnRole(name),
@@ -76,13 +79,31 @@ export function listColumns(table: CsvTable, role: ColumnRole): CsvColumn[] {
   return table.columns.filter((column) => column.role === role);
 }
 
+/** Excludes plain numbers, because `parseTime` reads "140" as 1:40. */
+function isDateOrTimeCell(cell: string): boolean {
+  const isPlainNumber = Number.isFinite(Number(cell));
+  return isDateCell(cell) || (!isPlainNumber && parseTime(cell) !== undefined);
+}
+
+function addSampleCell(column: CsvColumn, cell: string): void {
+  // The first value distinguishes "Date temp taken" from "Temp on that date".
+  if (
+    column.sampleCells.length === 0 &&
+    isDateName(column.name) &&
+    isDateOrTimeCell(cell)
+  ) {
+    column.role = 'dateOrTime';
+  }
+  column.sampleCells.push(cell);
+}
+
 export function appendRow(table: CsvTable, row: CsvRow): void {
   table.rows.push(row);
   for (const column of table.columns) {
     if (column.sampleCells.length < SAMPLE_CELL_COUNT) {
-      const text = getCell(row, column);
-      if (!isMissingValue(text)) {
-        column.sampleCells.push(text);
+      const cell = getCell(row, column);
+      if (!isMissingValue(cell)) {
+        addSampleCell(column, cell);
       }
     }
   }

@@ -2,7 +2,7 @@ import { greatest } from 'd3-array';
 import Papa from 'papaparse';
 import { UserFacingError } from '../../errors';
 import { isDateCell } from '../time/parseDate';
-import { type ColumnRole, findColumnRole } from './columnRoles';
+import { type ColumnRole, findValueRole, isDateName } from './columnRoles';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_SEARCHED_LINE_COUNT = 200;
@@ -23,16 +23,12 @@ function parseFirstRow(text: string, delimiter: string): string[] {
   return Papa.parse<string[]>(text, { delimiter, preview: 1 }).data[0] ?? [];
 }
 
-function isDateName(name: string): boolean {
-  return findColumnRole(name) === 'dateOrTime';
-}
-
 export function isHeaderRow(cells: string[]): boolean {
   return cells.length > 1 && !cells.some(isDateCell) && cells.some(isDateName);
 }
 
 function hasValueColumn({ names }: CsvHeader): boolean {
-  const roles = names.map(findColumnRole);
+  const roles = names.map(findValueRole);
   return VALUE_ROLES.some((role) => roles.includes(role));
 }
 

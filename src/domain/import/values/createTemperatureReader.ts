@@ -7,6 +7,7 @@ import {
   type CsvTable,
   getCell,
 } from '../table/csvTable';
+import { getValueCell } from '../table/mixedColumns';
 import { parseTemperature } from './parseValues';
 import { findConvertedColumn } from './selectTemperatureColumns';
 
@@ -29,11 +30,11 @@ export function createTemperatureReader(
   const getRowUnit = memoizeByText((cell) => findStatedUnit(`(${cell})`));
 
   return (row) => {
-    const cell = getCell(row, column);
+    const cell = getValueCell(row, column);
     const rowUnit = unitColumn && getRowUnit(getCell(row, unitColumn));
     const tempC = rowUnit
       ? parseTemperature(cell, rowUnit)
       : getTemperature(cell);
-    return tempC ?? parseTemperature(getCell(row, convertedColumn), 'F');
+    return tempC ?? parseTemperature(getValueCell(row, convertedColumn), 'F');
   };
 }

@@ -5,6 +5,7 @@ import { PROBE_SEPARATOR } from '../../export/readingsCsv';
 import { quoteCell, RowError } from '../csvErrors';
 import type { CsvOptions, ImportedReading } from '../csvTypes';
 import { type CsvRow, type CsvTable, getCell } from '../table/csvTable';
+import { getNoteCell, getValueCell } from '../table/mixedColumns';
 import { createTemperatureReader } from './createTemperatureReader';
 import {
   parseBoolean,
@@ -72,6 +73,7 @@ export function createValueReader(
   const temperatureReaders = columns.temperatures.map((column) =>
     createTemperatureReader(table, column, columns.unit, temperatureUnit),
   );
+  const valueColumns = [...columns.temperatures, columns.moisture];
 
   return (row, takenAt) => {
     checkCellCount(row, table, columns);
@@ -82,9 +84,11 @@ export function createValueReader(
       tempsC.length > 1
         ? tempsC
         : parseProbePoints(getCell(row, columns.probePoints));
-    const moisture = getMoisture(getCell(row, columns.moisture));
+    const moisture = getMoisture(getValueCell(row, columns.moisture));
     const squeezeTest = getMoisture(getCell(row, columns.squeezeLevel));
-    const note = parseNote(columns.notes.map((column) => getCell(row, column)));
+    const note = parseNote(
+      columns.notes.map((column) => getNoteCell(row, column, valueColumns)),
+    );
 
     const reading: ImportedReading = { takenAt, ...squeezeTest, ...moisture };
     if (probeTempsC.length > 1) {

@@ -1,6 +1,7 @@
 import { AmbiguityError, quoteCell } from '../csvErrors';
 import type { CsvChoice, CsvOptions } from '../csvTypes';
-import { type CsvColumn, type CsvTable, listColumns } from '../table/csvTable';
+import type { CsvColumn, CsvTable } from '../table/csvTable';
+import { listValueColumns } from '../table/mixedColumns';
 import { buildColumnChoice, type ColumnSelection } from '../table/selectColumn';
 import { parseSqueezeLevel } from './parseValues';
 
@@ -11,11 +12,16 @@ const PERCENT_SCALE_PATTERN = /%|percent|pct|100/i;
 /** Returns why `column` may not hold percentages or squeeze levels, if it may not. */
 function describeAmbiguity({
   name,
+  role,
   sampleCells,
 }: CsvColumn): string | undefined {
   const words = sampleCells.filter((cell) => !/\d/.test(cell));
   const unknownWords = words.filter((word) => !parseSqueezeLevel(word));
-  if (unknownWords[0] && unknownWords.length > sampleCells.length / 2) {
+  if (
+    role !== 'note' &&
+    unknownWords[0] &&
+    unknownWords.length > sampleCells.length / 2
+  ) {
     return `Tilth reads 0–100%, dry, damp or wet. With this column, rows that say ${quoteCell(unknownWords[0])} are skipped.`;
   }
   const hasOtherScale =
@@ -36,7 +42,7 @@ export function selectMoistureColumn(
   table: CsvTable,
   { moistureColumnIndex }: CsvOptions,
 ): ColumnSelection {
-  const columns = listColumns(table, 'moisture');
+  const columns = listValueColumns(table, 'moisture');
   const [column] = columns;
   if (!column || moistureColumnIndex !== undefined) {
     return {

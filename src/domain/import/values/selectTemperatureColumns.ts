@@ -7,7 +7,8 @@ import {
   hasOtherUnit,
   normalizeName,
 } from '../table/columnRoles';
-import { type CsvColumn, type CsvTable, listColumns } from '../table/csvTable';
+import type { CsvColumn, CsvTable } from '../table/csvTable';
+import { listValueColumns } from '../table/mixedColumns';
 import { buildColumnChoice, type ColumnSelection } from '../table/selectColumn';
 import { splitTemperature } from './parseValues';
 
@@ -45,7 +46,7 @@ export function findConvertedColumn(
 
 /** Omits the °F columns that repeat a °C column. */
 function listNamedColumns(table: CsvTable): CsvColumn[] {
-  const filledColumns = listColumns(table, 'temperature').filter(
+  const filledColumns = listValueColumns(table, 'temperature').filter(
     ({ sampleCells }) => sampleCells.length > 0,
   );
   const convertedColumns = filledColumns.map((column) =>
