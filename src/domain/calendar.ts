@@ -8,14 +8,18 @@ export const DAY_MS = 24 * HOUR_MS;
 // `Date.parse` reads a LocalDate as UTC midnight. Every UTC day is DAY_MS
 // long, so the arithmetic below is unaffected by daylight-saving changes.
 
-function formatUtcDate(timestamp: Timestamp): LocalDate {
+export function formatUtcDate(timestamp: Timestamp): LocalDate {
   return new Date(timestamp).toISOString().slice(0, 10);
+}
+
+/** Adds the device's UTC offset, so the result's UTC fields are the local ones. */
+export function addUtcOffset(timestamp: Timestamp): Timestamp {
+  return timestamp - new Date(timestamp).getTimezoneOffset() * MINUTE_MS;
 }
 
 /** Returns the date of `timestamp` in the device's current time zone. */
 export function getLocalDate(timestamp: Timestamp): LocalDate {
-  const offsetMs = new Date(timestamp).getTimezoneOffset() * MINUTE_MS;
-  return formatUtcDate(timestamp - offsetMs);
+  return formatUtcDate(addUtcOffset(timestamp));
 }
 
 export function getStartOfDay(date: LocalDate): Timestamp {

@@ -45,13 +45,15 @@ export interface Rating {
   deviation: number;
 }
 
+export type RatedMeasurement = Measurement & Rating;
+
 /** The facts from which both the status and the guidance are derived. */
 export interface Conditions {
   /** The latest values of the current phase. */
-  temperature?: Measurement & Rating;
-  moisture?: Measurement & Rating;
+  temperature?: RatedMeasurement;
+  moisture?: RatedMeasurement;
   /** The highest probe point of `temperature`, if it is above `OVERHEATED_C`. */
-  overheatedPoint?: Measurement & Rating;
+  overheatedPoint?: RatedMeasurement;
   /** The project is at `FIRE_RISK_C` or smoking, so it must not be turned. */
   isFireRisk: boolean;
   /** `moisture` is below range, and a watering has followed it. */
@@ -107,7 +109,7 @@ export function isFireTemperature(tempC: number | undefined): boolean {
 export function getAdviceTemperature({
   overheatedPoint,
   temperature,
-}: Conditions): Conditions['temperature'] {
+}: Conditions): RatedMeasurement | undefined {
   return overheatedPoint ?? temperature;
 }
 
@@ -135,6 +137,30 @@ export function getLastActivityDate(
     : project.startedAt;
 }
 
+function findLatestInPhase(
+  measurements: Measurement[],
+  { phaseChangedAt = 0 }: Project,
+): Measurement | undefined {
+  const latest = measurements.at(-1);
+  return latest && latest.takenAt >= phaseChangedAt ? latest : undefined;
+}
+
+function isProjectStale(
+  project: Project,
+  summary: LogSummary,
+  today: LocalDate,
+): boolean {
+  const idleDayCount = countDaysBetween(
+    getLastActivityDate(project, summary),
+    today,
+  );
+  const staleAfterDays = Math.max(
+    MIN_STALE_AFTER_DAYS,
+    getReadingIntervalDays(project) + READING_GRACE_DAYS,
+  );
+  return idleDayCount >= staleAfterDays;
+}
+
 export function evaluateConditions(
   project: Project,
   summary: LogSummary,
@@ -149,17 +175,9 @@ export function evaluateConditions(
       openSymptoms: [],
     };
   }
-  const findLatestInPhase = (
-    recent: Measurement[],
-  ): Measurement | undefined => {
-    const latest = recent.at(-1);
-    return latest && latest.takenAt >= (project.phaseChangedAt ?? 0)
-      ? latest
-      : undefined;
-  };
   const targets = getTargets(project);
-  const temperature = findLatestInPhase(summary.recentTemperatures);
-  const latestMoisture = findLatestInPhase(summary.recentMoistures);
+  const temperature = findLatestInPhase(summary.recentTemperatures, project);
+  const latestMoisture = findLatestInPhase(summary.recentMoistures, project);
   const moisture = latestMoisture && {
     ...latestMoisture,
     ...rateMoisture(latestMoisture.value, targets),
@@ -190,12 +208,7 @@ export function evaluateConditions(
       isWateredSince(summary, moisture.takenAt),
     isReheating:
       project.phase === 'curing' && summary.reheatStartedAt !== undefined,
-    isStale:
-      countDaysBetween(getLastActivityDate(project, summary), today) >=
-      Math.max(
-        MIN_STALE_AFTER_DAYS,
-        getReadingIntervalDays(project) + READING_GRACE_DAYS,
-      ),
+    isStale: isProjectStale(project, summary, today),
     openSymptoms,
   };
 }

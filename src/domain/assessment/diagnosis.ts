@@ -1,9 +1,10 @@
 import type { DiagnosisId } from '../../data/care/diagnosisText';
 import { type Evidence, EVIDENCE_KINDS } from '../../data/care/symptomRules';
+import type { LocalDate } from '../../types/compost';
 import { countDaysBetween, getLocalDate } from '../calendar';
 import { isSymptomOpen, type Symptom } from '../care/symptoms';
 import { isAbove } from '../ranges';
-import { getAdviceTemperature } from './conditions';
+import { getAdviceTemperature, type RatedMeasurement } from './conditions';
 import type { ProjectState } from './projectState';
 import { VERMI_OVERHEATED_C } from './temperatureGuidance';
 
@@ -17,31 +18,38 @@ export interface Diagnosis {
   otherCauseIds: DiagnosisId[];
 }
 
+function omitIfExpired(
+  measurement: RatedMeasurement | undefined,
+  today: LocalDate,
+): RatedMeasurement | undefined {
+  if (!measurement) {
+    return undefined;
+  }
+  const ageDays = countDaysBetween(getLocalDate(measurement.takenAt), today);
+  return ageDays <= MAX_EVIDENCE_AGE_DAYS ? measurement : undefined;
+}
+
 function collectEvidence({
   project,
   conditions,
   today,
 }: ProjectState): Record<Evidence, boolean> {
-  const [temperature, moisture] = [
-    getAdviceTemperature(conditions),
-    conditions.isMoistureOutdated ? undefined : conditions.moisture,
-  ].map((latest) =>
-    latest &&
-    countDaysBetween(getLocalDate(latest.takenAt), today) <=
-      MAX_EVIDENCE_AGE_DAYS
-      ? latest
-      : undefined,
-  );
-  const moistureDeviation = moisture?.deviation;
+  const temperature = omitIfExpired(getAdviceTemperature(conditions), today);
+  const moisture = conditions.isMoistureOutdated
+    ? undefined
+    : omitIfExpired(conditions.moisture, today);
+  const hasTemperature = temperature !== undefined;
+  const hasMoisture = moisture !== undefined;
   return {
-    overheated: isAbove(temperature?.value ?? -Infinity, VERMI_OVERHEATED_C),
-    warm: (temperature?.deviation ?? 0) > 0,
-    atLeastInRange: temperature !== undefined && temperature.deviation >= 0,
-    nearFreezing: (temperature?.value ?? Infinity) < NEAR_FREEZING_C,
-    wet: (moistureDeviation ?? 0) > 0,
-    dry: (moistureDeviation ?? 0) < 0,
+    overheated:
+      hasTemperature && isAbove(temperature.value, VERMI_OVERHEATED_C),
+    warm: hasTemperature && temperature.deviation > 0,
+    atLeastInRange: hasTemperature && temperature.deviation >= 0,
+    nearFreezing: hasTemperature && temperature.value < NEAR_FREEZING_C,
+    wet: hasMoisture && moisture.deviation > 0,
+    dry: hasMoisture && moisture.deviation < 0,
+    damp: hasMoisture && moisture.deviation === 0,
     filling: project.isFilling,
-    damp: moistureDeviation === 0,
   };
 }
 

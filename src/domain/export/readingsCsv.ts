@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import type { Timestamp } from '../../types/compost';
-import { MINUTE_MS } from '../calendar';
+import { addUtcOffset } from '../calendar';
 import { roundNumber } from '../format/formatQuantities';
 import { TEMPERATURE_UNITS } from '../format/units';
 import type { Reading } from '../log/logEntry';
@@ -43,8 +43,7 @@ export function removeFormulaGuard(text: string): string {
 
 /** Returns "2027-05-15 09:41:00", which spreadsheets read as a date and time. */
 function formatLocalTime(timestamp: Timestamp): string {
-  const offsetMs = new Date(timestamp).getTimezoneOffset() * MINUTE_MS;
-  return formatIsoTimestamp(timestamp - offsetMs)
+  return formatIsoTimestamp(addUtcOffset(timestamp))
     .slice(0, 19)
     .replace('T', ' ');
 }

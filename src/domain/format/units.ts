@@ -1,3 +1,4 @@
+import { VOLUME_MEASURES } from '../../data/volumeMeasures';
 import type { TemperatureUnit, UnitSystem } from './displayFormat';
 
 /** Converts between a stored metric value and the unit that the user sees. */
@@ -36,7 +37,7 @@ export const MASS_UNITS: Record<UnitSystem, DisplayUnit> = {
 
 export const VOLUME_UNITS: Record<UnitSystem, DisplayUnit> = {
   metric: createScaledUnit('L'),
-  us: createScaledUnit('gal', 3.785411784),
+  us: createScaledUnit('gal', VOLUME_MEASURES.usGallon.volumeL),
 };
 
 export const RAINFALL_UNITS: Record<UnitSystem, DisplayUnit> = {

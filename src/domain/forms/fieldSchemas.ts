@@ -116,3 +116,19 @@ export function createNumberField({
 
   return { initialText, schema };
 }
+
+/** Defines an optional field for a whole number of days within `limits`. */
+export function createDayCountField(
+  format: DisplayFormat,
+  limits: ValueRange,
+  storedValue?: number,
+): NumberField {
+  const message = `Enter a whole number of days from ${limits.min} to ${limits.max}.`;
+  const { initialText, schema } = createNumberField({
+    format,
+    limits,
+    describeLimits: () => message,
+    storedValue,
+  });
+  return { initialText, schema: schema.pipe(z.int(message).optional()) };
+}

@@ -59,9 +59,10 @@ function listNewTurnTimes(
     entries.filter((entry) => entry.kind === 'turn'),
     ({ turnedAt }) => getLocalDate(turnedAt),
   );
-  return turnTimes.filter(
-    (time) => !unmatchedByDate.get(getLocalDate(time))?.pop(),
-  );
+  return turnTimes.filter((time) => {
+    const storedTurn = unmatchedByDate.get(getLocalDate(time))?.pop();
+    return storedTurn === undefined;
+  });
 }
 
 /** Compares `parsed` with `entries`, the log of a project that uses `method`. */

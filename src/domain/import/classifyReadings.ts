@@ -2,6 +2,7 @@ import { greatest, group, least } from 'd3-array';
 import { scaleProgress, type Steps, visitInSteps } from '../../utils/steps';
 import { HOUR_MS } from '../calendar';
 import type { Reading } from '../log/logEntry';
+import { getMaxTempC, getMinTempC } from '../log/probePoints';
 import type { ImportedReading } from './csvTypes';
 import {
   getDuplicateKey,
@@ -20,24 +21,16 @@ export interface ImportCandidate {
   isKeptHourly: boolean;
 }
 
-type ValueGetter = (candidate: ImportCandidate) => number | undefined;
-
-// The process record judges each probe point, so their mean is not the extreme.
-const getLowestTemperature: ValueGetter = ({ reading }) =>
-  reading.probeTempsC ? Math.min(...reading.probeTempsC) : reading.tempC;
-const getHighestTemperature: ValueGetter = ({ reading }) =>
-  reading.probeTempsC ? Math.max(...reading.probeTempsC) : reading.tempC;
-const getMeanTemperature: ValueGetter = ({ reading }) => reading.tempC;
-const getMoisture: ValueGetter = ({ reading }) => reading.moisturePct;
-
 function markExtremes(hourCandidates: ImportCandidate[]): void {
-  for (const extreme of [
-    least(hourCandidates, getLowestTemperature),
-    greatest(hourCandidates, getHighestTemperature),
-    greatest(hourCandidates, getMeanTemperature),
-    least(hourCandidates, getMoisture),
-    greatest(hourCandidates, getMoisture),
-  ]) {
+  // The process record rates each probe point, and the peak uses their mean.
+  const extremes = [
+    least(hourCandidates, ({ reading }) => getMinTempC(reading)),
+    greatest(hourCandidates, ({ reading }) => getMaxTempC(reading)),
+    greatest(hourCandidates, ({ reading }) => reading.tempC),
+    least(hourCandidates, ({ reading }) => reading.moisturePct),
+    greatest(hourCandidates, ({ reading }) => reading.moisturePct),
+  ];
+  for (const extreme of extremes) {
     if (extreme) {
       extreme.isKeptHourly = true;
     }
@@ -55,10 +48,10 @@ function* markConflicts(
   );
   yield* visitInSteps(candidates, (candidate) => {
     const { reading, isDuplicate } = candidate;
-    const stored =
-      !isDuplicate &&
-      hasMeasurement(reading) &&
-      readingsBySecond.get(getEpochSecond(reading))?.shift();
+    if (isDuplicate || !hasMeasurement(reading)) {
+      return;
+    }
+    const stored = readingsBySecond.get(getEpochSecond(reading))?.shift();
     if (!stored) {
       return;
     }

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import type { Timestamp } from '../../types/compost';
 import { formatCount } from '../../utils/formatCount';
+import { pluralizeNoun } from '../../utils/pluralizeNoun';
 import type { DisplayFormat } from '../format/displayFormat';
 import { formatClockTime } from '../format/formatDates';
 import {
@@ -18,7 +19,7 @@ export function formatReadingCount(
   count: number,
   format: DisplayFormat,
 ): string {
-  return `${formatNumber(count, format)} ${count === 1 ? 'reading' : 'readings'}`;
+  return `${formatNumber(count, format)} ${pluralizeNoun(count, 'reading')}`;
 }
 
 /** Returns "12 readings and 1 turn", or an empty string if both are zero. */

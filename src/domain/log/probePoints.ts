@@ -1,4 +1,4 @@
-import { max, mean } from 'd3-array';
+import { max, mean, min } from 'd3-array';
 import type { Method } from '../../types/compost';
 import type { RecordBody } from '../records/recordKinds';
 
@@ -6,7 +6,7 @@ type ReadingTemperature = Pick<RecordBody<'reading'>, 'tempC' | 'probeTempsC'>;
 
 const SELF_HEATING_METHODS: Method[] = ['hot', 'tumbler', 'johnsonSu'];
 
-/** The temperature varies by position only in a batch that produces heat. */
+/** The temperature varies by position only in a project that produces heat. */
 export function supportsProbePoints(method: Method): boolean {
   return SELF_HEATING_METHODS.includes(method);
 }
@@ -22,6 +22,14 @@ export function combineProbePoints(
     tempC: mean(tempsC),
     probeTempsC: tempsC.length > 1 ? tempsC : undefined,
   };
+}
+
+/** Returns the lowest probe point, or `tempC` for a reading without points. */
+export function getMinTempC({
+  tempC,
+  probeTempsC,
+}: ReadingTemperature): number | undefined {
+  return probeTempsC ? min(probeTempsC) : tempC;
 }
 
 /** Returns the highest probe point, or `tempC` for a reading without points. */

@@ -3,7 +3,7 @@ import type { Timestamp } from '../../types/compost';
 import { formatCount } from '../../utils/formatCount';
 import { type Countdown, isCountdownDue } from '../assessment/countdown';
 import type { DisplayFormat } from '../format/displayFormat';
-import { createNumberField, type NumberField } from '../forms/fieldSchemas';
+import { createDayCountField } from '../forms/fieldSchemas';
 import type { FormDefinition } from '../forms/formDefinition';
 import { PLANNED_DAYS_LIMITS } from '../limits';
 import {
@@ -12,8 +12,6 @@ import {
 } from '../log/entryForms';
 import type { RecordBody } from '../records/recordKinds';
 
-const PLANNED_DAYS_MESSAGE = `Enter a whole number of days from ${PLANNED_DAYS_LIMITS.min} to ${PLANNED_DAYS_LIMITS.max}.`;
-
 interface PhaseFormValues {
   changedAt: Timestamp | null;
   plannedDays: string;
@@ -21,26 +19,10 @@ interface PhaseFormValues {
 
 export type PhaseInput = Omit<RecordBody<'phase'>, 'phase'>;
 
-function createPlannedDaysField(
-  format: DisplayFormat,
-  storedValue?: number,
-): NumberField {
-  const field = createNumberField({
-    format,
-    limits: PLANNED_DAYS_LIMITS,
-    describeLimits: () => PLANNED_DAYS_MESSAGE,
-    storedValue,
-  });
-  return {
-    ...field,
-    schema: field.schema.pipe(z.int(PLANNED_DAYS_MESSAGE).optional()),
-  };
-}
-
 export function definePhaseForm(
   context: EntryFormContext,
 ): FormDefinition<PhaseFormValues, PhaseInput> {
-  const plannedDays = createPlannedDaysField(context.format);
+  const plannedDays = createDayCountField(context.format, PLANNED_DAYS_LIMITS);
   return {
     initialValues: { changedAt: null, plannedDays: plannedDays.initialText },
     schema: z.object({
@@ -54,7 +36,11 @@ export function definePlannedLengthForm(
   format: DisplayFormat,
   storedDays: number | undefined,
 ): FormDefinition<{ plannedDays: string }, { plannedDays?: number }> {
-  const plannedDays = createPlannedDaysField(format, storedDays);
+  const plannedDays = createDayCountField(
+    format,
+    PLANNED_DAYS_LIMITS,
+    storedDays,
+  );
   return {
     initialValues: { plannedDays: plannedDays.initialText },
     schema: z.object({ plannedDays: plannedDays.schema }),

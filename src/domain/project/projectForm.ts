@@ -12,10 +12,10 @@ import { formatCalendarDate } from '../format/formatDates';
 import { formatNumber, formatVolume } from '../format/formatQuantities';
 import { VOLUME_UNITS } from '../format/units';
 import {
+  createDayCountField,
   createNumberField,
   nameFieldSchema,
   noteFieldSchema,
-  type NumberField,
 } from '../forms/fieldSchemas';
 import type { FormDefinition } from '../forms/formDefinition';
 import {
@@ -58,40 +58,20 @@ function createStartDateSchema(
   { today, format, firstEventAt }: ProjectFormContext,
   storedDate?: LocalDate,
 ): z.ZodType<LocalDate, LocalDate> {
+  const firstEventDate =
+    firstEventAt === undefined ? undefined : getLocalDate(firstEventAt);
   return z.iso.date().superRefine((date, context) => {
     if (date === storedDate) {
       return;
     }
     if (date > today) {
       context.addIssue('The start date can’t be in the future.');
-    } else if (
-      firstEventAt !== undefined &&
-      date > getLocalDate(firstEventAt)
-    ) {
-      const firstDate = formatCalendarDate(
-        getLocalDate(firstEventAt),
-        today,
-        format,
-      );
+    } else if (firstEventDate !== undefined && date > firstEventDate) {
       context.addIssue(
-        `This batch’s log begins on ${firstDate}, so it can’t start later than that.`,
+        `This batch’s log begins on ${formatCalendarDate(firstEventDate, today, format)}, so it can’t start later than that.`,
       );
     }
   });
-}
-
-function createIntervalField(
-  format: DisplayFormat,
-  storedValue?: number,
-): NumberField {
-  const message = `Enter a whole number of days from ${INTERVAL_DAYS_LIMITS.min} to ${INTERVAL_DAYS_LIMITS.max}.`;
-  const { initialText, schema } = createNumberField({
-    format,
-    limits: INTERVAL_DAYS_LIMITS,
-    describeLimits: () => message,
-    storedValue,
-  });
-  return { initialText, schema: schema.pipe(z.int(message).optional()) };
 }
 
 /** Clears the fields that the form hides for this method and location. */
@@ -137,9 +117,14 @@ export function defineProjectForm(
       `Enter a volume from ${formatNumber(volumeUnit.convertToDisplay(VOLUME_LIMITS_L.min), format, 2)} to ${formatVolume(VOLUME_LIMITS_L.max, format)}.`,
     storedValue: stored.volumeL,
   });
-  const turnInterval = createIntervalField(format, stored.turnIntervalDays);
-  const readingInterval = createIntervalField(
+  const turnInterval = createDayCountField(
     format,
+    INTERVAL_DAYS_LIMITS,
+    stored.turnIntervalDays,
+  );
+  const readingInterval = createDayCountField(
+    format,
+    INTERVAL_DAYS_LIMITS,
     stored.readingIntervalDays,
   );
   const method = stored.method ?? 'hot';

@@ -10,7 +10,9 @@ export function getTurnIntervalDays(
   project: Pick<Project, 'method' | 'turnIntervalDays'>,
 ): number | undefined {
   const defaultDays = METHOD_PROFILES[project.method].turnIntervalDays;
-  return defaultDays && (project.turnIntervalDays ?? defaultDays);
+  return defaultDays === undefined
+    ? undefined
+    : (project.turnIntervalDays ?? defaultDays);
 }
 
 export function getReadingIntervalDays(project: Project): number {

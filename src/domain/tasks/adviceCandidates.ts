@@ -128,8 +128,6 @@ export function listWeatherCandidates(
 ): TaskCandidate[] {
   const { summary, today } = assessment;
   const { fetchedAt } = forecast;
-  // Forecasts that are fetched within 24 hours of each other overlap, so the
-  // later one is not new evidence.
   return selectWeatherAdvice(assessment, forecast)
     .filter(
       ({ id }) =>
@@ -141,6 +139,7 @@ export function listWeatherCandidates(
       cause: getWeatherCause(id, forecast),
       severity,
       dueDate: today,
+      // A forecast within `DAY_MS` overlaps this one, so it is not new evidence.
       dismissals: { [id]: fetchedAt + DAY_MS - 1 },
     }));
 }

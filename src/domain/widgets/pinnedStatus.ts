@@ -68,44 +68,43 @@ function describeWithCountdown(
   );
 }
 
+function describeCountdownDate(
+  { project, countdown }: Assessment,
+  formatDate: (date: LocalDate) => string,
+): string {
+  switch (countdown.kind) {
+    case 'turn': {
+      const label = countdown.isOptional ? 'Optional turn' : 'Turn due';
+      return `${label} ${formatDate(countdown.dueDate)}`;
+    }
+    case 'turnSuspended':
+    case 'filling':
+      return formatCountdown(countdown);
+    case 'ferment':
+      return `Ferment ends ${formatDate(countdown.dueDate)}`;
+    case 'phaseEnd':
+      return `Ready ${formatDate(countdown.dueDate)}`;
+    default:
+      return `Started ${formatDate(project.startedAt)}`;
+  }
+}
+
 /** Returns "Turn due 17 May · logged 15 May". */
 function describeWithDates(
-  { project, summary, countdown, today }: Assessment,
+  assessment: Assessment,
   format: DisplayFormat,
 ): string {
+  const { summary, today } = assessment;
   const formatDate = (date: LocalDate): string =>
     formatCalendarDate(date, today, format);
   const readingText =
     summary.lastReadingAt === undefined
       ? 'no reading yet'
       : `logged ${formatDate(getLocalDate(summary.lastReadingAt))}`;
-  switch (countdown.kind) {
-    case 'turn': {
-      const label = countdown.isOptional ? 'Optional turn' : 'Turn due';
-      return joinSegments(
-        `${label} ${formatDate(countdown.dueDate)}`,
-        readingText,
-      );
-    }
-    case 'turnSuspended':
-    case 'filling':
-      return joinSegments(formatCountdown(countdown), readingText);
-    case 'ferment':
-      return joinSegments(
-        `Ferment ends ${formatDate(countdown.dueDate)}`,
-        readingText,
-      );
-    case 'phaseEnd':
-      return joinSegments(
-        `Ready ${formatDate(countdown.dueDate)}`,
-        readingText,
-      );
-    default:
-      return joinSegments(
-        `Started ${formatDate(project.startedAt)}`,
-        readingText,
-      );
-  }
+  return joinSegments(
+    describeCountdownDate(assessment, formatDate),
+    readingText,
+  );
 }
 
 function buildGauge(

@@ -26,22 +26,24 @@ export function* selectProjectRows(
   }
 
   const rowsByKey = new Map<string, [CsvRow, ...CsvRow[]]>();
-  let key = '';
+  let currentKey = '';
   yield* visitInSteps(table.rows, (row) => {
     // A merged cell is saved on its first row, and is empty on the others.
-    key = getCell(row, keyColumn).normalize('NFKC').toLowerCase() || key;
-    const rows = rowsByKey.get(key);
+    currentKey =
+      getCell(row, keyColumn).normalize('NFKC').toLowerCase() || currentKey;
+    const rows = rowsByKey.get(currentKey);
     if (rows) {
       rows.push(row);
     } else {
-      rowsByKey.set(key, [row]);
+      rowsByKey.set(currentKey, [row]);
     }
   });
   const namedProjectCount = rowsByKey.size - Number(rowsByKey.has(''));
   if (namedProjectCount <= 1) {
     return table.rows;
   }
-  const selectedRows = projectKey !== undefined && rowsByKey.get(projectKey);
+  const selectedRows =
+    projectKey === undefined ? undefined : rowsByKey.get(projectKey);
   if (selectedRows) {
     return selectedRows;
   }
@@ -52,21 +54,19 @@ export function* selectProjectRows(
     detail: `${formatCount(rows.length, 'row')} from ${getCell(rows[0], dateColumn).replace(/T\d.*/, '')}`,
     options: { projectKey: key },
   }));
+  if (!idColumn) {
+    choices.push({
+      label: 'All of them',
+      detail: formatCount(table.rows.length, 'row'),
+      options: { projectKey: null },
+    });
+  }
   throw new AmbiguityError({
     answerLabel: 'Batch in the file',
     title: 'Which batch do you want?',
     explanation: idColumn
       ? 'This file has readings from more than one.'
       : `The column ${quoteCell(keyColumn.name)} splits this file’s rows into groups.`,
-    choices: idColumn
-      ? choices
-      : [
-          ...choices,
-          {
-            label: 'All of them',
-            detail: formatCount(table.rows.length, 'row'),
-            options: { projectKey: null },
-          },
-        ],
+    choices,
   });
 }

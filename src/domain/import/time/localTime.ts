@@ -1,6 +1,6 @@
 import { groups } from 'd3-array';
 import type { Timestamp } from '../../../types/compost';
-import { DAY_MS, getLocalDate, MINUTE_MS } from '../../calendar';
+import { addUtcOffset, DAY_MS, getLocalDate } from '../../calendar';
 import type { ImportedReading } from '../csvTypes';
 
 /** A calendar date in the device's time zone. */
@@ -54,9 +54,9 @@ export function convertLocalTime(day: LocalDay, clockMs: number): RowTime {
   }
   const takenAt = getFirstOccurrence(day.utcMidnight, clockMs);
   const repeatedAt = takenAt + day.extraDurationMs;
-  const offsetMs = new Date(repeatedAt).getTimezoneOffset() * MINUTE_MS;
   const isRepeated =
-    repeatedAt > takenAt && repeatedAt - offsetMs === day.utcMidnight + clockMs;
+    repeatedAt > takenAt &&
+    addUtcOffset(repeatedAt) === day.utcMidnight + clockMs;
   return isRepeated ? { takenAt, repeatedAt } : { takenAt };
 }
 

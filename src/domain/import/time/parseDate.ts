@@ -1,6 +1,6 @@
 import type { Timestamp } from '../../../types/compost';
-import { DAY_MS } from '../../calendar';
 import type { DateOrder } from '../csvTypes';
+import { parseSerialDays } from './parseTime';
 
 export const DATE_ORDERS: DateOrder[] = ['dayFirst', 'monthFirst', 'yearFirst'];
 
@@ -28,10 +28,7 @@ export function isSerialDate(cell: string): boolean {
 /** Converts a spreadsheet's day number or Unix time to ISO 8601. */
 function expandNumericDate(cell: string): string {
   if (isSerialDate(cell)) {
-    const secondCount = Math.round(
-      (Number(cell.replace(',', '.')) * DAY_MS) / 1000,
-    );
-    return new Date(SERIAL_EPOCH + secondCount * 1000)
+    return new Date(SERIAL_EPOCH + parseSerialDays(cell))
       .toISOString()
       .replace('Z', '');
   }

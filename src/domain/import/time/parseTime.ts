@@ -35,14 +35,17 @@ export function parseTime(timeText: string): TimeOfDay | undefined {
   return isValid ? { clockMs, utcOffsetMinutes } : undefined;
 }
 
+/** Converts a spreadsheet's number of days to milliseconds, in whole seconds. */
+export function parseSerialDays(cell: string): number {
+  const durationMs = Number(cell.replace(',', '.')) * DAY_MS;
+  return Math.round(durationMs / 1000) * 1000;
+}
+
 /** Converts a spreadsheet's "0.25" to "06:00:00". Other text is unchanged. */
 export function expandDayFraction(cell: string): string {
   if (!/^0([.,]\d+)?$/.test(cell)) {
     return cell;
   }
-  const secondCount = Math.round(
-    (Number(cell.replace(',', '.')) * DAY_MS) / 1000,
-  );
-  const clockMs = Math.min(secondCount * 1000, DAY_MS - 1);
+  const clockMs = Math.min(parseSerialDays(cell), DAY_MS - 1);
   return new Date(clockMs).toISOString().slice(11, 19);
 }

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { type Steps, visitInSteps } from '../../../utils/steps';
+import { formatUtcDate } from '../../calendar';
 import { AmbiguityError, quoteCell } from '../csvErrors';
 import type { CsvQuestion, DateOrder } from '../csvTypes';
 import { type CsvColumn, type CsvRow, getCell } from '../table/csvTable';
@@ -30,7 +31,7 @@ function describeDate(dateText: string, order: DateOrder): string {
   const date = parseDate(dateText, order);
   return date === undefined
     ? 'Rows with dates like this are skipped'
-    : dayjs(new Date(date).toISOString().slice(0, 10)).format('D MMMM YYYY');
+    : dayjs(formatUtcDate(date)).format('D MMMM YYYY');
 }
 
 function buildQuestion(dateText: string, orders: DateOrder[]): CsvQuestion {
