@@ -1,6 +1,7 @@
 import { GUIDANCE_TEXT } from '../../data/guidanceText';
 import type { ReminderKind } from '../../types/notification';
 import { getStalenessGuidanceId } from '../assessment/guidance';
+import { compareNames } from '../project/compareByName';
 import type { DueTask } from './dueTasks';
 
 const MAX_LISTED_NAME_COUNT = 3;
@@ -69,22 +70,25 @@ export function describeTaskGroup(
   kind: ReminderKind,
   tasks: DueTask[],
 ): ReminderText {
-  const batches = `${tasks.length} batches`;
-  const titles: Record<ReminderKind, string> = {
-    turn: tasks.every(isOptionalTurn)
-      ? `Optional turn for ${batches}`
-      : `Turn ${batches}`,
-    reading: `Check on ${batches}`,
-    fermentEnd: `${batches} have fermented`,
-    drain: `Drain ${batches}`,
-    reheat: `${batches} are hot while curing`,
-  };
   const hasRequiredTask = !tasks.every(isOptionalTurn);
+  const countText = `${tasks.length} batches`;
+  const titles: Record<ReminderKind, string> = {
+    turn: hasRequiredTask
+      ? `Turn ${countText}`
+      : `Optional turn for ${countText}`,
+    reading: `Check on ${countText}`,
+    fermentEnd: `${countText} have fermented`,
+    drain: `Drain ${countText}`,
+    reheat: `${countText} are hot while curing`,
+  };
   const names = tasks.map((task) => {
     const { name } = task.assessment.project;
     return hasRequiredTask && isOptionalTurn(task)
       ? `${name} (optional)`
       : name;
   });
-  return { title: titles[kind], body: formatNameList(names.sort()) };
+  return {
+    title: titles[kind],
+    body: formatNameList(names.sort(compareNames)),
+  };
 }

@@ -1,4 +1,4 @@
-import { ascending, least, range } from 'd3-array';
+import { least, range } from 'd3-array';
 import { STATUS_LABELS } from '../../data/labels';
 import {
   WIDGET_SNAPSHOT_VERSION,
@@ -17,6 +17,7 @@ import { formatCountdown } from '../assessment/countdown';
 import { addDays } from '../calendar';
 import type { DisplayFormat } from '../format/displayFormat';
 import { formatDegrees } from '../format/formatQuantities';
+import { compareNames } from '../project/compareByName';
 import { buildProjectUrl } from '../reminders/projectLinks';
 import { abbreviateCountdown } from './shortCountdown';
 import { buildWidgetChart } from './widgetChart';
@@ -120,7 +121,7 @@ export function buildWidgetSnapshot(
   return {
     version: WIDGET_SNAPSHOT_VERSION,
     projects: projects.sort((first, second) =>
-      ascending(first.name.toLowerCase(), second.name.toLowerCase()),
+      compareNames(first.name, second.name),
     ),
   };
 }

@@ -104,6 +104,14 @@ describe('listExpectedReminders', () => {
     ]);
   });
 
+  it('lists the names of a group in natural order', () => {
+    const [reminder] = listReminders('turn', [
+      assessOnDay(0, { name: 'Row 10' }),
+      assessOnDay(0, { name: 'Row 2' }),
+    ]);
+    expect(reminder.body).toBe('Row 2 and Row 10');
+  });
+
   it('marks an optional turn in a group with required turns', () => {
     const [reminder] = listReminders('turn', [
       assessOnDay(27, { entries: [createTurn(27)] }),

@@ -79,6 +79,15 @@ describe('buildWidgetSnapshot', () => {
     ]);
   });
 
+  it('lists the projects in natural name order', () => {
+    expect(
+      buildProjects(
+        assessOnDay(0, { name: 'Row 10' }),
+        assessOnDay(0, { name: 'Row 2' }),
+      ),
+    ).toMatchObject([{ name: 'Row 2' }, { name: 'Row 10' }]);
+  });
+
   describe('with two projects', () => {
     const hot = assessOnDay(5, {
       id: 'hot',
