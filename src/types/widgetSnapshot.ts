@@ -23,8 +23,8 @@ export interface WidgetSnapshot {
   /** `WIDGET_SNAPSHOT_VERSION`. */
   version: number;
   /**
-   * Every unfinished project, in the order of the widgets' batch picker. A
-   * widget configured with an absent id says that its batch is finished or
+   * Every unfinished project, in the order of the widgets' project picker. A
+   * widget configured with an absent id says that its project is finished or
    * deleted.
    */
   projects: WidgetProject[];
@@ -80,7 +80,7 @@ export interface WidgetDay {
 
 /** The temperature curve of wide home screen widgets. */
 export interface WidgetChart {
-  /** From 1 to about 40 points, with strictly ascending `x`. */
+  /** At least one point, with strictly ascending `x`. */
   points: WidgetChartPoint[];
   /** The target range on the `y` axis, or null when the phase has none. */
   targetRange: WidgetRange | null;

@@ -1,6 +1,6 @@
 /** React Native's `AbortSignal` has no `throwIfAborted` method. */
 export function throwIfAborted(signal: AbortSignal): void {
   if (signal.aborted) {
-    throw new Error('The operation was aborted through its signal');
+    throw new Error('signal was aborted');
   }
 }

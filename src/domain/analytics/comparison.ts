@@ -47,7 +47,7 @@ function findPeak({ project, summary }: ProjectState): Peak | undefined {
   );
 }
 
-/** The earliest peak day wins, then the higher peak. A full tie is shared. */
+/** Ranks by earliest peak day, then highest peak. Tied projects are all first. */
 export function comparePeaks(
   states: readonly ProjectState[],
 ): PeakComparison[] {

@@ -18,7 +18,7 @@ export interface YieldRankings {
   unrankedCount: number;
 }
 
-function listBestProjects(
+function rankProjects(
   states: readonly ProjectState[],
   yieldUnit: YieldUnit,
 ): RankedProject[] {
@@ -38,7 +38,7 @@ export function rankYields(states: readonly ProjectState[]): YieldRankings {
   return {
     rankings: YIELD_UNITS.map((yieldUnit) => ({
       yieldUnit,
-      entries: listBestProjects(states, yieldUnit),
+      entries: rankProjects(states, yieldUnit),
     })).filter(({ entries }) => entries.length > 0),
     unrankedCount: states.filter(
       ({ project }) => project.harvest && project.volumeL === undefined,

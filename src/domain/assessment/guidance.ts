@@ -53,7 +53,7 @@ export function getSuggestedCareType(
   return isDone ? undefined : careType;
 }
 
-function checkReheat({ conditions, summary }: ProjectState): Guidance[] {
+function listReheatCards({ conditions, summary }: ProjectState): Guidance[] {
   if (!conditions.isReheating) {
     return [];
   }
@@ -70,7 +70,7 @@ function checkReheat({ conditions, summary }: ProjectState): Guidance[] {
   ];
 }
 
-function checkTemperature(state: ProjectState): Guidance[] {
+function listTemperatureCards(state: ProjectState): Guidance[] {
   const status = getAdviceTemperature(state.conditions)?.status ?? 'ok';
   return selectTemperatureGuidance(state).map((id) => ({
     id,
@@ -78,7 +78,7 @@ function checkTemperature(state: ProjectState): Guidance[] {
   }));
 }
 
-function checkMoisture({ project, conditions }: ProjectState): Guidance[] {
+function listMoistureCards({ project, conditions }: ProjectState): Guidance[] {
   const { moisture } = conditions;
   if (!moisture || moisture.deviation === 0) {
     return [];
@@ -101,7 +101,7 @@ function checkMoisture({ project, conditions }: ProjectState): Guidance[] {
   return selectCard('pileTooDry', 'pileTooWet');
 }
 
-function checkPhaseEnd({
+function listPhaseEndCards({
   project,
   countdown,
   conditions,
@@ -131,20 +131,20 @@ export function getStalenessGuidanceId({ method, phase }: Project): GuidanceId {
     : 'noRecentReading';
 }
 
-function checkStaleness({ project, conditions }: ProjectState): Guidance[] {
+function listStalenessCards({ project, conditions }: ProjectState): Guidance[] {
   return conditions.isStale
     ? [{ id: getStalenessGuidanceId(project), severity: 'attention' }]
     : [];
 }
 
-function checkDrain({ project, summary, today }: ProjectState): Guidance[] {
+function listDrainCards({ project, summary, today }: ProjectState): Guidance[] {
   const drainDate = getNextDrainDate(project, summary);
   return drainDate !== undefined && drainDate <= today
     ? [{ id: 'bokashiDrainDue', severity: 'ok' }]
     : [];
 }
 
-function checkSymptoms(state: ProjectState): Guidance[] {
+function listSymptomCards(state: ProjectState): Guidance[] {
   return state.conditions.openSymptoms.map((symptom) => ({
     id: diagnoseSymptom(symptom, state).causeId,
     severity: symptom.severity,
@@ -152,7 +152,7 @@ function checkSymptoms(state: ProjectState): Guidance[] {
   }));
 }
 
-function checkTrends(state: ProjectState): Guidance[] {
+function listTrendCards(state: ProjectState): Guidance[] {
   return selectTrendGuidance(state).map((id) => ({
     id,
     severity: 'attention',
@@ -161,21 +161,21 @@ function checkTrends(state: ProjectState): Guidance[] {
 
 /** Among cards of equal severity, this order is the display order. */
 const GUIDANCE_RULES = [
-  checkTemperature,
-  checkReheat,
-  checkSymptoms,
-  checkMoisture,
-  checkPhaseEnd,
-  checkTrends,
-  checkStaleness,
-  checkDrain,
+  listTemperatureCards,
+  listReheatCards,
+  listSymptomCards,
+  listMoistureCards,
+  listPhaseEndCards,
+  listTrendCards,
+  listStalenessCards,
+  listDrainCards,
 ];
 
 /** The other cards may advise opening the pile, which would feed a fire. */
 function selectFireGuidance(state: ProjectState): Guidance[] {
   return [
-    ...checkTemperature(state).filter(({ id }) => id === 'fireRisk'),
-    ...checkSymptoms(state).filter(({ symptomId }) => symptomId === 'smoke'),
+    ...listTemperatureCards(state).filter(({ id }) => id === 'fireRisk'),
+    ...listSymptomCards(state).filter(({ symptomId }) => symptomId === 'smoke'),
   ];
 }
 
@@ -222,7 +222,7 @@ export function selectGuidance(state: ProjectState): Guidance[] {
   if (state.conditions.isFireRisk) {
     return selectFireGuidance(state);
   }
-  const cards = GUIDANCE_RULES.flatMap((checkRule) => checkRule(state));
+  const cards = GUIDANCE_RULES.flatMap((listCards) => listCards(state));
   if (cards.length === 0) {
     return [{ id: selectDefaultGuidance(state), severity: 'ok' }];
   }

@@ -7,7 +7,7 @@ import { getAdviceTemperature, isFireTemperature } from './conditions';
 import type { ProjectState } from './projectState';
 
 const HOT_HEAT_UP_DAYS = 7;
-const MATURE_DAYS = 21;
+const MIN_DAYS_BEFORE_CURING = 21;
 const REHEAT_TEST_DAYS = 2;
 const JOHNSON_SU_EARLY_HEAT_DAYS = 14;
 export const VERMI_OVERHEATED_C = 30;
@@ -47,7 +47,7 @@ function selectCoolHotPileGuidance(
   if (!cooling) {
     return dayCount < HOT_HEAT_UP_DAYS ? 'hotHeatingUp' : 'hotTooCool';
   }
-  return dayCount < MATURE_DAYS
+  return dayCount < MIN_DAYS_BEFORE_CURING
     ? 'hotTooCool'
     : REHEAT_TEST_GUIDANCE_IDS.hot[getReheatTestStage(cooling, temperature)];
 }
@@ -59,7 +59,7 @@ function selectCoolTumblerGuidance(
   const cooling = summary.coolingByMethod.tumbler;
   const isMature =
     filledAt !== undefined &&
-    countElapsedDays(getLocalDate(filledAt), today) >= MATURE_DAYS;
+    countElapsedDays(getLocalDate(filledAt), today) >= MIN_DAYS_BEFORE_CURING;
   return cooling && isMature
     ? REHEAT_TEST_GUIDANCE_IDS.tumbler[getReheatTestStage(cooling, temperature)]
     : 'tumblerTooCool';

@@ -25,7 +25,7 @@ export function listSymptoms(
   return selectApplicableSymptoms(project, SYMPTOM_IDS);
 }
 
-/** Omits those that a change of method or phase has made harmless. */
+/** Omits symptoms that are normal, or do not apply, in the current method and phase. */
 export function listOpenSymptoms(
   project: Project,
   summary: LogSummary,

@@ -9,7 +9,7 @@ import { formatIsoTimestamp } from './exportFormat';
 /** Without it, Excel does not read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_TERMINATOR = '\r\n';
-/** Includes text that looks guarded already, so that guards are reversible. */
+/** Also matches after leading apostrophes, so that escaping is reversible. */
 const FORMULA_PATTERN = /^'*\s*[=+\-@]/;
 export const PROBE_SEPARATOR = '|';
 
@@ -31,11 +31,11 @@ const COLUMN_NAMES = [
 type Cell = string | undefined;
 
 /** Papa's `escapeFormulae` would also escape a number such as "-5,5". */
-function formatText(text: string | undefined): Cell {
+function escapeFormula(text: string | undefined): Cell {
   return text && FORMULA_PATTERN.test(text) ? `'${text}` : text;
 }
 
-export function removeFormulaGuard(text: string): string {
+export function unescapeFormula(text: string): string {
   return text.startsWith("'") && FORMULA_PATTERN.test(text)
     ? text.slice(1)
     : text;
@@ -70,7 +70,7 @@ export function formatCsvRows(
   const formatDecimal = (value: number | undefined): Cell =>
     value?.toString().replace('.', decimalSeparator);
   const rows = readings.map((reading) => [
-    formatText(projectName),
+    escapeFormula(projectName),
     formatLocalTime(reading.takenAt),
     formatDecimal(reading.tempC),
     reading.tempC === undefined
@@ -78,10 +78,12 @@ export function formatCsvRows(
       : formatDecimal(
           roundNumber(TEMPERATURE_UNITS.F.convertToDisplay(reading.tempC), 2),
         ),
-    formatText(reading.probeTempsC?.map(formatDecimal).join(PROBE_SEPARATOR)),
+    escapeFormula(
+      reading.probeTempsC?.map(formatDecimal).join(PROBE_SEPARATOR),
+    ),
     formatDecimal(reading.moisturePct),
     reading.squeezeLevel,
-    formatText(reading.note),
+    escapeFormula(reading.note),
     formatIsoTimestamp(reading.takenAt),
     reading.id,
     reading.projectId,

@@ -29,7 +29,7 @@ interface NumberFieldOptions {
   format: DisplayFormat;
   /** Accepted values, in the stored unit. */
   limits: ValueRange;
-  /** Receives the refused number as it was typed, in the display unit. */
+  /** Receives the rejected number as it was typed, in the display unit. */
   describeLimits: (typedValue: number) => string;
   unit?: DisplayUnit;
   /** The value being edited. It is returned unrounded if the text is unchanged. */

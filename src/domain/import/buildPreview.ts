@@ -8,8 +8,8 @@ import type { Project } from '../project/project';
 import { classifyReadings, type ImportCandidate } from './classifyReadings';
 import type { ParsedCsv } from './csvTypes';
 
-/** A log with four readings an hour keeps about half of them. */
-const MAX_DENSE_KEPT_FRACTION = 0.6;
+/** At four readings an hour, about half are in the hourly sample. */
+const MAX_DENSE_SAMPLE_FRACTION = 0.6;
 /** Above this count, the chart is drawn from the hourly extremes. */
 const LARGE_LOG_READING_COUNT = 10_000;
 
@@ -35,19 +35,19 @@ function listMeasurements(
 }
 
 /**
- * True if most of the rows that thinning drops are absent from the period that
- * is already stored. A few are present: the extremes of an incomplete hour.
+ * True if most of the rows outside the hourly sample are absent from the period
+ * that is already stored. A few are present: the extremes of an incomplete hour.
  */
 function wasImportedHourly(candidates: ImportCandidate[]): boolean {
   const duplicateFlags = candidates.map(({ isDuplicate }) => isDuplicate);
   const firstIndex = duplicateFlags.indexOf(true);
-  const droppableCandidates = candidates
+  const unsampledCandidates = candidates
     .slice(firstIndex, duplicateFlags.lastIndexOf(true) + 1)
-    .filter(({ isKeptHourly }) => !isKeptHourly);
-  const storedCount = sum(droppableCandidates, ({ isDuplicate }) =>
+    .filter(({ isInHourlySample }) => !isInHourlySample);
+  const storedCount = sum(unsampledCandidates, ({ isDuplicate }) =>
     Number(isDuplicate),
   );
-  return firstIndex >= 0 && storedCount <= droppableCandidates.length / 2;
+  return firstIndex >= 0 && storedCount <= unsampledCandidates.length / 2;
 }
 
 /** Matches by date, because a row's time is that of its reading, not its turn. */
@@ -77,10 +77,10 @@ export function* buildPreview(
   );
   const isTurnedMethod = METHOD_PROFILES[method].turnIntervalDays !== undefined;
   const hourlyCandidates = candidates.filter(
-    ({ isKeptHourly }) => isKeptHourly,
+    ({ isInHourlySample }) => isInHourlySample,
   );
   const isDense =
-    hourlyCandidates.length < candidates.length * MAX_DENSE_KEPT_FRACTION;
+    hourlyCandidates.length < candidates.length * MAX_DENSE_SAMPLE_FRACTION;
   const isLarge = candidates.length > LARGE_LOG_READING_COUNT;
   const plottedCandidates = isLarge ? hourlyCandidates : candidates;
   return {

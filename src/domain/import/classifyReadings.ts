@@ -18,7 +18,7 @@ export interface ImportCandidate {
   /** The project's reading with the same time and other values. */
   conflictingReading?: Reading;
   /** It is a minimum or maximum of its hour, or has a note. */
-  isKeptHourly: boolean;
+  isInHourlySample: boolean;
 }
 
 function markExtremes(hourCandidates: ImportCandidate[]): void {
@@ -32,7 +32,7 @@ function markExtremes(hourCandidates: ImportCandidate[]): void {
   ];
   for (const extreme of extremes) {
     if (extreme) {
-      extreme.isKeptHourly = true;
+      extreme.isInHourlySample = true;
     }
   }
 }
@@ -97,7 +97,7 @@ export function* classifyReadings(
     candidates.push({
       reading,
       isDuplicate: duplicate !== undefined,
-      isKeptHourly: reading.note !== undefined,
+      isInHourlySample: reading.note !== undefined,
     });
   }
   yield* scaleProgress(visitInSteps(readings, classifyReading), 0.3, 0.9);

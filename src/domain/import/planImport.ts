@@ -69,7 +69,7 @@ function planReadings(
       if (conflictResolution === 'update') {
         plan.updates.push(buildUpdate(reading, conflictingReading));
       }
-    } else if (candidate.isKeptHourly || !keepsHourlyExtremes) {
+    } else if (candidate.isInHourlySample || !keepsHourlyExtremes) {
       plan.newReadings.push(reading);
     }
   }

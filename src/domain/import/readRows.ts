@@ -18,7 +18,7 @@ interface RowReaders {
   isTurned: (row: CsvRow) => boolean;
 }
 
-/** Counts steps, because a log within a repeated hour can end before it starts. */
+/** Compares adjacent pairs, because a repeated hour can reverse the endpoints. */
 function isNewestFirst(readings: ImportedReading[]): boolean {
   const directions = pairs(
     readings.slice(0, DIRECTION_SAMPLE_COUNT),

@@ -1,6 +1,6 @@
 import type { Measurement } from '../../types/compost';
 
-const CHART_BUCKET_COUNT = 100;
+const DEFAULT_BUCKET_COUNT = 100;
 
 /**
  * Reduces chronological `measurements` to the minimum and maximum of each of
@@ -8,7 +8,7 @@ const CHART_BUCKET_COUNT = 100;
  */
 export function downsampleMeasurements(
   measurements: readonly Measurement[],
-  bucketCount = CHART_BUCKET_COUNT,
+  bucketCount = DEFAULT_BUCKET_COUNT,
 ): readonly Measurement[] {
   const first = measurements[0];
   const last = measurements.at(-1);
@@ -29,13 +29,13 @@ export function downsampleMeasurements(
       maxima.set(index, measurement);
     }
   }
-  const retained = new Set([
+  const retainedMeasurements = new Set([
     first,
     ...minima.values(),
     ...maxima.values(),
     last,
   ]);
-  return Array.from(retained).sort(
+  return Array.from(retainedMeasurements).sort(
     (left, right) => left.takenAt - right.takenAt,
   );
 }

@@ -189,23 +189,23 @@ function applySymptom(
   }
 }
 
-/** Thins dense input, so that a logger's `recent` values still span days. */
+/** Downsamples dense input, so that a logger's `measurements` still span days. */
 function appendMeasurement(
-  recent: Measurement[],
+  measurements: Measurement[],
   measurement: Measurement,
 ): void {
-  const last = recent[recent.length - 1];
-  const secondLast = recent[recent.length - 2];
+  const last = measurements[measurements.length - 1];
+  const secondLast = measurements[measurements.length - 2];
   if (
     last &&
     secondLast &&
     last.takenAt - secondLast.takenAt < RECENT_MEASUREMENT_SPACING_MS
   ) {
-    recent.pop();
+    measurements.pop();
   }
-  recent.push(measurement);
-  if (recent.length > RECENT_MEASUREMENT_COUNT) {
-    recent.shift();
+  measurements.push(measurement);
+  if (measurements.length > RECENT_MEASUREMENT_COUNT) {
+    measurements.shift();
   }
 }
 

@@ -2,7 +2,7 @@ import type { LogEntry, Photo, Reading } from '../log/logEntry';
 
 export const MAX_PHOTO_DIMENSION = 2048;
 export const PHOTO_JPEG_QUALITY = 0.8;
-/** The server refuses a larger upload. */
+/** The server rejects a larger upload. */
 export const MAX_PHOTO_BYTE_COUNT = 10_000_000;
 
 /** A selected photo that is still in a temporary file and has no record. */

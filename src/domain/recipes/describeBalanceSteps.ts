@@ -40,7 +40,7 @@ function formatAddition(
   return prefix + formatAmount(addition, format) + suffix;
 }
 
-function explainUnreachableRatio(items: RecipeItem[]): string {
+function describeUnreachableRatio(items: RecipeItem[]): string {
   if (items.every((item) => classifyIngredient(item) === 'inert')) {
     return 'There is nothing to balance yet. Add a green or a brown to the recipe first.';
   }
@@ -68,7 +68,7 @@ export function describeRatioStep(
     case 'unreachable':
       return {
         title: `This can’t bring the mix to ${TARGET_RATIO}:1`,
-        body: explainUnreachableRatio(itemsBefore),
+        body: describeUnreachableRatio(itemsBefore),
       };
     case 'exceedsMassLimit':
       return describeMassLimit(format);

@@ -79,7 +79,7 @@ function createDensityField(
 }
 
 /** `entered` holds the percentages on `entered.enteredBasis`. */
-function checkComposition(
+function validateComposition(
   entered: IngredientBody,
   context: z.RefinementCtx,
 ): void {
@@ -157,7 +157,7 @@ export function defineIngredientForm(
           .transform((basis) => basis ?? undefined),
         densityKgM3: density.schema,
       })
-      .superRefine(checkComposition)
+      .superRefine(validateComposition)
       .transform(convertToStoredBasis),
     initialValues: {
       name: stored.name ?? '',

@@ -79,7 +79,7 @@ export function isCatalogKind(kind: string): kind is CatalogKind {
 /** A record's transfer state on this device. It is stored but never synced. */
 export interface OutboxState {
   syncState: 'pending' | 'synced' | 'failed';
-  /** The server's message for a refused record or upload. */
+  /** The server's message for a rejected record or upload. */
   syncError?: string;
   /** Photos only: whether the file has reached the server. */
   uploadState?: 'pending' | 'done' | 'failed';

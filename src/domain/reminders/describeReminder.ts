@@ -15,7 +15,7 @@ function isOptionalTurn({ kind, assessment: { countdown } }: DueTask): boolean {
   return kind === 'turn' && countdown.kind === 'turn' && countdown.isOptional;
 }
 
-export function describeTask(task: DueTask): ReminderText {
+export function describeSingleReminder(task: DueTask): ReminderText {
   const { project, guidance } = task.assessment;
   switch (task.kind) {
     case 'turn':
@@ -66,7 +66,7 @@ function formatNameList(names: string[]): string {
 }
 
 /** `tasks` are two or more tasks of `kind`. */
-export function describeTaskGroup(
+export function describeGroupReminder(
   kind: ReminderKind,
   tasks: DueTask[],
 ): ReminderText {

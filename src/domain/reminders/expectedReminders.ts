@@ -2,7 +2,10 @@ import { groups } from 'd3-array';
 import dayjs from 'dayjs';
 import type { LocalNotification, ReminderKind } from '../../types/notification';
 import type { SettingName, Settings } from '../records/settingSchemas';
-import { describeTask, describeTaskGroup } from './describeReminder';
+import {
+  describeSingleReminder,
+  describeGroupReminder,
+} from './describeReminder';
 import type { DueTask } from './dueTasks';
 
 export const REMINDER_SETTING_NAMES = {
@@ -51,13 +54,13 @@ function buildReminder(
   const { kind, dueDate, assessment } = firstTask;
   const fireAt = dayjs(dueDate).hour(hour).valueOf();
   if (tasks.length > 1) {
-    return { id, kind, fireAt, ...describeTaskGroup(kind, tasks) };
+    return { id, kind, fireAt, ...describeGroupReminder(kind, tasks) };
   }
   return {
     id,
     kind,
     fireAt,
-    ...describeTask(firstTask),
+    ...describeSingleReminder(firstTask),
     projectId: assessment.project.id,
     hasTurnAction: kind === 'turn',
   };

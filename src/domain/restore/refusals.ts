@@ -3,7 +3,7 @@ import { UserFacingError } from '../errors';
 /** About a million readings. A restore holds all of its records in memory. */
 export const MAX_RECORD_BYTE_COUNT = 200_000_000;
 
-const REFUSAL_MESSAGES = {
+const ERROR_MESSAGES = {
   notZip:
     'This file isn’t a zip, or it didn’t finish downloading. Choose the tilth-export zip that you saved.',
   foreign:
@@ -20,7 +20,7 @@ const REFUSAL_MESSAGES = {
 
 /** The selected file cannot be restored. */
 export class RestoreRefusal extends UserFacingError {
-  constructor(reason: keyof typeof REFUSAL_MESSAGES) {
-    super(REFUSAL_MESSAGES[reason]);
+  constructor(reason: keyof typeof ERROR_MESSAGES) {
+    super(ERROR_MESSAGES[reason]);
   }
 }

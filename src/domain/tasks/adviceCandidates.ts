@@ -45,7 +45,7 @@ function isLoggedSince(
   }
 }
 
-/** Returns the open jobs from the guidance on the latest measurement of `kind`. */
+/** Returns the open tasks from the guidance on the latest measurement of `kind`. */
 export function listMeasurementCandidates(
   { conditions, guidance, summary, today }: Assessment,
   kind: 'temperature' | 'moisture',

@@ -13,19 +13,19 @@ import {
   type TaskCandidate,
 } from './task';
 
-/** Candidates with equal keys are completed by the same physical job. */
-function getJobKey({ action, title, symptomId }: TaskCandidate): string {
+/** Candidates with equal keys request the same work, and form one task. */
+function getMergeKey({ action, title, symptomId }: TaskCandidate): string {
   return symptomId ?? (action === 'dismiss' ? title : action);
 }
 
-/** Keeps the most urgent candidate of each job, with the dismissals of all. */
+/** Keeps the most urgent candidate of each key, with the dismissals of all. */
 function mergeCandidates(
   { project, conditions, today }: Assessment,
   candidates: TaskCandidate[],
 ): Task[] {
   const tasksById = new Map<string, Task>();
   for (const candidate of candidates.sort(compareCandidates)) {
-    const id = `${project.id}/${getJobKey(candidate)}`;
+    const id = `${project.id}/${getMergeKey(candidate)}`;
     const task = tasksById.get(id);
     if (task) {
       task.dismissals = { ...task.dismissals, ...candidate.dismissals };
@@ -39,7 +39,7 @@ function mergeCandidates(
   return [...tasksById.values()];
 }
 
-/** A future reading is listed only if no other job precedes or shares its date. */
+/** A future reading is listed only if no other task precedes or shares its date. */
 function isRedundantReading(task: Task, tasks: Task[]): boolean {
   return (
     task.action === 'reading' &&
@@ -51,7 +51,7 @@ function isRedundantReading(task: Task, tasks: Task[]): boolean {
   );
 }
 
-/** Returns a project's due and upcoming jobs, most urgent first. */
+/** Returns a project's due and upcoming tasks, most urgent first. */
 export function deriveTasks(
   assessment: Assessment,
   forecast?: WeatherSnapshot,

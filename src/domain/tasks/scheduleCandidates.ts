@@ -4,7 +4,7 @@ import { isPhaseEndDeferred } from '../assessment/conditions';
 import { listDueTasks } from '../reminders/dueTasks';
 import type { TaskCandidate } from './task';
 
-/** Returns the dated jobs, which the countdown and the reminders also show. */
+/** Returns the dated tasks, which the countdown and the reminders also show. */
 export function listScheduleCandidates(
   assessment: Assessment,
 ): TaskCandidate[] {

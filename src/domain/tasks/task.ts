@@ -11,7 +11,7 @@ import { countDaysBetween } from '../calendar';
 import { compareByName } from '../project/compareByName';
 import type { Project } from '../project/project';
 
-/** One project's dismissed advice ids, each with the latest evidence time that it hides. */
+/** Maps one project's dismissed advice ids to the latest evidence time hidden. */
 export type Dismissals = Record<string, Timestamp>;
 
 export interface MeasurementCause {
@@ -39,7 +39,7 @@ const CAUSE_RANKS: Record<TaskCause['kind'], number> = {
   schedule: 2,
 };
 
-/** The request of a single rule. Several rules can request the same job. */
+/** The request of a single rule. Several rules can request the same task. */
 export interface TaskCandidate extends TaskText {
   cause: TaskCause;
   severity: Status;
@@ -52,7 +52,7 @@ export interface TaskCandidate extends TaskText {
   symptomId?: SymptomId;
 }
 
-/** One job for one project. */
+/** The merged candidates for one piece of work on one project. */
 export interface Task extends TaskCandidate {
   id: string;
   project: Project;

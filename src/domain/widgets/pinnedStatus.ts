@@ -170,7 +170,7 @@ export function buildPinnedStatus(
     fireAt: getStartOfDay(assessment.today),
     projectId: assessment.project.id,
   };
-  // OK becomes Attention after days without a reading; the others last.
+  // Only `ok` expires: it becomes `attention` once the project is stale.
   const persistentStatusText = state.status === 'ok' ? null : state.statusText;
   return {
     liveActivityState: state,

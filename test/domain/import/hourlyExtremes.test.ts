@@ -24,7 +24,7 @@ function createPreview(readings, entries = []) {
 
 function selectHourlyReadings(readings) {
   return createPreview(readings)
-    .candidates.filter(({ isKeptHourly }) => isKeptHourly)
+    .candidates.filter(({ isInHourlySample }) => isInHourlySample)
     .map(({ reading }) => reading);
 }
 

@@ -11,7 +11,7 @@ const CANDIDATE_ROLES: (ColumnRole | undefined)[] = [
 ];
 
 /** True if `column` differs between most rows that have equal times. */
-function* separatesEqualTimes(
+function* isGroupingColumn(
   rows: CsvRow[],
   column: CsvColumn,
   { date, time, suffixes }: TimeColumns,
@@ -58,7 +58,7 @@ export function* findProjectColumn(
       !column.sampleCells.some((cell) => /^-?\d+[.,]\d+$/.test(cell)),
   );
   for (const [index, column] of candidates.entries()) {
-    const steps = separatesEqualTimes(rows, column, timeColumns);
+    const steps = isGroupingColumn(rows, column, timeColumns);
     const { length } = candidates;
     if (yield* scaleProgress(steps, index / length, (index + 1) / length)) {
       return column;

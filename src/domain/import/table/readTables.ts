@@ -13,7 +13,7 @@ interface Chunk extends Papa.ParseResult<string[]> {
   endOffset: number;
 }
 
-function checkIsText(text: string): void {
+function assertPlainText(text: string): void {
   if (!/\S/.test(text)) {
     throw new UserFacingError('This file is empty.');
   }
@@ -48,7 +48,7 @@ function parseChunk(
 
 /** Splits `text` into cells. Throws a `UserFacingError` if it is not a table. */
 export function* readTables(text: string): Steps<CsvTable[]> {
-  checkIsText(text);
+  assertPlainText(text);
   const header = findHeader(text);
   const { delimiter } = header;
   const builder = new TableBuilder(text.slice(0, header.offset), header);

@@ -2,7 +2,7 @@ import { AmbiguityError } from '../csvErrors';
 import type { CsvAnswer, CsvChoice, CsvOptions } from '../csvTypes';
 import type { CsvColumn } from './csvTable';
 
-const SHOWN_CELL_COUNT = 3;
+const PREVIEW_CELL_COUNT = 3;
 
 const FIELD_LABELS = {
   dateColumnIndex: 'Date',
@@ -21,7 +21,7 @@ export function buildColumnChoice(
 ): CsvChoice {
   return {
     label: name,
-    detail: sampleCells.slice(0, SHOWN_CELL_COUNT).join(' · '),
+    detail: sampleCells.slice(0, PREVIEW_CELL_COUNT).join(' · '),
     options,
   };
 }

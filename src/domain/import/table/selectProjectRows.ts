@@ -1,6 +1,6 @@
 import { formatCount } from '../../../utils/formatCount';
 import { type Steps, visitInSteps } from '../../../utils/steps';
-import { removeFormulaGuard } from '../../export/readingsCsv';
+import { unescapeFormula } from '../../export/readingsCsv';
 import { AmbiguityError, quoteCell } from '../csvErrors';
 import type { CsvChoice, CsvOptions } from '../csvTypes';
 import {
@@ -50,7 +50,7 @@ export function* selectProjectRows(
 
   const choices = Array.from(rowsByKey, ([key, rows]): CsvChoice => ({
     label:
-      removeFormulaGuard(getCell(rows[0], nameColumn ?? idColumn)) || 'No name',
+      unescapeFormula(getCell(rows[0], nameColumn ?? idColumn)) || 'No name',
     detail: `${formatCount(rows.length, 'row')} from ${getCell(rows[0], dateColumn).replace(/T\d.*/, '')}`,
     options: { projectKey: key },
   }));

@@ -65,12 +65,12 @@ export function* selectDateOrder(
     DATE_ORDERS.some((order) => isValid(text, order)),
   );
   const plausibleOrders = listPlausibleOrders(dateTexts);
-  const fittingOrders = plausibleOrders.filter((order) =>
+  const consistentOrders = plausibleOrders.filter((order) =>
     dateTexts.every((text) => isValid(text, order)),
   );
   const orders =
-    fittingOrders.length > 0
-      ? fittingOrders
+    consistentOrders.length > 0
+      ? consistentOrders
       : plausibleOrders.filter((order) =>
           dateTexts.some((text) => isValid(text, order)),
         );

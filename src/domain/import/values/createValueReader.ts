@@ -16,7 +16,7 @@ import {
 import type { ValueColumns } from './selectValueColumns';
 
 /** An unquoted "61,5" in a comma-separated file shifts the cells after it. */
-function checkCellCount(
+function assertCellCount(
   { cells }: CsvRow,
   table: CsvTable,
   { temperatures }: ValueColumns,
@@ -76,7 +76,7 @@ export function createValueReader(
   const valueColumns = [...columns.temperatures, columns.moisture];
 
   return (row, takenAt) => {
-    checkCellCount(row, table, columns);
+    assertCellCount(row, table, columns);
     const tempsC = temperatureReaders
       .map((readTemperature) => readTemperature(row))
       .filter((tempC) => tempC !== undefined);

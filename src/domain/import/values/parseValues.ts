@@ -1,5 +1,5 @@
 import { SQUEEZE_LEVELS } from '../../../types/compost';
-import { removeFormulaGuard } from '../../export/readingsCsv';
+import { unescapeFormula } from '../../export/readingsCsv';
 import type { TemperatureUnit } from '../../format/displayFormat';
 import { roundNumber } from '../../format/formatQuantities';
 import { TEMPERATURE_UNITS } from '../../format/units';
@@ -45,7 +45,7 @@ export function splitTemperature(cell: string): {
 }
 
 function buildUnitQuestion(cell: string): CsvQuestion {
-  const number = cell.replace(UNIT_SUFFIX_PATTERN, '').trim();
+  const numberText = cell.replace(UNIT_SUFFIX_PATTERN, '').trim();
   return {
     answerLabel: 'Unit',
     title: 'Celsius or Fahrenheit?',
@@ -53,12 +53,12 @@ function buildUnitQuestion(cell: string): CsvQuestion {
     choices: [
       {
         label: 'Celsius',
-        detail: `${number} means ${number}°C`,
+        detail: `${numberText} means ${numberText}°C`,
         options: { temperatureUnit: 'C' },
       },
       {
         label: 'Fahrenheit',
-        detail: `${number} means ${number}°F`,
+        detail: `${numberText} means ${numberText}°F`,
         options: { temperatureUnit: 'F' },
       },
     ],
@@ -143,7 +143,7 @@ export function parseMoisture(
 }
 
 export function parseNote(cells: string[]): string | undefined {
-  const note = cells.filter(Boolean).map(removeFormulaGuard).join('\n');
+  const note = cells.filter(Boolean).map(unescapeFormula).join('\n');
   if (note.length > MAX_NOTE_LENGTH) {
     throw new RowError(
       `Its note is longer than ${MAX_NOTE_LENGTH} characters.`,

@@ -46,13 +46,13 @@ export function findConvertedColumn(
 
 /** Omits the °F columns that repeat a °C column. */
 function listNamedColumns(table: CsvTable): CsvColumn[] {
-  const filledColumns = listValueColumns(table, 'temperature').filter(
+  const nonEmptyColumns = listValueColumns(table, 'temperature').filter(
     ({ sampleCells }) => sampleCells.length > 0,
   );
-  const convertedColumns = filledColumns.map((column) =>
+  const convertedColumns = nonEmptyColumns.map((column) =>
     findConvertedColumn(table, column),
   );
-  return filledColumns.filter((column) => !convertedColumns.includes(column));
+  return nonEmptyColumns.filter((column) => !convertedColumns.includes(column));
 }
 
 function hasPlausibleTemperatures({

@@ -17,7 +17,7 @@ export interface ValueColumns {
 }
 
 /** A spreadsheet saves 55 % as 0.55 once the cell has lost its format. */
-function checkMoistureScale({ sampleCells }: CsvColumn): void {
+function assertUnambiguousScale({ sampleCells }: CsvColumn): void {
   const example = sampleCells.find(parseDecimal);
   const isAmbiguous = sampleCells
     .map(parseDecimal)
@@ -58,7 +58,7 @@ export function selectValueColumns(
     );
   }
   if (moisture && options.isMoistureFraction === undefined) {
-    checkMoistureScale(moisture);
+    assertUnambiguousScale(moisture);
   }
   return {
     valueColumns: {
