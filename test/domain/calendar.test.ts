@@ -10,7 +10,7 @@ import {
 const PROPERTY_OPTIONS = { seed: 20270109, numRuns: 500 };
 
 // Santiago and Havana skip midnight; Lord Howe changes by 30 minutes.
-const timeZones = fc.constantFrom(
+const timeZoneArbitrary = fc.constantFrom(
   'UTC',
   'Europe/London',
   'America/New_York',
@@ -21,17 +21,19 @@ const timeZones = fc.constantFrom(
   'Pacific/Kiritimati',
   'Pacific/Pago_Pago',
 );
-const dates = fc.nat(3650).map((offset) => addDays('2022-01-01', offset));
-const clockTimes = fc.constantFrom('00:01', '02:30', '12:00', '23:59');
+const dateArbitrary = fc
+  .nat(3650)
+  .map((offset) => addDays('2022-01-01', offset));
+const clockTimeArbitrary = fc.constantFrom('00:01', '02:30', '12:00', '23:59');
 
 describe('calendar', () => {
   it('counts calendar days at any time of day in any time zone', () => {
     fc.assert(
       fc.property(
-        timeZones,
-        dates,
+        timeZoneArbitrary,
+        dateArbitrary,
         fc.nat(400),
-        clockTimes,
+        clockTimeArbitrary,
         (timeZone, startDate, dayCount, clockTime) => {
           setTimeZone(timeZone);
           const timestamp = new Date(
@@ -45,24 +47,28 @@ describe('calendar', () => {
   });
 
   it('agrees with Intl on the local date of a timestamp', () => {
-    const timestamps = fc.integer({
+    const timestampArbitrary = fc.integer({
       min: Date.UTC(2022, 0),
       max: Date.UTC(2032, 0),
     });
     fc.assert(
-      fc.property(timeZones, timestamps, (timeZone, timestamp) => {
-        setTimeZone(timeZone);
-        expect(getLocalDate(timestamp)).toBe(
-          new Date(timestamp).toLocaleDateString('sv-SE', { timeZone }),
-        );
-      }),
+      fc.property(
+        timeZoneArbitrary,
+        timestampArbitrary,
+        (timeZone, timestamp) => {
+          setTimeZone(timeZone);
+          expect(getLocalDate(timestamp)).toBe(
+            new Date(timestamp).toLocaleDateString('sv-SE', { timeZone }),
+          );
+        },
+      ),
       PROPERTY_OPTIONS,
     );
   });
 
   it('starts each day one millisecond after the previous day ends', () => {
     fc.assert(
-      fc.property(timeZones, dates, (timeZone, date) => {
+      fc.property(timeZoneArbitrary, dateArbitrary, (timeZone, date) => {
         setTimeZone(timeZone);
         const start = getStartOfDay(date);
         expect([getLocalDate(start - 1), getLocalDate(start)]).toEqual([

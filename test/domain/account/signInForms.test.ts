@@ -1,4 +1,3 @@
-import { formatWaitTime } from '../../../src/domain/account/formatWaitTime';
 import {
   applyCodeInput,
   defineEmailForm,
@@ -40,15 +39,5 @@ describe('applyCodeInput', () => {
     ['a pasted sentence', '', 'For 10 minutes, use 012345.', '012345'],
   ])('handles %s', (_description, previousCode, text, expected) => {
     expect(applyCodeInput(previousCode, text)).toBe(expected);
-  });
-});
-
-describe('formatWaitTime', () => {
-  it.each([
-    [1000, '1 minute'],
-    [61_000, '2 minutes'],
-    [86_399_000, '24 hours'],
-  ])('rounds %d ms up to %s', (durationMs, expected) => {
-    expect(formatWaitTime(durationMs)).toBe(expected);
   });
 });

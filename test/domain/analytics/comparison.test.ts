@@ -48,7 +48,7 @@ it('breaks a tie of days by the higher peak', () => {
   ).toEqual(['B']);
 });
 
-it('shares a tie of day and peak', () => {
+it('selects every project in a tie of day and peak', () => {
   expect(
     listFirstToPeak(createState('A', { 3: 60 }), createState('B', { 3: 60 })),
   ).toEqual(['A', 'B']);

@@ -38,7 +38,7 @@ describe('guidance for a hot project below range', () => {
     ).toEqual(['hotCooledUnturned']);
   });
 
-  it('advises waiting for two days after that turn', () => {
+  it('advises waiting for two days after a cooled pile is turned', () => {
     const entries = [
       ...cooledEntries,
       createTurn(21),
@@ -49,7 +49,7 @@ describe('guidance for a hot project below range', () => {
     ]);
   });
 
-  it('advises curing if it is still cool two days after that turn', () => {
+  it('advises curing if a cooled pile has not reheated two days after a turn', () => {
     const entries = [
       ...cooledEntries,
       createTurn(21),
@@ -98,7 +98,7 @@ describe('guidance for bokashi', () => {
     ]);
   });
 
-  it('does not call a failed ferment complete', () => {
+  it('does not report a failed ferment as complete', () => {
     const entries = [
       createCareEvent(15, 'drained'),
       createSymptom(15, 'rottenSmell'),

@@ -14,7 +14,7 @@ import {
   listGuidanceIds,
 } from '../../helpers/assessment';
 
-const RUN_OPTIONS = { seed: 20270515, numRuns: 2000 };
+const PROPERTY_OPTIONS = { seed: 20270515, numRuns: 2000 };
 const TURN_PATTERN = /\b(turn|spin|rotat|stir|mix|remix|fork|tumbl)/i;
 
 const projectArbitrary = fc.oneof(
@@ -81,19 +81,19 @@ describe('for a vermi, bokashi, Johnson-Su or curing project', () => {
     const property = fc.property(assessmentArbitrary, (assessment) => {
       expect(listTurnAdvice(listGuidanceIds(assessment))).toEqual([]);
     });
-    fc.assert(property, RUN_OPTIONS);
+    fc.assert(property, PROPERTY_OPTIONS);
   });
 
   it('no remedy advises a turn', () => {
     const property = fc.property(assessmentArbitrary, (assessment) => {
       expect(listTurnAdvice(listCauseIds(assessment))).toEqual([]);
     });
-    fc.assert(property, RUN_OPTIONS);
+    fc.assert(property, PROPERTY_OPTIONS);
   });
 
   it('the generated cases include range, trend and symptom cards', () => {
     expect(
-      fc.sample(assessmentArbitrary, RUN_OPTIONS).flatMap(listGuidanceIds),
+      fc.sample(assessmentArbitrary, PROPERTY_OPTIONS).flatMap(listGuidanceIds),
     ).toEqual(
       expect.arrayContaining([
         'curingTooWet',
@@ -120,7 +120,7 @@ it('advises no turn in any remedy at a fire risk', () => {
       expect(listTurnAdvice(listCauseIds(assessment))).toEqual([]);
     },
   );
-  fc.assert(property, RUN_OPTIONS);
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 it('recognizes the turn advice that a hot project gets', () => {

@@ -49,7 +49,7 @@ it.each([
 it.each([
   ['two readings', [64, 57]],
   ['a projection that ends on the boundary', [63, 61, 59]],
-  ['the climb into range', [30, 45, 58]],
+  ['a rise into range', [30, 45, 58]],
   ['a value that is already out of range', [62, 58, 54]],
   ['a decline that has stopped', [62, 56, 56]],
   ['a rise that has stopped', [58, 64, 64]],
@@ -75,13 +75,13 @@ it('detects a trend in hourly readings', () => {
   expect(listTrends('hot', entries)).toEqual(['hotCoolingTrend']);
 });
 
-it('ignores the dip after a turn', () => {
+it('ignores the temperature drop after a turn', () => {
   expect(
     listTrends('hot', [...COOLING_SERIES, createTurn(LAST_DAY - 1)]),
   ).toEqual([]);
 });
 
-it('ignores that dip until the end of the next calendar day', () => {
+it('ignores a drop until the end of the day after a turn', () => {
   const turn = { kind: 'turn', turnedAt: getDayTime(LAST_DAY - 1, 1) };
   expect(
     listTrends('hot', [...createSeries('tempC', [62, 62, 62, 57]), turn]),
@@ -94,7 +94,7 @@ it('ignores the early heat of a Johnson-Su project', () => {
   );
 });
 
-it('ignores the recovery from that dip', () => {
+it('ignores the temperature recovery after a turn', () => {
   const entries = [
     ...createSeries('tempC', [63, 55, 62, 63]),
     createTurn(LAST_DAY - 3),

@@ -29,10 +29,12 @@ describe('care events', () => {
     expect(listCareTypes(assessOnDay(20, fields).project)).toEqual(expected);
   });
 
-  it('count as activity for the 7-day rule', () => {
+  it.each([
+    [11, 'ok'],
+    [12, 'attention'],
+  ])('on day 5 count as activity, so day %i is %s', (day, expected) => {
     const entries = [createCareEvent(5, 'watered')];
-    expect(assessOnDay(11, { entries }).status).toBe('ok');
-    expect(assessOnDay(12, { entries }).status).toBe('attention');
+    expect(assessOnDay(day, { entries }).status).toBe(expected);
   });
 
   it('postpone the reading task', () => {
@@ -124,17 +126,14 @@ describe('a custom interval', () => {
   });
 
   it.each([
-    [1, 7],
-    [14, 18],
+    [1, 6, 'ok'],
+    [1, 7, 'attention'],
+    [14, 17, 'ok'],
+    [14, 18, 'attention'],
   ])(
-    'of %i days between readings is stale from day %i',
-    (readingIntervalDays, staleDay) => {
-      expect(assessOnDay(staleDay - 1, { readingIntervalDays }).status).toBe(
-        'ok',
-      );
-      expect(assessOnDay(staleDay, { readingIntervalDays }).status).toBe(
-        'attention',
-      );
+    'of %i days between readings gives day %i the status %s',
+    (readingIntervalDays, day, expected) => {
+      expect(assessOnDay(day, { readingIntervalDays }).status).toBe(expected);
     },
   );
 });

@@ -89,7 +89,7 @@ describe('a logged symptom', () => {
     );
   });
 
-  it('outlasts a later reading in range', () => {
+  it('stays open after a later reading in range', () => {
     const entries = [
       createSymptom(1, 'rottenSmell'),
       createReading(2, { tempC: 60, moisturePct: 50 }),

@@ -34,7 +34,7 @@ describe('createNumberField', () => {
   });
 
   it.each(['abc', '-', '1e3', '0x10', '1.2.3', 'Infinity'])(
-    'refuses "%s" as not a number',
+    'rejects "%s" as not a number',
     (text) => {
       expect(getErrorMessage(text)).toMatch(/^Enter a number/);
     },
@@ -50,7 +50,7 @@ describe('createNumberField', () => {
     expect(createField().schema.parse('51,507')).toBe(51.507);
   });
 
-  it('refuses a value outside the limits', () => {
+  it('rejects a value outside the limits', () => {
     expect(getErrorMessage('10001')).toBe('Out of range.');
   });
 
@@ -68,7 +68,7 @@ describe('nameFieldSchema', () => {
     expect(nameFieldSchema.safeParse('🪱'.repeat(60)).success).toBe(true);
   });
 
-  it('refuses a name of only whitespace', () => {
+  it('rejects a name of only whitespace', () => {
     expect(nameFieldSchema.safeParse('  ').success).toBe(false);
   });
 });

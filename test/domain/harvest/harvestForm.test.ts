@@ -39,7 +39,7 @@ it.each([
   [{ rating: null }, /^Choose from 1 to 5 stars/],
   [{ harvestedAt: getDayTime(39) }, /before the last thing you logged/],
   [{ harvestedAt: getDayTime(51) }, /in the future/],
-])('refuses %j', (values, expectedMessage) => {
+])('rejects %j', (values, expectedMessage) => {
   expect(parseForm(values).error.issues[0].message).toMatch(expectedMessage);
 });
 

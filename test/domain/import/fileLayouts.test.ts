@@ -96,6 +96,6 @@ it.each([
   ['PK\x03\x04\x14\0', 'save it as “CSV UTF-8”'],
   ['Date,Humidity\n2027-05-01,60', 'Air humidity isn’t compost moisture'],
   [CLEAN_TEXT.replace('Turned', '"Turned'), 'Row 2 has a stray quotation mark'],
-])('refuses %j with the cause', (text, expectedMessage) => {
+])('rejects %j with the cause', (text, expectedMessage) => {
   expect(() => parseReadingsCsv(text)).toThrow(expectedMessage);
 });

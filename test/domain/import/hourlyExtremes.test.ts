@@ -33,12 +33,12 @@ function listDayStatuses(readings) {
 }
 
 it('keeps the status of every day in the process record', () => {
-  const probePoints = fc.array(fc.integer({ min: 54, max: 77 }), {
+  const probePointsArbitrary = fc.array(fc.integer({ min: 54, max: 77 }), {
     minLength: 2,
     maxLength: 3,
   });
   const property = fc.property(
-    fc.array(probePoints, { minLength: 20, maxLength: 24 }),
+    fc.array(probePointsArbitrary, { minLength: 20, maxLength: 24 }),
     (pointLists) => {
       const readings = createLog(
         pointLists.map((probeTempsC) => ({
@@ -58,7 +58,7 @@ describe('a longer download of a log whose last hour was incomplete', () => {
   const readings = createLog(range(60).map((index) => ({ tempC: 20 + index })));
   const firstDownload = readings.slice(0, 30);
 
-  it('is thinned by default if the first download was', () => {
+  it('is downsampled by default if the first download was', () => {
     expect(
       createPreview(readings, selectHourlyReadings(firstDownload))
         .isHourlySuggested,

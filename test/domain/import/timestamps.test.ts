@@ -59,13 +59,16 @@ describe('the order of day and month', () => {
   it.each([
     ['Day first', '2027-02-01'],
     ['Month first', '2027-01-02'],
-  ])('follows the answer %s if both fit', (label, expectedDate) => {
-    expect(
-      listTimes(parseWithAnswer(buildLines(['01/02/2027']), label)),
-    ).toEqual([parseLocalTime(expectedDate)]);
-  });
+  ])(
+    'follows the answer %s if both orders are valid',
+    (label, expectedDate) => {
+      expect(
+        listTimes(parseWithAnswer(buildLines(['01/02/2027']), label)),
+      ).toEqual([parseLocalTime(expectedDate)]);
+    },
+  );
 
-  it('follows a later row that settles it', () => {
+  it('follows a later row that disambiguates it', () => {
     const result = parseLines(buildLines(['01/02/27', '13/02/27']));
     expect(listTimes(result)[0]).toBe(parseLocalTime('2027-02-01'));
   });

@@ -5,7 +5,7 @@ import { downsampleMeasurements } from '../../../src/domain/log/downsampleMeasur
 const BUCKET_COUNT = 10;
 const PROPERTY_OPTIONS = { seed: 20270109 };
 
-const measurementLists = fc
+const measurementsArbitrary = fc
   .array(fc.integer({ min: -20, max: 90 }), { minLength: 50, maxLength: 500 })
   .map((values) =>
     values.map((value, index) => ({ takenAt: index ** 2, value })),
@@ -17,7 +17,7 @@ const getExtremes = (measurements) =>
 describe('downsampleMeasurements', () => {
   it('keeps the minimum and the maximum', () => {
     fc.assert(
-      fc.property(measurementLists, (measurements) => {
+      fc.property(measurementsArbitrary, (measurements) => {
         expect(
           getExtremes(downsampleMeasurements(measurements, BUCKET_COUNT)),
         ).toEqual(getExtremes(measurements));
@@ -28,7 +28,7 @@ describe('downsampleMeasurements', () => {
 
   it('returns at most two points per bucket and both endpoints', () => {
     fc.assert(
-      fc.property(measurementLists, (measurements) => {
+      fc.property(measurementsArbitrary, (measurements) => {
         expect(
           downsampleMeasurements(measurements, BUCKET_COUNT).length,
         ).toBeLessThanOrEqual(BUCKET_COUNT * 2 + 2);

@@ -41,7 +41,7 @@ it.each(METHODS)('gives a finished %s project no transition', (method) => {
   expect(listTargetPhases(method, 'finished')).toEqual([]);
 });
 
-it('names both phases of a refused transition', () => {
+it('names both phases of a rejected transition', () => {
   expect(() =>
     assertTransition({ method: 'bokashi', phase: 'active' }, 'curing'),
   ).toThrow('This batch can’t move from Active to Curing.');

@@ -14,28 +14,30 @@ function getFinding(title: string, entries, options = {}) {
   ).find((finding) => finding.title === title);
 }
 
-it.each([
+describe.each([
   ['usda', 'turned', 15, 'Qualifying days'],
   ['fda', 'turned', 15, 'Qualifying days'],
   ['epa', 'turned', 15, 'Qualifying days'],
   ['usda', 'static', 3, 'Qualifying days'],
   ['fda', 'static', 3, 'Longest run'],
   ['epa', 'static', 3, 'Qualifying days'],
-])(
-  '%s %s is reached at exactly %d days',
-  (standard, system, dayCount, title) => {
-    const compareDayCount = (count: number) =>
-      getFinding(title, createDailyLog(Array(count).fill(60)), {
-        standard,
-        system,
-      }).comparison;
-    expect(compareDayCount(dayCount - 1)).toEqual({
+])('the %s %s rule', (standard, system, minDayCount, title) => {
+  function compareDayCount(dayCount: number) {
+    const entries = createDailyLog(Array(dayCount).fill(60));
+    return getFinding(title, entries, { standard, system }).comparison;
+  }
+
+  it(`is reached at ${minDayCount} days`, () => {
+    expect(compareDayCount(minDayCount).isReached).toBe(true);
+  });
+
+  it('reports the shortfall one day earlier', () => {
+    expect(compareDayCount(minDayCount - 1)).toEqual({
       isReached: false,
-      label: `1 short of ${dayCount}`,
+      label: `1 short of ${minDayCount}`,
     });
-    expect(compareDayCount(dayCount).isReached).toBe(true);
-  },
-);
+  });
+});
 
 describe.each(['usda', 'fda', 'epa'])('%s', (standard) => {
   it.each([

@@ -20,18 +20,21 @@ function createLoggerReadings(count: number, fields = {}) {
   );
 }
 
-function selectEntries(entries) {
+function buildPrintedLog(entries) {
   return selectPrintedLog(entries, buildRecord(entries).days);
 }
 
 it('prints a log at the limit in full', () => {
   const entries = createLoggerReadings(MAX_PRINTED_ENTRY_COUNT);
-  expect(selectEntries(entries).entries).toBe(entries);
+  expect(buildPrintedLog(entries).entries).toBe(entries);
 });
 
 it('keeps the lowest and highest reading of a day above the limit', () => {
   const entries = createLoggerReadings(MAX_PRINTED_ENTRY_COUNT + 1);
-  expect(selectEntries(entries).entries).toEqual([entries[0], entries.at(-1)]);
+  expect(buildPrintedLog(entries).entries).toEqual([
+    entries[0],
+    entries.at(-1),
+  ]);
 });
 
 it('keeps turns and notes above the limit', () => {
@@ -40,14 +43,14 @@ it('keeps turns and notes above the limit', () => {
     ...createLoggerReadings(MAX_PRINTED_ENTRY_COUNT),
     ...expected,
   ];
-  expect(selectEntries(entries).entries.slice(2)).toEqual(expected);
+  expect(buildPrintedLog(entries).entries.slice(2)).toEqual(expected);
 });
 
 it('lists no entries if the shortened log also exceeds the limit', () => {
   const entries = createLoggerReadings(MAX_PRINTED_ENTRY_COUNT + 1, {
     note: 'Logged',
   });
-  expect(selectEntries(entries)).toMatchObject({
+  expect(buildPrintedLog(entries)).toMatchObject({
     coverage: 'tooLong',
     entries: [],
   });

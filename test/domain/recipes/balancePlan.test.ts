@@ -8,7 +8,7 @@ import {
 import { convertPreset } from '../../../src/domain/recipes/ingredient';
 import { recipeItemsSchema } from '../../../src/domain/records/recipeSchemas';
 
-const PARAMETERS = { seed: 20270515, numRuns: 1000 };
+const PROPERTY_OPTIONS = { seed: 20270515, numRuns: 1000 };
 
 function createDecimalArbitrary(min: number, max: number) {
   return fc
@@ -71,7 +71,7 @@ function assertSolvedSteps(stepName, checkStep) {
       fc.pre(plan[stepName]?.solution.status === 'solved');
       checkStep(plan[stepName], plan);
     }),
-    PARAMETERS,
+    PROPERTY_OPTIONS,
   );
 }
 

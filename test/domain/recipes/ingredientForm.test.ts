@@ -66,7 +66,7 @@ it.each([
   [{ moisturePct: '100', enteredBasis: 'dryMatter' }, 'moisturePct'],
   [{ moisturePct: '80', enteredBasis: 'asWeighed' }, 'enteredBasis'],
   [{ densityKgM3: '0' }, 'densityKgM3'],
-])('refuses %j at the field %s', (values, expectedField) => {
+])('rejects %j at the field %s', (values, expectedField) => {
   expect(parseValues(values).error.issues).toMatchObject([
     { path: [expectedField] },
   ]);

@@ -64,12 +64,12 @@ describe('solveForRatio', () => {
     });
   });
 
-  it('refuses a mass above the limit', () => {
+  it('rejects a mass above the limit', () => {
     const items = [createPresetItem('featherMeal', 900_000)];
     expect(solveForRatio(items, STRAW).status).toBe('exceedsMassLimit');
   });
 
-  it('refuses a new item for a full recipe', () => {
+  it('rejects a new item for a full recipe', () => {
     const items = range(MAX_RECIPE_ITEM_COUNT).map((index) =>
       createItem({ ingredientId: `custom${index}` }),
     );

@@ -58,7 +58,7 @@ describe('listExpectedReminders', () => {
     expect(reminder.fireAt).toBe(Date.parse('2027-03-15T09:00-04:00'));
   });
 
-  it('words the turn of a cold pile as optional', () => {
+  it('labels the turn of a cold pile as optional', () => {
     const [reminder] = listReminders('turn', [
       assessOnDay(0, { method: 'cold' }),
     ]);
@@ -71,7 +71,7 @@ describe('listExpectedReminders', () => {
     ]);
   });
 
-  it('announces the end of a ferment 14 days after its start', () => {
+  it('schedules the end of a ferment 14 days after its start', () => {
     expect(
       listReminders('fermentEnd', [assessOnDay(5, { method: 'bokashi' })]),
     ).toMatchObject([{ fireAt: getDayTime(14, 9) }]);
@@ -90,8 +90,8 @@ describe('listExpectedReminders', () => {
     [3, 'Row 10, Row 11 and Row 12'],
     [20, 'Row 10, Row 11 and 18 more'],
   ])('groups %i turns of one day, without link or action', (count, body) => {
-    const assessments = range(10, 10 + count).map((number) =>
-      assessOnDay(0, { id: `project-${number}`, name: `Row ${number}` }),
+    const assessments = range(10, 10 + count).map((rowNumber) =>
+      assessOnDay(0, { id: `project-${rowNumber}`, name: `Row ${rowNumber}` }),
     );
     expect(listReminders('turn', assessments)).toEqual([
       {
@@ -123,7 +123,7 @@ describe('listExpectedReminders', () => {
 
 describe('for any method, phase and log', () => {
   const TURNED_METHODS = ['hot', 'cold', 'tumbler'];
-  const RUN_OPTIONS = { seed: 20270515, numRuns: 500 };
+  const PROPERTY_OPTIONS = { seed: 20270515, numRuns: 500 };
   const dayArbitrary = fc.nat(400);
   const entryArbitrary = fc.record({
     day: dayArbitrary,
@@ -183,10 +183,10 @@ describe('for any method, phase and log', () => {
       });
       expect(reminders).toHaveLength(isTurnExpected(scenario) ? 1 : 0);
     });
-    fc.assert(property, RUN_OPTIONS);
+    fc.assert(property, PROPERTY_OPTIONS);
   });
 
-  it('only such a project has a turn countdown in the widgets', () => {
+  it('only an active project of a turned method has a turn countdown in the widgets', () => {
     const property = fc.property(scenarioArbitrary, (scenario) => {
       const { widgetProject } = buildProjectTimeline(
         assessScenario(scenario),
@@ -196,6 +196,6 @@ describe('for any method, phase and log', () => {
         isTurnExpected(scenario),
       );
     });
-    fc.assert(property, RUN_OPTIONS);
+    fc.assert(property, PROPERTY_OPTIONS);
   });
 });

@@ -5,7 +5,7 @@ import {
   getOriginalId,
 } from '../../../src/domain/restore/getCopyId';
 
-it('derives the id that earlier releases derived', () => {
+it('derives a fixed id, so that a repeated restore adds no second copy', () => {
   expect(getCopyId('01a2f834-a960-7724-b337-000000000001')).toBe(
     '01a2f834-a960-7724-b337-9e3779b97f4c',
   );

@@ -36,7 +36,7 @@ describe('deriveTasks', () => {
     ]);
   });
 
-  it('merges a reading and a forecast that request the same job', () => {
+  it('merges a reading and a forecast that request the same task', () => {
     const entries = [createReading(1, { tempC: 32 })];
     const assessment = assessOnDay(1, { method: 'vermi', entries });
     const forecast = createForecast({ maxTempNext24hC: 34 });
@@ -130,7 +130,7 @@ describe('deriveTasks', () => {
     expect(tasks.find(({ action }) => action === 'turn').isDue).toBe(false);
   });
 
-  it('omits a future reading that shares its date with another job', () => {
+  it('omits a future reading that shares its date with another task', () => {
     expect(deriveTasks(assessOnDay(0))).toMatchObject([{ action: 'turn' }]);
   });
 
@@ -161,7 +161,7 @@ describe('deriveTasks', () => {
     },
   );
 
-  it('never tells a vermi, bokashi, Johnson-Su or curing project to turn', () => {
+  it('has no turn task for a vermi, bokashi, Johnson-Su or curing project', () => {
     const dayArbitrary = fc.integer({ min: 0, max: 40 });
     const projectArbitrary = fc.oneof(
       fc.record({ method: fc.constantFrom('vermi', 'bokashi', 'johnsonSu') }),
