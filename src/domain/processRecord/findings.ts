@@ -2,6 +2,7 @@ import { sum } from 'd3-array';
 import type { LocalDate } from '../../types/compost';
 import type { IconName } from '../../types/icon';
 import { formatCount } from '../../utils/formatCount';
+import { pluralizeNoun } from '../../utils/pluralizeNoun';
 import { HOUR_MS } from '../calendar';
 import type { DisplayFormat } from '../format/displayFormat';
 import { formatNumber } from '../format/formatQuantities';
@@ -51,7 +52,7 @@ function describeRun(
   const turnText = formatCount(run.turnCount, 'turn');
   return hourCount === undefined
     ? `${formatInterval(run)}, with ${turnText}. The hours are unknown, because its first or last reading has no time.`
-    : `${formatInterval(run)}: ${formatNumber(hourCount, format)} ${hourCount === 1 ? 'hour' : 'hours'} from first reading to last, with ${turnText}.`;
+    : `${formatInterval(run)}: ${formatNumber(hourCount, format)} ${pluralizeNoun(hourCount, 'hour')} from first reading to last, with ${turnText}.`;
 }
 
 function describeQualifyingDays(
