@@ -42,15 +42,18 @@ it('explains that the selected projects have no readings', async () => {
   expect(screen.getByText('No readings to compare')).toBeOnTheScreen();
 });
 
-it('filters a long list by name', async () => {
-  await renderApp({
-    seedData: (stores) => loadSample(stores, createFarmSample(30, 30)),
-  });
-  await openCompare();
-  await fillField('Search', 'ROW 27');
+it.each(['ROW 27', '27 wíndrow'])(
+  'filters a long list by "%s"',
+  async (query) => {
+    await renderApp({
+      seedData: (stores) => loadSample(stores, createFarmSample(30, 30)),
+    });
+    await openCompare();
+    await fillField('Search', query);
 
-  expect(screen.getByRole('checkbox')).toHaveTextContent(/Windrow 27/);
-});
+    expect(screen.getByRole('checkbox')).toHaveTextContent(/Windrow 27/);
+  },
+);
 
 it('preselects the project from which it was opened', async () => {
   await renderApp({

@@ -42,6 +42,13 @@ describe('the first download', () => {
     expect(screen.getByText('2 entries so far')).toBeOnTheScreen();
   });
 
+  it('counts one record in the singular', async () => {
+    app.services.server.pageSize = 1;
+    await runUntilIdle(releaseRequest);
+
+    expect(screen.getByText('1 entry so far')).toBeOnTheScreen();
+  });
+
   it('pauses while offline', async () => {
     await setOnline(app.services, false);
 

@@ -11,6 +11,7 @@ import {
   MIN_COMPARED_COUNT,
 } from '../../../domain/analytics/comparison';
 import { spacingScale } from '../../../theme/metrics';
+import { createQueryMatcher } from '../../../utils/textSearch';
 import type { ComparisonSelection } from '../useComparisonSelection';
 import { CandidateRow } from './CandidateRow';
 
@@ -28,12 +29,11 @@ export function CandidateList({
 }: CandidateListProps): ReactElement {
   const { candidates, selectedStates, toggleProject } = selection;
   const [query, setQuery] = useState('');
-  const searchTerm = query.trim().toLowerCase();
+  const matchesQuery = createQueryMatcher(query);
   // Selected projects stay listed during a search, so they can be deselected.
   const rows = candidates.filter(
     (state) =>
-      selectedStates.includes(state) ||
-      state.project.name.toLowerCase().includes(searchTerm),
+      selectedStates.includes(state) || matchesQuery(state.project.name),
   );
 
   return (

@@ -7,6 +7,7 @@ import { RowsCard } from '../../../components/layout/Card';
 import { formatNumber } from '../../../domain/format/formatQuantities';
 import { useAppStores } from '../../../hooks/useAppStores';
 import { usePalette } from '../../../theme/ThemeContext';
+import { pluralizeNoun } from '../../../utils/pluralizeNoun';
 
 /** The server reports no total, so the progress is a count and not a bar. */
 export const FirstDownloadProgress = observer(
@@ -21,7 +22,7 @@ export const FirstDownloadProgress = observer(
     const progressText =
       recordCount === 0
         ? 'They appear here as they arrive.'
-        : `${formatNumber(recordCount, preferences.format)} entries so far`;
+        : `${formatNumber(recordCount, preferences.format)} ${pluralizeNoun(recordCount, 'entry', 'entries')} so far`;
     return (
       <RowsCard>
         <ListRow
