@@ -22,7 +22,7 @@ export const Snackbar = observer(function Snackbar({
 }: {
   edge: 'top' | 'bottom';
 }): ReactElement | null {
-  const { feedback } = useAppStores();
+  const { feedback, services } = useAppStores();
   const insets = useSafeAreaInsets();
   const invertedPalette = usePalette().isDark ? lightPalette : darkPalette;
   const message = useIsFocused() ? feedback.message : undefined;
@@ -32,12 +32,11 @@ export const Snackbar = observer(function Snackbar({
     if (!message) {
       return;
     }
-    const timer = setTimeout(
+    return services.clock.startTimer(
       () => feedback.dismissMessage(),
       message.isError ? ERROR_TIMEOUT_MS : CONFIRMATION_TIMEOUT_MS,
     );
-    return () => clearTimeout(timer);
-  }, [feedback, message]);
+  }, [feedback, message, services]);
 
   if (!message) {
     return null;
