@@ -60,8 +60,8 @@ export function useSchemaForm<Values extends object, Output, Result>({
 
   function validateValues(values: Values): FormikErrors<Values> {
     const errors: Record<string, string> = {};
-    for (const issue of definition.schema.safeParse(values).error?.issues ??
-      []) {
+    const issues = definition.schema.safeParse(values).error?.issues ?? [];
+    for (const issue of issues) {
       errors[String(issue.path[0])] ??= issue.message;
     }
     return errors as FormikErrors<Values>;
@@ -115,9 +115,11 @@ export function useSchemaForm<Values extends object, Output, Result>({
       navigation.dispatch(data.action);
       return;
     }
-    void confirmDiscard().then(
-      (isConfirmed) => isConfirmed && navigation.dispatch(data.action),
-    );
+    void confirmDiscard().then((isConfirmed) => {
+      if (isConfirmed) {
+        navigation.dispatch(data.action);
+      }
+    });
   });
 
   const wasSubmitted = formik.submitCount > 0;

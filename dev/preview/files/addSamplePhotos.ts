@@ -1,10 +1,10 @@
-import { range } from 'd3-array';
 import { DAY_MS } from '../../../src/domain/calendar';
 import type { Reading } from '../../../src/domain/log/logEntry';
 import { getPhotoPath } from '../../../src/domain/photos/photoPaths';
 import { buildInsert, buildUpsert } from '../../../src/storage/RecordWriter';
 import type { CoreStores } from '../../../src/stores/createCoreStores';
 import { getParentDirectory } from '../../../src/utils/filePaths';
+import { sampleEvenly } from '../../../src/utils/sampleEvenly';
 import { browserFileStore } from './browserFileStore';
 import { writeDraft } from './BrowserPhotoPicker';
 import { drawCompostPhoto } from './drawCompostPhoto';
@@ -54,15 +54,9 @@ export async function addSamplePhotos(stores: CoreStores): Promise<void> {
     }
     const entries = await stores.database.repository.loadLog(id);
     const readings = entries.filter((entry) => entry.kind === 'reading');
-    for (const index of range(photoCount)) {
-      const reading =
-        readings[
-          Math.round((index * (readings.length - 1)) / (photoCount - 1))
-        ];
-      if (reading) {
-        const ageMs = reading.takenAt - (summary.firstEntryAt ?? 0);
-        await attachPhoto(stores, reading, ageMs / MATURATION_MS);
-      }
+    for (const reading of sampleEvenly(readings, photoCount)) {
+      const ageMs = reading.takenAt - (summary.firstEntryAt ?? 0);
+      await attachPhoto(stores, reading, ageMs / MATURATION_MS);
     }
   }
 }

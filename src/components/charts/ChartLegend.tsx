@@ -27,7 +27,7 @@ export function ChartLegend({
           <Svg aria-hidden width={SYMBOL_SIZE} height={SYMBOL_SIZE}>
             <Path
               d={buildMarkerPath(
-                { days: [0], shape, color },
+                { days: [0], shape },
                 () => SYMBOL_SIZE / 2,
                 SYMBOL_SIZE / 2,
               )}

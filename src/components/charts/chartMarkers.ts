@@ -19,7 +19,7 @@ export interface ChartMarkers {
 
 /** Returns one path for a row of markers, with at most one per pixel column. */
 export function buildMarkerPath(
-  { days, shape }: Omit<ChartMarkers, 'label'>,
+  { days, shape }: Pick<ChartMarkers, 'days' | 'shape'>,
   getX: (day: number) => number,
   y: number,
 ): string {

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { STATUS_ICONS } from '../../data/labels';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -6,20 +6,21 @@ import { radiusScale, spacingScale } from '../../theme/metrics';
 import { STATUS_COLORS } from '../../theme/palettes';
 import { usePalette } from '../../theme/ThemeContext';
 import type { Status } from '../../types/compost';
+import { ActionButton } from '../controls/ActionButton';
 import { Icon } from './Icon';
 import { Typography } from './Typography';
 
 interface InlineMessageProps {
   status: Status;
   text: string;
-  /** Actions, shown below the text. */
-  children?: ReactNode;
+  /** Shown as a button below the text. */
+  action?: { label: string; onPress: () => void };
 }
 
 export function InlineMessage({
   status,
   text,
-  children,
+  action,
 }: InlineMessageProps): ReactElement {
   const palette = usePalette();
   const colors = STATUS_COLORS[status];
@@ -41,7 +42,7 @@ export function InlineMessage({
           {text}
         </Typography>
       </View>
-      {children}
+      {action && <ActionButton emphasis="outlined" isCompact {...action} />}
     </View>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useOpenSystemSettings } from '../../hooks/useOpenSystemSettings';
-import { ActionButton } from '../controls/ActionButton';
 import { InlineMessage } from '../display/InlineMessage';
 
 export function PermissionDeniedMessage({
@@ -10,13 +9,10 @@ export function PermissionDeniedMessage({
 }): ReactElement {
   const openSystemSettings = useOpenSystemSettings();
   return (
-    <InlineMessage status="attention" text={text}>
-      <ActionButton
-        label="Open Settings"
-        emphasis="outlined"
-        isCompact
-        onPress={openSystemSettings}
-      />
-    </InlineMessage>
+    <InlineMessage
+      status="attention"
+      text={text}
+      action={{ label: 'Open Settings', onPress: openSystemSettings }}
+    />
   );
 }

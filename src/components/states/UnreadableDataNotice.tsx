@@ -1,7 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useAppStores } from '../../hooks/useAppStores';
-import { ActionButton } from '../controls/ActionButton';
 import { InlineMessage } from '../display/InlineMessage';
 
 export const UnreadableDataNotice = observer(
@@ -14,14 +13,11 @@ export const UnreadableDataNotice = observer(
       <InlineMessage
         status="attention"
         text="Part of your saved data couldn’t be read, so some entries may be missing. Tilth has kept what’s left of it, and includes it when you export."
-      >
-        <ActionButton
-          label="Got it"
-          emphasis="outlined"
-          isCompact
-          onPress={() => database.dismissUnreadableValues()}
-        />
-      </InlineMessage>
+        action={{
+          label: 'Got it',
+          onPress: () => database.dismissUnreadableValues(),
+        }}
+      />
     );
   },
 );

@@ -1,7 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useAppStores } from '../../hooks/useAppStores';
-import { ActionButton } from '../controls/ActionButton';
 import { InlineMessage } from '../display/InlineMessage';
 
 /** Reports a server copy that "Delete all data" has not erased. */
@@ -21,14 +20,8 @@ export const ServerErasureNotice = observer(
           <InlineMessage
             status="attention"
             text="The sync server may still hold a copy of your data. To erase it, sign in and choose Delete all data again."
-          >
-            <ActionButton
-              label="Got it"
-              emphasis="outlined"
-              isCompact
-              onPress={() => erasure.dismissResult()}
-            />
-          </InlineMessage>
+            action={{ label: 'Got it', onPress: () => erasure.dismissResult() }}
+          />
         );
       default:
         return null;

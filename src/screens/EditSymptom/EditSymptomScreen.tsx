@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { EntrySheet } from '../../components/forms/EntrySheet';
-import { TextField } from '../../components/forms/TextField';
+import { NoteField } from '../../components/forms/NoteField';
 import { ProjectGate } from '../../components/states/ProjectGate';
 import { defineSymptomForm } from '../../domain/care/careForms';
 import { describeEntry } from '../../domain/log/describeEntry';
@@ -35,12 +35,7 @@ const SymptomEditor = observer(function SymptomEditor({
       timeField={form.getFieldProps('observedAt')}
       storedEntry={entry}
     >
-      <TextField
-        label="Note"
-        placeholder="Optional"
-        multiline
-        {...form.getFieldProps('note')}
-      />
+      <NoteField {...form.getFieldProps('note')} />
     </EntrySheet>
   );
 });

@@ -44,7 +44,9 @@ export const RoundSetupScreen = observer(
 
     function toggleProject(projectId: string): void {
       const ids = new Set(selectedIds);
-      if (!ids.delete(projectId)) {
+      if (ids.has(projectId)) {
+        ids.delete(projectId);
+      } else {
         ids.add(projectId);
       }
       setSelectedIds(ids);

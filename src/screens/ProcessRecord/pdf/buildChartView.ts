@@ -73,7 +73,7 @@ export function buildChartView(
       })),
     series,
     turnPath: buildMarkerPath(
-      { days: turnDays, shape: 'triangle', color: 'bodyText' },
+      { days: turnDays, shape: 'triangle' },
       dayScale,
       TURN_MARKER_Y,
     ),

@@ -1,6 +1,5 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { ActionButton } from '../../../components/controls/ActionButton';
 import { InlineMessage } from '../../../components/display/InlineMessage';
 import { ServerErasureNotice } from '../../../components/sync/ServerErasureNotice';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -29,27 +28,21 @@ export const SyncNotices = observer(function SyncNotices(): ReactElement {
         <InlineMessage
           status="attention"
           text="Sync is paused. Everything you log is still saved on this phone."
-        >
-          <ActionButton
-            label="Sign in again"
-            emphasis="outlined"
-            isCompact
-            onPress={() => navigation.navigate('SignIn')}
-          />
-        </InlineMessage>
+          action={{
+            label: 'Sign in again',
+            onPress: () => navigation.navigate('SignIn'),
+          }}
+        />
       )}
       {sync.discardedChanges.length > 0 && (
         <InlineMessage
           status="attention"
           text={describeDiscardedChanges(sync.discardedChanges)}
-        >
-          <ActionButton
-            label="Got it"
-            emphasis="outlined"
-            isCompact
-            onPress={() => sync.dismissDiscardedChanges()}
-          />
-        </InlineMessage>
+          action={{
+            label: 'Got it',
+            onPress: () => sync.dismissDiscardedChanges(),
+          }}
+        />
       )}
       <FirstDownloadProgress />
     </>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { GroupHeading } from '../../../components/display/GroupHeading';
 import { Card } from '../../../components/layout/Card';
 import type { Photo } from '../../../domain/log/logEntry';
@@ -12,34 +12,6 @@ interface PhotoTimelineProps {
   /** Oldest first. */
   photos: Photo[];
   startedAt: LocalDate;
-}
-
-interface PhotoHighlightsProps extends PhotoTimelineProps {
-  onPhotoLoadEnd: (photoId: string) => void;
-}
-
-/** The row of photos on the shared card. */
-export function PhotoHighlights({
-  photos,
-  startedAt,
-  onPhotoLoadEnd,
-}: PhotoHighlightsProps): ReactElement | null {
-  if (photos.length === 0) {
-    return null;
-  }
-  return (
-    <View style={styles.highlights}>
-      {photos.map((photo) => (
-        <DatedPhoto
-          key={photo.id}
-          photo={photo}
-          startedAt={startedAt}
-          onLoadEnd={() => onPhotoLoadEnd(photo.id)}
-          style={styles.highlight}
-        />
-      ))}
-    </View>
-  );
 }
 
 export function PhotoTimeline({
@@ -73,12 +45,6 @@ export function PhotoTimeline({
 }
 
 const styles = StyleSheet.create({
-  highlights: {
-    flexDirection: 'row',
-    justifyContent: 'center',
-    gap: spacingScale.sm,
-  },
-  highlight: { flex: 1, maxWidth: 160 },
   list: { gap: spacingScale.sm },
   listItem: { width: 88 },
 });

@@ -1,6 +1,5 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { ActionButton } from '../../../components/controls/ActionButton';
 import { ListRow } from '../../../components/controls/ListRow';
 import { SwitchRow } from '../../../components/controls/SwitchRow';
 import { GroupHeading } from '../../../components/display/GroupHeading';
@@ -40,14 +39,11 @@ export const RemindersSection = observer(
           <InlineMessage
             status="problem"
             text="Your phone didn’t accept the latest reminders."
-          >
-            <ActionButton
-              label="Try again"
-              emphasis="outlined"
-              isCompact
-              onPress={() => void reminders.reconciler.requestRun()}
-            />
-          </InlineMessage>
+            action={{
+              label: 'Try again',
+              onPress: () => void reminders.reconciler.requestRun(),
+            }}
+          />
         )}
         <RowsCard>
           {REMINDER_KINDS.map((kind) => (
