@@ -33,7 +33,7 @@ export function usePhotoMenu(
     onPress: () => openPicker('library'),
   };
 
-  function explainDenial(source: PhotoSource): void {
+  function showPermissionMenu(source: PhotoSource): void {
     const { title, message } = PHOTO_PERMISSION_TEXT[source];
     showMenu({
       title,
@@ -54,7 +54,7 @@ export function usePhotoMenu(
     if (selection.status === 'selected') {
       await onSelected(selection.draft);
     } else if (selection.status === 'denied') {
-      explainDenial(source);
+      showPermissionMenu(source);
     } else if (selection.status !== 'cancelled') {
       feedback.showError(PHOTO_REFUSAL_TEXT[selection.status]);
     }

@@ -31,7 +31,7 @@ export function ChartAxes({
   const palette = usePalette();
   const { area, dayScale, valueScale } = geometry;
   // Ticks are chosen in the display unit, so that they are round numbers.
-  const [low = 0, high = 0] = valueScale
+  const [minValue = 0, maxValue = 0] = valueScale
     .domain()
     .map((value) => unit.convertToDisplay(value));
   const hasValueDomain =
@@ -42,7 +42,7 @@ export function ChartAxes({
     (area.bottom - area.top) / VALUE_TICK_SPACING,
   );
   const valueTicks = hasValueDomain
-    ? ticks(low, high, valueTickCount).filter(Number.isInteger)
+    ? ticks(minValue, maxValue, valueTickCount).filter(Number.isInteger)
     : [];
   const dayTicks = edgeLabels
     ? []

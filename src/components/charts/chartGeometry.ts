@@ -70,14 +70,14 @@ export function getValueDomain(
   values: number[],
   targetRange?: ValueRange,
 ): [number, number] {
-  const [low = 0, high = 0] = extent(
+  const [minValue = 0, maxValue = 0] = extent(
     targetRange ? [...values, targetRange.min, targetRange.max] : values,
   );
   const padding = Math.max(
     MIN_VALUE_PADDING,
-    (high - low) * VALUE_PADDING_RATIO,
+    (maxValue - minValue) * VALUE_PADDING_RATIO,
   );
-  return [low - padding, high + padding];
+  return [minValue - padding, maxValue + padding];
 }
 
 export function buildChartGeometry(

@@ -7,7 +7,7 @@ import type { ValueRange } from '../../types/compost';
 import { Typography } from './Typography';
 
 const TRACK_HEIGHT = 8;
-const KNOB_SIZE = 16;
+const THUMB_SIZE = 16;
 const LABEL_WIDTH = 56;
 /** The track extends this many target widths beyond each end of the target. */
 const MARGIN_RATIO = 2;
@@ -51,7 +51,7 @@ export function RangeGauge({
       {value !== undefined && (
         <View
           style={[
-            styles.knob,
+            styles.thumb,
             {
               left: `${getPercentage(value)}%`,
               backgroundColor: palette.bodyText,
@@ -76,26 +76,26 @@ export function RangeGauge({
 }
 
 const styles = StyleSheet.create({
-  gauge: { height: KNOB_SIZE + spacingScale.xs + spacingScale.lg },
+  gauge: { height: THUMB_SIZE + spacingScale.xs + spacingScale.lg },
   track: {
     position: 'absolute',
-    top: (KNOB_SIZE - TRACK_HEIGHT) / 2,
+    top: (THUMB_SIZE - TRACK_HEIGHT) / 2,
     left: 0,
     right: 0,
     height: TRACK_HEIGHT,
     borderRadius: radiusScale.pill,
   },
-  knob: {
+  thumb: {
     position: 'absolute',
-    width: KNOB_SIZE,
-    height: KNOB_SIZE,
-    marginLeft: -KNOB_SIZE / 2,
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    marginLeft: -THUMB_SIZE / 2,
     borderWidth: 3,
     borderRadius: radiusScale.pill,
   },
   label: {
     position: 'absolute',
-    top: KNOB_SIZE + spacingScale.xs,
+    top: THUMB_SIZE + spacingScale.xs,
     width: LABEL_WIDTH,
     marginLeft: -LABEL_WIDTH / 2,
   },

@@ -1,8 +1,8 @@
-import { EditNoteScreen } from '../../screens/EditNote/EditNoteScreen';
 import { EditSymptomScreen } from '../../screens/EditSymptom/EditSymptomScreen';
 import { LogCareScreen } from '../../screens/LogCare/LogCareScreen';
 import { LogReadingScreen } from '../../screens/LogReading/LogReadingScreen';
 import { LogTurnScreen } from '../../screens/LogTurn/LogTurnScreen';
+import { NoteFormScreen } from '../../screens/NoteForm/NoteFormScreen';
 import { PartialHarvestScreen } from '../../screens/PartialHarvest/PartialHarvestScreen';
 import { ProjectDetailScreen } from '../../screens/ProjectDetail/ProjectDetailScreen';
 import { ProjectFormScreen } from '../../screens/ProjectForm/ProjectFormScreen';
@@ -22,5 +22,5 @@ export const projectRoutes = {
   SymptomCheck: { screen: SymptomCheckScreen },
   SymptomDiagnosis: { screen: SymptomDiagnosisScreen, options: SHEET_OPTIONS },
   EditSymptom: { screen: EditSymptomScreen, options: SHEET_OPTIONS },
-  EditNote: { screen: EditNoteScreen, options: SHEET_OPTIONS },
+  NoteForm: { screen: NoteFormScreen, options: SHEET_OPTIONS },
 };

@@ -59,7 +59,7 @@ const ReadingEditor = observer(function ReadingEditor({
       assessment={assessment}
       definition={definition}
       form={form}
-      offersTurn={!storedReading && canLogTurn(project)}
+      hasTurnOption={!storedReading && canLogTurn(project)}
       actions={
         <SubmitButton form={form}>
           {storedReading && (

@@ -4,7 +4,7 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ProjectGate } from '../../components/states/ProjectGate';
 import { UnreadableDataNotice } from '../../components/states/UnreadableDataNotice';
-import { ProjectSyncMark } from '../../components/sync/SyncMark';
+import { ProjectSyncIndicator } from '../../components/sync/SyncIndicator';
 import { PhaseBanner } from './components/banner/PhaseBanner';
 import { CareActions } from './components/care/CareActions';
 import { GuidanceCard } from './components/GuidanceCard';
@@ -12,7 +12,7 @@ import { LogActions } from './components/LogActions';
 import { LogCharts } from './components/LogCharts';
 import { PhaseActions } from './components/phases/PhaseActions';
 import { PinButton } from './components/PinButton';
-import { ProjectFacts } from './components/ProjectFacts';
+import { ProjectAttributes } from './components/ProjectAttributes';
 import { ProjectMenuButton } from './components/ProjectMenuButton';
 import { ReminderPrompt } from './components/ReminderPrompt';
 import { LogTimeline } from './components/timeline/LogTimeline';
@@ -34,7 +34,7 @@ export function ProjectDetailScreen({
                 title={project.name}
                 actions={
                   <>
-                    <ProjectSyncMark project={project} />
+                    <ProjectSyncIndicator project={project} />
                     <PinButton project={project} />
                     <ProjectMenuButton project={project} />
                   </>
@@ -61,7 +61,7 @@ export function ProjectDetailScreen({
               <LogCharts assessment={assessment} />
               {hasTemperatures && <CareActions project={project} />}
               <PhaseActions assessment={assessment} />
-              <ProjectFacts project={project} />
+              <ProjectAttributes project={project} />
             </LogTimeline>
           </ScreenLayout>
         );

@@ -48,19 +48,19 @@ export const ProjectFormScreen = observer(function ProjectFormScreen({
   const { feedback, preferences, projects, time } = useAppStores();
   const { format } = preferences;
   const navigation = useAppNavigation();
-  const edited =
+  const storedAssessment =
     projectId === undefined ? undefined : projects.findAssessment(projectId);
   // Fixed at mount, so that a sync does not alter what counts as unchanged.
-  const [initialProject] = useState(edited?.project ?? template);
-  const [isLocationChosen, setIsLocationChosen] = useState(
+  const [initialProject] = useState(storedAssessment?.project ?? template);
+  const [isPlacementSelected, setIsPlacementSelected] = useState(
     initialProject?.isOutdoor !== undefined,
   );
-  const phase = edited?.project.phase ?? 'active';
+  const phase = storedAssessment?.project.phase ?? 'active';
   const firstEventAt = min(
     [
-      edited?.summary.firstEntryAt,
-      edited?.project.phaseChangedAt,
-      edited?.project.filledAt,
+      storedAssessment?.summary.firstEntryAt,
+      storedAssessment?.project.phaseChangedAt,
+      storedAssessment?.project.filledAt,
     ],
     (timestamp) => timestamp,
   );
@@ -94,13 +94,14 @@ export const ProjectFormScreen = observer(function ProjectFormScreen({
   const { method } = form.values;
   // A project that is filling is marked full from its detail screen.
   const hasFillingSwitch =
-    METHOD_PROFILES[method].supportsFilling && !edited?.project.isFilling;
+    METHOD_PROFILES[method].supportsFilling &&
+    !storedAssessment?.project.isFilling;
 
   function selectMethod(selectedMethod: Method): void {
-    const keepsLocation = isLocationChosen || form.values.lat !== '';
+    const keepsPlacement = isPlacementSelected || form.values.lat !== '';
     form.setValues({
       method: selectedMethod,
-      ...(!keepsLocation && { isOutdoor: isOutdoorByDefault(selectedMethod) }),
+      ...(!keepsPlacement && { isOutdoor: isOutdoorByDefault(selectedMethod) }),
     });
   }
 
@@ -148,7 +149,7 @@ export const ProjectFormScreen = observer(function ProjectFormScreen({
         )}
         <LocationFields
           form={form}
-          onPlacementChange={() => setIsLocationChosen(true)}
+          onPlacementChange={() => setIsPlacementSelected(true)}
         />
         <RowsCard>
           <StartDateField {...form.getFieldProps('startedAt')} />

@@ -46,7 +46,7 @@ export const ProjectListScreen = observer(
     const assessmentsByFilter = group(matches, ({ project }) =>
       getPhaseFilter(project.phase),
     );
-    const offersSearch =
+    const isSearchAvailable =
       isSearching ||
       [...assessmentsByFilter.values()].some(
         ({ length }) => length > CARDS_PER_SCREEN,
@@ -80,7 +80,7 @@ export const ProjectListScreen = observer(
         title="Batches"
         primaryAction={
           <>
-            {offersSearch && (
+            {isSearchAvailable && (
               <IconButton
                 icon={isSearching ? 'magnify-close' : 'magnify'}
                 label={isSearching ? 'Close search' : 'Search batches'}

@@ -9,8 +9,8 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { IngredientTile } from '../../components/recipes/IngredientTile';
-import { ItemsHeading } from '../../components/recipes/ItemsHeading';
 import { MixBanner } from '../../components/recipes/MixBanner';
+import { RecipeItemsHeading } from '../../components/recipes/RecipeItemsHeading';
 import { describeItem } from '../../domain/recipes/describeMix';
 import { formatAmount } from '../../domain/recipes/itemAmounts';
 import type { RecipeSnapshot } from '../../domain/records/recipeSchemas';
@@ -45,7 +45,7 @@ export const ProjectRecipeScreen = observer(function ProjectRecipeScreen({
     >
       <ScrollContent>
         <MixBanner items={recipe.items} />
-        <ItemsHeading items={recipe.items} />
+        <RecipeItemsHeading items={recipe.items} />
         <RowsCard>
           {recipe.items.map((item) => (
             <ListRow

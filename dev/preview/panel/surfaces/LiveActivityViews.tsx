@@ -24,7 +24,7 @@ function Gauge({
           width: formatCssPercentage(upper - lower),
         }}
       />
-      <span className="knob" style={{ left: formatCssPercentage(position) }} />
+      <span className="thumb" style={{ left: formatCssPercentage(position) }} />
       <small style={{ left: formatCssPercentage(lower) }}>{lowerText}</small>
       <small style={{ left: formatCssPercentage(upper) }}>{upperText}</small>
     </span>

@@ -162,7 +162,7 @@
   border-radius: 4px;
   background: #9ccb9a;
 }
-.gauge .knob {
+.gauge .thumb {
   top: -3px;
   width: 10px;
   height: 10px;

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { ListRow } from '../../../components/controls/ListRow';
-import { ContentsBanner } from '../../../components/display/ContentsBanner';
+import { ExportContentsBanner } from '../../../components/display/ExportContentsBanner';
 import { GroupHeading } from '../../../components/display/GroupHeading';
 import { IconTile } from '../../../components/display/IconTile';
 import { InlineMessage } from '../../../components/display/InlineMessage';
@@ -29,7 +29,7 @@ export const ExportOverview = observer(function ExportOverview(): ReactElement {
           text={`This export is larger than ${formatFileSize(LARGE_EXPORT_BYTE_COUNT, preferences.format)}. It may take a few minutes and is too big for email, so save it to your files or a cloud drive.`}
         />
       )}
-      <ContentsBanner
+      <ExportContentsBanner
         title={isPartial ? 'On this phone so far' : 'All in one zip file'}
         subtitle={
           estimate.projectCount === 0

@@ -22,7 +22,9 @@ export function RatingPicker({
   onChange,
 }: RatingPickerProps): ReactElement {
   const palette = usePalette();
-  const selected = QUALITY_RATINGS.find((rating) => rating.value === value);
+  const selectedRating = QUALITY_RATINGS.find(
+    (rating) => rating.value === value,
+  );
   return (
     <LabeledField label="Quality" error={error}>
       <Card
@@ -54,10 +56,10 @@ export function RatingPicker({
         </View>
         <View>
           <Typography variant="subheading" align="center">
-            {selected?.label ?? 'How did it come out?'}
+            {selectedRating?.label ?? 'How did it come out?'}
           </Typography>
           <Typography variant="caption" color="mutedText" align="center">
-            {selected?.description ?? 'Go by its look, feel and smell'}
+            {selectedRating?.description ?? 'Go by its look, feel and smell'}
           </Typography>
         </View>
       </Card>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { IconButton } from '../../../components/controls/IconButton';
 import { ListRow } from '../../../components/controls/ListRow';
 import { IngredientTile } from '../../../components/recipes/IngredientTile';
-import { SyncMark } from '../../../components/sync/SyncMark';
+import { SyncIndicator } from '../../../components/sync/SyncIndicator';
 import { formatMoisture } from '../../../domain/format/formatQuantities';
 import { describeIngredient } from '../../../domain/recipes/describeMix';
 import type { Ingredient } from '../../../domain/recipes/ingredient';
@@ -44,7 +44,7 @@ export const IngredientRow = observer(function IngredientRow({
       trailing={
         customRecord && (
           <>
-            <SyncMark records={[customRecord]} />
+            <SyncIndicator records={[customRecord]} />
             <IconButton
               icon="pencil-outline"
               label={`Edit ${name}`}

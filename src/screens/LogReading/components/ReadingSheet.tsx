@@ -40,7 +40,7 @@ interface ReadingSheetProps {
   assessment: Assessment;
   definition: ReadingFormDefinition;
   form: SchemaForm<ReadingFormValues>;
-  offersTurn: boolean;
+  hasTurnOption: boolean;
   /** Puts the turn option directly below the tiles, where a small screen shows it. */
   isTurnFirst?: boolean;
   actions: ReactNode;
@@ -55,7 +55,7 @@ export const ReadingSheet = observer(function ReadingSheet({
   assessment,
   definition,
   form,
-  offersTurn,
+  hasTurnOption,
   isTurnFirst = false,
   actions,
   children,
@@ -82,7 +82,7 @@ export const ReadingSheet = observer(function ReadingSheet({
     setActiveField(name);
   }
 
-  function typeKey(name: MeasurementName, key: KeypadKey): void {
+  function handleKeyPress(name: MeasurementName, key: KeypadKey): void {
     const replacesText =
       isFirstKeyPress.current && key !== 'backspace' && key !== 'sign';
     isFirstKeyPress.current = false;
@@ -124,7 +124,7 @@ export const ReadingSheet = observer(function ReadingSheet({
       }
     />
   );
-  const turnChip = offersTurn && (
+  const turnChip = hasTurnOption && (
     <Chip
       role="checkbox"
       label="Turned it too"
@@ -171,7 +171,7 @@ export const ReadingSheet = observer(function ReadingSheet({
               probeKey={
                 supportsProbePoints(project.method) ? probeKey : undefined
               }
-              onKeyPress={(key) => typeKey(activeField, key)}
+              onKeyPress={(key) => handleKeyPress(activeField, key)}
               onNext={() =>
                 selectMeasurement(
                   activeField === 'tempC' ? 'moisturePct' : 'tempC',

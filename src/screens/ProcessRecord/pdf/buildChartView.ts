@@ -51,14 +51,14 @@ export function buildChartView(
     Math.max(MIN_DAY_COUNT, turnDays.at(-1) ?? 0),
   );
   const unit = TEMPERATURE_UNITS[format.temperatureUnit];
-  const [low = 0, high = 0] = valueScale
+  const [minValue = 0, maxValue = 0] = valueScale
     .domain()
     .map((tempC) => unit.convertToDisplay(tempC));
   return {
     size: SIZE,
     area: AREA,
     band: { top: valueScale(bandC.max), bottom: valueScale(bandC.min) },
-    valueTicks: ticks(low, high, VALUE_TICK_COUNT).map((value) => ({
+    valueTicks: ticks(minValue, maxValue, VALUE_TICK_COUNT).map((value) => ({
       x: AREA.left,
       y: valueScale(unit.convertToStored(value)),
       label: `${value}${unit.symbol}`,

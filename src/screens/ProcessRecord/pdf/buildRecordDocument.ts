@@ -48,16 +48,16 @@ interface RecordDocumentOptions {
 
 function describeProject(project: Project, format: DisplayFormat): string {
   const { method, volumeL, startedAt, phaseChangedAt, finishedAt } = project;
-  const formatDate = (time: Timestamp): string =>
+  const formatEventDate = (time: Timestamp): string =>
     formatFullDate(getLocalDate(time), format);
-  const facts = [
+  const textSegments = [
     `${METHOD_LABELS[method].name} compost`,
     volumeL && formatVolume(volumeL, format),
     `Started ${formatFullDate(startedAt, format)}`,
-    phaseChangedAt && `Curing from ${formatDate(phaseChangedAt)}`,
-    finishedAt && `Harvested ${formatDate(finishedAt)}`,
+    phaseChangedAt && `Curing from ${formatEventDate(phaseChangedAt)}`,
+    finishedAt && `Harvested ${formatEventDate(finishedAt)}`,
   ];
-  return facts.filter(Boolean).join(' · ');
+  return textSegments.filter(Boolean).join(' · ');
 }
 
 export function buildRecordDocument({
@@ -75,7 +75,7 @@ export function buildRecordDocument({
   const html = Mustache.render(RECORD_TEMPLATE, {
     pageMargin: pageLayout.margin,
     projectName: project.name,
-    projectFacts: describeProject(project, format),
+    projectDescription: describeProject(project, format),
     projectNote: project.note,
     printedAt: `${formatFullDate(today, format)}, ${formatClockTime(now, format)} (UTC${dayjs(now).format('Z')})`,
     ruleName: STANDARD_LABELS[rule.standard].name,

@@ -4,7 +4,7 @@ const HEADER = `
 <header>
   <p class="brand"><strong>Compost process record</strong> <span class="muted">Made with Tilth on {{printedAt}}</span></p>
   <h1><bdi>{{projectName}}</bdi></h1>
-  <p>{{projectFacts}}</p>
+  <p>{{projectDescription}}</p>
 </header>
 <div class="fields"><span>Farm name</span> <span>Location</span></div>`;
 

@@ -121,13 +121,13 @@ export function buildLogRows(
       const hasTimedReadings = dayEntries.some(
         (entry) => entry.kind === 'reading' && hasTimeOfDay(entry.takenAt),
       );
-      const formatTime = (time: Timestamp): string =>
+      const formatTimeCell = (time: Timestamp): string =>
         hasTimedReadings || hasTimeOfDay(time)
           ? formatClockTime(time, format)
           : '–';
       return dayEntries.map((entry) => ({
         date,
-        time: formatTime(getEntryTime(entry)),
+        time: formatTimeCell(getEntryTime(entry)),
         ...buildEntryRow(entry, rangeC, format),
       }));
     },

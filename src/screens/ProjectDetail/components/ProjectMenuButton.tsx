@@ -61,7 +61,7 @@ export function ProjectMenuButton({
     items.push({
       label: project.note ? 'Edit note' : 'Add a note',
       icon: 'note-text-outline',
-      onPress: () => navigation.navigate('EditNote', { projectId }),
+      onPress: () => navigation.navigate('NoteForm', { projectId }),
     });
     if (isInIntermediatePhase(project)) {
       items.push({

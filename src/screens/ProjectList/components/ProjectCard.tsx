@@ -9,7 +9,7 @@ import { ProjectStatusBadge } from '../../../components/display/StatusBadge';
 import { Typography } from '../../../components/display/Typography';
 import { Card } from '../../../components/layout/Card';
 import { layoutStyles } from '../../../components/layout/layoutStyles';
-import { ProjectSyncMark } from '../../../components/sync/SyncMark';
+import { ProjectSyncIndicator } from '../../../components/sync/SyncIndicator';
 import {
   type Assessment,
   getDisplayedTemperature,
@@ -83,7 +83,7 @@ export const ProjectCard = observer(function ProjectCard({
             )}
           </View>
         </PressableArea>
-        <ProjectSyncMark project={project} />
+        <ProjectSyncIndicator project={project} />
         {project.phase !== 'finished' && (
           <ActionButton
             label="Log"

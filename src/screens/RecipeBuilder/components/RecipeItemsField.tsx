@@ -6,7 +6,7 @@ import { FieldError } from '../../../components/forms/FieldError';
 import { RowsCard } from '../../../components/layout/Card';
 import { layoutStyles } from '../../../components/layout/layoutStyles';
 import { WrappingRow } from '../../../components/layout/WrappingRow';
-import { ItemsHeading } from '../../../components/recipes/ItemsHeading';
+import { RecipeItemsHeading } from '../../../components/recipes/RecipeItemsHeading';
 import {
   ITEM_LIMIT_MESSAGE,
   upsertItem,
@@ -44,7 +44,7 @@ export function RecipeItemsField({
 
   return (
     <>
-      <ItemsHeading items={items} />
+      <RecipeItemsHeading items={items} />
       {items.length === 0 ? (
         <AdviceCard
           icon="leaf"

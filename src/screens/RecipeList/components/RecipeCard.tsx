@@ -10,7 +10,7 @@ import { layoutStyles } from '../../../components/layout/layoutStyles';
 import { WrappingRow } from '../../../components/layout/WrappingRow';
 import { IngredientTile } from '../../../components/recipes/IngredientTile';
 import { VerdictBadge } from '../../../components/recipes/VerdictBadge';
-import { SyncMark } from '../../../components/sync/SyncMark';
+import { SyncIndicator } from '../../../components/sync/SyncIndicator';
 import { analyzeMix } from '../../../domain/recipes/analyzeMix';
 import {
   describeRecipeSize,
@@ -60,7 +60,7 @@ export const RecipeCard = observer(function RecipeCard({
       </PressableArea>
       <WrappingRow isJustified>
         <VerdictBadge verdict={verdict} />
-        {record && <SyncMark records={[record]} />}
+        {record && <SyncIndicator records={[record]} />}
         <ActionButton
           label="Start a batch"
           accessibilityLabel={`Start a batch from ${name}`}

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { ContentsBanner } from '../../../components/display/ContentsBanner';
+import { ExportContentsBanner } from '../../../components/display/ExportContentsBanner';
 import { GroupHeading } from '../../../components/display/GroupHeading';
 import { Typography } from '../../../components/display/Typography';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
@@ -23,7 +23,7 @@ export const RestorePreview = observer(function RestorePreview({
   useAnnouncement(heading);
   return (
     <ScrollContent>
-      <ContentsBanner
+      <ExportContentsBanner
         title="In this export"
         subtitle={formatTimestamp(Date.parse(exportedAt), time.today, format)}
         counts={{

@@ -95,7 +95,7 @@ export const RoundSheet = observer(function RoundSheet({
       assessment={assessment}
       definition={definition}
       form={form}
-      offersTurn={canLogTurn(project)}
+      hasTurnOption={canLogTurn(project)}
       isTurnFirst
       actions={
         <SubmitButton

@@ -21,12 +21,12 @@ export function CodeStep({
   onChangeEmail,
   onSignedIn,
 }: CodeStepProps): ReactElement {
-  const entry = useCodeEntry(email, onSignedIn);
+  const codeEntry = useCodeEntry(email, onSignedIn);
   useHardwareBack(onChangeEmail);
   const form = {
-    submitForm: entry.submitCode,
-    isSaving: entry.activeRequest === 'verify',
-    saveError: entry.requestError,
+    submitForm: codeEntry.submitCode,
+    isSaving: codeEntry.activeRequest === 'verify',
+    saveError: codeEntry.requestError,
   };
   return (
     <StepLayout
@@ -36,22 +36,22 @@ export function CodeStep({
       footer={<SubmitButton form={form} label="Sign in" />}
     >
       <CodeField
-        value={entry.code}
-        error={entry.fieldError}
-        onChange={entry.changeCode}
+        value={codeEntry.code}
+        error={codeEntry.fieldError}
+        onChange={codeEntry.changeCode}
       />
       <WrappingRow isJustified>
-        {entry.secondsUntilResend > 0 ? (
+        {codeEntry.secondsUntilResend > 0 ? (
           <Typography color="mutedText" style={styles.countdown}>
-            Send again in {entry.secondsUntilResend} s
+            Send again in {codeEntry.secondsUntilResend} s
           </Typography>
         ) : (
           <ActionButton
             label="Send a new code"
             emphasis="link"
             isCompact
-            isBusy={entry.activeRequest === 'resend'}
-            onPress={entry.resendCode}
+            isBusy={codeEntry.activeRequest === 'resend'}
+            onPress={codeEntry.resendCode}
             style={styles.link}
           />
         )}

@@ -13,10 +13,10 @@ import { formatCount } from '../../../utils/formatCount';
 export const TodaySummary = observer(function TodaySummary(): ReactElement {
   const { dueTasks, unfinishedProjectCount } = useAppStores().tasks;
   const navigation = useAppNavigation();
-  const offersRound = unfinishedProjectCount >= MIN_ROUND_PROJECT_COUNT;
+  const canStartRound = unfinishedProjectCount >= MIN_ROUND_PROJECT_COUNT;
   const dueProjectCount = new Set(dueTasks.map(({ project }) => project.id))
     .size;
-  const roundButton = offersRound && (
+  const roundButton = canStartRound && (
     <ActionButton
       label="Start a round"
       emphasis={dueProjectCount > 0 ? 'primary' : 'outlined'}
@@ -53,7 +53,7 @@ export const TodaySummary = observer(function TodaySummary(): ReactElement {
         {`${formatCount(dueProjectCount, 'batch needs', 'batches need')} you`}
       </Typography>
       <Typography variant="caption" color="mutedText">
-        {offersRound
+        {canStartRound
           ? 'Walk your batches and log as you go.'
           : 'When a job is done, one tap ticks it off.'}
       </Typography>

@@ -18,7 +18,7 @@ import { ImportLayout } from '../ImportLayout';
 import { ProgressStep } from '../ProgressStep';
 import { SelectFileButton } from '../SelectFileButton';
 import { FileInterpretation } from './FileInterpretation';
-import { ImportOffers } from './ImportOffers';
+import { ImportOptions } from './ImportOptions';
 import { PreviewBanner } from './PreviewBanner';
 import { PreviewChart } from './PreviewChart';
 import { SampleReadings } from './SampleReadings';
@@ -81,7 +81,7 @@ export const PreviewStep = observer(function PreviewStep({
               conflictResolution={settings.conflictResolution}
               format={format}
             />
-            <ImportOffers preview={preview} plan={plan} />
+            <ImportOptions preview={preview} plan={plan} />
             <PreviewChart preview={preview} project={project} format={format} />
             <SampleReadings readings={readings} format={format} />
             <FileInterpretation source={source} preview={preview} />

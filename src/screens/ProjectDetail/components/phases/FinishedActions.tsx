@@ -62,7 +62,7 @@ export const FinishedActions = observer(function FinishedActions({
         detail={harvest.note}
         maxDetailLineCount={4}
         onPress={() =>
-          navigation.navigate('EditNote', { projectId, entry: harvest })
+          navigation.navigate('NoteForm', { projectId, entry: harvest })
         }
       />
       {canUndoHarvest(harvest, time.now) && (

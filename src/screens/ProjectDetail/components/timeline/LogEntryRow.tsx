@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../../../components/controls/ListRow';
 import { IconTile } from '../../../../components/display/IconTile';
 import { PhotoThumbnail } from '../../../../components/photos/PhotoThumbnail';
-import { SyncMark } from '../../../../components/sync/SyncMark';
+import { SyncIndicator } from '../../../../components/sync/SyncIndicator';
 import { formatTimestamp } from '../../../../domain/format/formatDates';
 import { describeEntry } from '../../../../domain/log/describeEntry';
 import { getEntryTime } from '../../../../domain/log/logEntry';
@@ -43,7 +43,7 @@ export const LogEntryRow = observer(function LogEntryRow({
     if (entry.kind === 'photo') {
       navigation.navigate('PhotoViewer', { projectId, photoId: entry.id });
     } else if (isProjectFinished) {
-      navigation.navigate('EditNote', { projectId, entry });
+      navigation.navigate('NoteForm', { projectId, entry });
     } else if (entry.kind === 'reading') {
       navigation.navigate('LogReading', { projectId, reading: entry, photo });
     } else if (entry.kind === 'turn') {
@@ -66,7 +66,7 @@ export const LogEntryRow = observer(function LogEntryRow({
       trailing={
         <View style={styles.trailing}>
           {photo && <PhotoThumbnail photo={photo} />}
-          <SyncMark
+          <SyncIndicator
             records={photo && photo !== entry ? [entry, photo] : [entry]}
           />
         </View>

@@ -17,7 +17,7 @@ export const SyncStatusRow = observer(function SyncStatusRow(): ReactElement {
   const navigation = useAppNavigation();
   const palette = usePalette();
   const openRefusalDialog = useRefusalDialog(() => sync.loadFailedRecords());
-  const retry = useAsyncAction(async () => {
+  const retryAction = useAsyncAction(async () => {
     await sync.retryRecords();
     if (sync.status === 'offline' || sync.status === 'retrying') {
       feedback.showError('Still can’t sync. Tilth will keep trying.');
@@ -44,8 +44,8 @@ export const SyncStatusRow = observer(function SyncStatusRow(): ReactElement {
               label="Retry"
               emphasis="tonal"
               isCompact
-              isBusy={retry.isRunning}
-              onPress={retry.runAction}
+              isBusy={retryAction.isRunning}
+              onPress={retryAction.runAction}
             />
           }
         />

@@ -9,7 +9,7 @@ import { layoutStyles } from '../layout/layoutStyles';
 import { MetricRow } from './MetricRow';
 import { Typography } from './Typography';
 
-interface ContentsBannerProps {
+interface ExportContentsBannerProps {
   title: string;
   subtitle: string;
   counts: { projectCount: number; readingCount: number; photoCount: number };
@@ -17,12 +17,12 @@ interface ContentsBannerProps {
 }
 
 /** Shows how much an export holds. */
-export function ContentsBanner({
+export function ExportContentsBanner({
   title,
   subtitle,
   counts: { projectCount, readingCount, photoCount },
   format,
-}: ContentsBannerProps): ReactElement {
+}: ExportContentsBannerProps): ReactElement {
   const metrics = [
     {
       label: pluralizeNoun(projectCount, 'Batch', 'Batches'),

@@ -7,21 +7,21 @@ import type { IconName } from '../../types/icon';
 import { Icon } from '../display/Icon';
 import { Typography } from '../display/Typography';
 
-interface MarkLabelProps {
+interface IndicatorLabelProps {
   icon: IconName;
   label: string;
   color: ColorToken;
 }
 
 /** On a narrow screen, only the icon is drawn and `label` is only spoken. */
-export function MarkLabel({
+export function IndicatorLabel({
   icon,
   label,
   color,
-}: MarkLabelProps): ReactElement {
+}: IndicatorLabelProps): ReactElement {
   const isCompactWidth = useIsCompactWidth();
   return (
-    <View accessible role="img" aria-label={label} style={styles.mark}>
+    <View accessible role="img" aria-label={label} style={styles.row}>
       <Icon name={icon} size={isCompactWidth ? 20 : 16} color={color} />
       {!isCompactWidth && (
         <Typography variant="caption" color={color}>
@@ -33,5 +33,5 @@ export function MarkLabel({
 }
 
 const styles = StyleSheet.create({
-  mark: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.xs },
 });

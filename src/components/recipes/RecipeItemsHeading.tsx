@@ -3,7 +3,7 @@ import { analyzeMix } from '../../domain/recipes/analyzeMix';
 import type { RecipeItem } from '../../domain/records/recipeSchemas';
 import { GroupHeading } from '../display/GroupHeading';
 
-export function ItemsHeading({
+export function RecipeItemsHeading({
   items,
 }: {
   items: readonly RecipeItem[];

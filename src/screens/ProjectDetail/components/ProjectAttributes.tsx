@@ -9,7 +9,7 @@ import { useAppStores } from '../../../hooks/useAppStores';
 import { FullDateRow } from './care/FullDateRow';
 
 /** The project's optional fields. Renders nothing if none is set. */
-export const ProjectFacts = observer(function ProjectFacts({
+export const ProjectAttributes = observer(function ProjectAttributes({
   project,
 }: {
   project: Project;
@@ -45,7 +45,7 @@ export const ProjectFacts = observer(function ProjectFacts({
           detail={note}
           maxDetailLineCount={4}
           onPress={() =>
-            navigation.navigate('EditNote', { projectId: project.id })
+            navigation.navigate('NoteForm', { projectId: project.id })
           }
         />
       )}

@@ -6,41 +6,45 @@ import { PROJECT_RECORD_KINDS } from '../../domain/records/recordKinds';
 import { useAppStores } from '../../hooks/useAppStores';
 import type { OutboxRecord } from '../../hooks/useRefusalDialog';
 import type { SessionStore } from '../../stores/sync/SessionStore';
-import { FailedMark } from './FailedMark';
-import { MarkLabel } from './MarkLabel';
+import { IndicatorLabel } from './IndicatorLabel';
+import { SyncFailureIndicator } from './SyncFailureIndicator';
 
-const PENDING_MARK = (
-  <MarkLabel icon="cloud-upload-outline" label="Pending" color="mutedText" />
+const PENDING_INDICATOR = (
+  <IndicatorLabel
+    icon="cloud-upload-outline"
+    label="Pending"
+    color="mutedText"
+  />
 );
 
-/** Without a session every record stays pending, so no mark is shown. */
+/** Without a session every record stays pending, so no indicator is shown. */
 function isSyncEnabled({ status }: SessionStore): boolean {
   return status === 'signedIn' || status === 'expired';
 }
 
-interface SyncMarkProps {
+interface SyncIndicatorProps {
   /** The records that one row shows, such as a reading and its photo. */
   records: OutboxRecord[];
 }
 
 /** Marks `records` as pending or refused. Renders nothing if they are synced. */
-export const SyncMark = observer(function SyncMark({
+export const SyncIndicator = observer(function SyncIndicator({
   records,
-}: SyncMarkProps): ReactElement | null {
+}: SyncIndicatorProps): ReactElement | null {
   const { session } = useAppStores();
   const state = getTransferState(records);
   if (state === 'synced' || !isSyncEnabled(session)) {
     return null;
   }
   return state === 'failed' ? (
-    <FailedMark loadRecords={async () => records} />
+    <SyncFailureIndicator loadRecords={async () => records} />
   ) : (
-    PENDING_MARK
+    PENDING_INDICATOR
   );
 });
 
-/** One mark for a project's own records and its whole log. */
-export const ProjectSyncMark = observer(function ProjectSyncMark({
+/** One indicator for a project's own records and its whole log. */
+export const ProjectSyncIndicator = observer(function ProjectSyncIndicator({
   project,
 }: {
   project: Project;
@@ -54,7 +58,7 @@ export const ProjectSyncMark = observer(function ProjectSyncMark({
       (kind) => catalog.findEntity(kind, project.id) ?? [],
     ),
   );
-  const log = catalog.outboxCounts.get(project.id);
+  const outboxCounts = catalog.outboxCounts.get(project.id);
 
   async function loadFailedRecords(): Promise<OutboxRecord[]> {
     const records = await sync.loadFailedRecords();
@@ -63,10 +67,16 @@ export const ProjectSyncMark = observer(function ProjectSyncMark({
     );
   }
 
-  if (state === 'failed' || log?.failedCount || log?.failedUploadCount) {
-    return <FailedMark loadRecords={loadFailedRecords} />;
+  if (
+    state === 'failed' ||
+    outboxCounts?.failedCount ||
+    outboxCounts?.failedUploadCount
+  ) {
+    return <SyncFailureIndicator loadRecords={loadFailedRecords} />;
   }
-  return state === 'pending' || log?.pendingCount || log?.pendingUploadCount
-    ? PENDING_MARK
+  return state === 'pending' ||
+    outboxCounts?.pendingCount ||
+    outboxCounts?.pendingUploadCount
+    ? PENDING_INDICATOR
     : null;
 });

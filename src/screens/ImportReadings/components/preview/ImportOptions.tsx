@@ -14,15 +14,15 @@ import { useAppStores } from '../../../../hooks/useAppStores';
 import { formatCount } from '../../../../utils/formatCount';
 import { ConflictRow } from './ConflictRow';
 
-interface ImportOffersProps {
+interface ImportOptionsProps {
   preview: ImportPreview;
   plan: ImportPlan;
 }
 
-export const ImportOffers = observer(function ImportOffers({
+export const ImportOptions = observer(function ImportOptions({
   preview: { hourlyCount, newTurnTimes, readings },
   plan: { conflictCount, earlierStart },
-}: ImportOffersProps): ReactElement | null {
+}: ImportOptionsProps): ReactElement | null {
   const { csvImport, preferences, time } = useAppStores();
   const { settings } = csvImport;
   const { format } = preferences;

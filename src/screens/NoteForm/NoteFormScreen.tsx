@@ -55,7 +55,7 @@ function NoteEditor({ projectName, record }: NoteEditorProps): ReactElement {
 }
 
 /** Edits the note of `entry`, or the project's own note if it is absent. */
-export function EditNoteScreen({
+export function NoteFormScreen({
   route,
 }: StaticScreenProps<{
   projectId: string;

@@ -5,10 +5,10 @@ import {
   useRefusalDialog,
 } from '../../hooks/useRefusalDialog';
 import { PressableArea } from '../controls/PressableArea';
-import { MarkLabel } from './MarkLabel';
+import { IndicatorLabel } from './IndicatorLabel';
 
 /** Opens the server's reason for refusing records, with Retry. */
-export function FailedMark({
+export function SyncFailureIndicator({
   loadRecords,
 }: {
   loadRecords: () => Promise<OutboxRecord[]>;
@@ -20,7 +20,7 @@ export function FailedMark({
       onPress={openDialog}
       style={styles.button}
     >
-      <MarkLabel
+      <IndicatorLabel
         icon="cloud-alert-outline"
         label="Not synced"
         color="statusProblem"
