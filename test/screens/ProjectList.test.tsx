@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { FAKE_START_TIME } from '../../dev/fakes/createFakeServices';
-import * as statusBadges from '../../src/components/display/StatusBadge';
+import * as statusBadges from '../../src/components/indicators/StatusBadge';
 import { buildUpsert } from '../../src/storage/RecordWriter';
 import { getDateDaysAgo, insertProject } from '../helpers/openStores';
 import { renderApp } from '../helpers/renderApp';

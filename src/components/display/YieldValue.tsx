@@ -5,7 +5,7 @@ import {
   formatYieldParts,
   type Yield,
 } from '../../domain/harvest/formatYield';
-import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
+import { useIsCompactWidth } from '../../hooks/layout/useIsCompactWidth';
 import { LargeValue } from './LargeValue';
 import { Typography } from './Typography';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { LogEntry } from '../../domain/log/logEntry';
+import { useConfirmedAction } from '../../hooks/dialogs/useConfirmedAction';
 import { useAppStores } from '../../hooks/useAppStores';
-import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { IconButton } from '../controls/IconButton';
 
 interface DeleteEntryButtonProps {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { LogEntry } from '../../domain/log/logEntry';
 import type { Project } from '../../domain/project/project';
-import type { SchemaForm } from '../../hooks/useSchemaForm';
+import type { SchemaForm } from '../../hooks/forms/useSchemaForm';
 import type { Timestamp } from '../../types/compost';
 import { SheetLayout } from '../layout/SheetLayout';
 import { DeleteEntryButton } from './DeleteEntryButton';

@@ -6,9 +6,9 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { PressableArea } from '../controls/PressableArea';
-import { CountBadge } from '../display/CountBadge';
 import { Icon } from '../display/Icon';
 import { Typography } from '../display/Typography';
+import { CountBadge } from '../indicators/CountBadge';
 
 const TABS = [
   { routeName: 'ProjectList', label: 'Batches', icon: 'sprout-outline' },

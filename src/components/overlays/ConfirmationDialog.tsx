@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import type { ConfirmationOptions } from '../../hooks/useDialogs';
+import type { ConfirmationOptions } from '../../hooks/dialogs/useDialogs';
 import { radiusScale, spacingScale } from '../../theme/metrics';
 import { ActionButton } from '../controls/ActionButton';
 import { Typography } from '../display/Typography';

@@ -6,7 +6,7 @@ import {
   useState,
 } from 'react';
 import { Keyboard, View } from 'react-native';
-import { type Dialogs, DialogsContext } from '../../hooks/useDialogs';
+import { type Dialogs, DialogsContext } from '../../hooks/dialogs/useDialogs';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { layoutStyles } from '../layout/layoutStyles';
 import { ConfirmationDialog } from './ConfirmationDialog';

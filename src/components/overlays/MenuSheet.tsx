@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { MenuOptions } from '../../hooks/useDialogs';
+import type { MenuOptions } from '../../hooks/dialogs/useDialogs';
 import { ListRow } from '../controls/ListRow';
 import { Icon } from '../display/Icon';
 import { BottomSheet } from './BottomSheet';

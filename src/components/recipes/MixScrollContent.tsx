@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RecipeItem } from '../../domain/records/recipeSchemas';
-import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
-import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
+import { useIsCompactHeight } from '../../hooks/layout/useIsCompactHeight';
+import { useIsCompactWidth } from '../../hooks/layout/useIsCompactWidth';
 import { spacingScale } from '../../theme/metrics';
 import { ScrollContent } from '../layout/ScrollContent';
 import { MixBanner } from './MixBanner';

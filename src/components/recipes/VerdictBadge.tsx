@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Verdict } from '../../domain/recipes/analyzeMix';
 import { VERDICT_LABELS } from '../../domain/recipes/describeMix';
-import { StatusBadge } from '../display/StatusBadge';
+import { StatusBadge } from '../indicators/StatusBadge';
 
 export function VerdictBadge({ verdict }: { verdict: Verdict }): ReactElement {
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
+import { useIsCompactHeight } from '../../hooks/layout/useIsCompactHeight';
 import { radiusScale, spacingScale } from '../../theme/metrics';
 import { illustrationColors } from '../../theme/palettes';
 import type { IconName } from '../../types/icon';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
+import { useIsCompactWidth } from '../../hooks/layout/useIsCompactWidth';
 import { spacingScale } from '../../theme/metrics';
 import type { ColorToken } from '../../theme/palettes';
 import type { IconName } from '../../types/icon';

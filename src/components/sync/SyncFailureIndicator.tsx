@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import {
   type OutboxRecord,
   useRefusalDialog,
-} from '../../hooks/useRefusalDialog';
+} from '../../hooks/dialogs/useRefusalDialog';
 import { PressableArea } from '../controls/PressableArea';
 import { IndicatorLabel } from './IndicatorLabel';
 

@@ -20,10 +20,10 @@ import {
 } from '../../domain/phases/phaseForm';
 import { PHASE_UNDO_HOURS } from '../../domain/phases/transitions';
 import { getNextPhase } from '../../domain/project/project';
+import { useEntryFormContext } from '../../hooks/forms/useEntryFormContext';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
-import { useEntryFormContext } from '../../hooks/useEntryFormContext';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { PlannedLengthField } from './components/PlannedLengthField';
 
 const PhaseSheet = observer(function PhaseSheet({

@@ -7,9 +7,9 @@ import { ProjectGate } from '../../components/states/ProjectGate';
 import { PHASE_LABELS } from '../../data/labels';
 import { definePlannedLengthForm } from '../../domain/phases/phaseForm';
 import { getNextPhase, type Project } from '../../domain/project/project';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { PlannedLengthField } from './components/PlannedLengthField';
 
 const PlannedLengthSheet = observer(function PlannedLengthSheet({

@@ -8,8 +8,8 @@ import { defineSymptomForm } from '../../domain/care/careForms';
 import { describeEntry } from '../../domain/log/describeEntry';
 import type { SymptomEntry } from '../../domain/log/logEntry';
 import type { Project } from '../../domain/project/project';
-import { useEntryForm } from '../../hooks/useEntryForm';
-import { useEntryFormContext } from '../../hooks/useEntryFormContext';
+import { useEntryForm } from '../../hooks/forms/useEntryForm';
+import { useEntryFormContext } from '../../hooks/forms/useEntryFormContext';
 
 interface SymptomEditorProps {
   project: Project;

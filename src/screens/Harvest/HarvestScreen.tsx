@@ -18,10 +18,10 @@ import type { Assessment } from '../../domain/assessment/assessProject';
 import { defineHarvestForm } from '../../domain/harvest/harvestForm';
 import { HARVEST_UNDO_HOURS } from '../../domain/harvest/harvestUndo';
 import { canHarvestPartially } from '../../domain/project/project';
+import { useEntryFormContext } from '../../hooks/forms/useEntryFormContext';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
-import { useEntryFormContext } from '../../hooks/useEntryFormContext';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { RatingPicker } from './components/RatingPicker';
 
 const HarvestForm = observer(function HarvestForm({

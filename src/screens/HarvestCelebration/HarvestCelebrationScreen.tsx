@@ -8,9 +8,9 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ActionButton } from '../../components/controls/ActionButton';
 import { PileIllustration } from '../../components/display/PileIllustration';
-import { StarRating } from '../../components/display/StarRating';
 import { Typography } from '../../components/display/Typography';
 import { YieldValue } from '../../components/display/YieldValue';
+import { StarRating } from '../../components/indicators/StarRating';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import {
@@ -18,10 +18,10 @@ import {
   HarvestGate,
 } from '../../components/states/HarvestGate';
 import { formatYield } from '../../domain/harvest/formatYield';
+import { useIsCompactHeight } from '../../hooks/layout/useIsCompactHeight';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
-import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { spacingScale } from '../../theme/metrics';
 import { formatCount } from '../../utils/formatCount';
 import { LeafParticles } from './components/LeafParticles';

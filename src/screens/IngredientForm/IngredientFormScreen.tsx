@@ -16,9 +16,9 @@ import {
   defineIngredientForm,
   getBucketVolumeL,
 } from '../../domain/recipes/ingredientForm';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { BasisField } from './components/BasisField';
 import { DeleteIngredientButton } from './components/DeleteIngredientButton';
 

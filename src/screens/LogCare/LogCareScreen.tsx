@@ -10,9 +10,9 @@ import { getCareLabel, listCareTypes } from '../../domain/care/careEvents';
 import { defineCareEventForm } from '../../domain/care/careForms';
 import type { CareEvent } from '../../domain/log/logEntry';
 import type { Project } from '../../domain/project/project';
+import { useEntryForm } from '../../hooks/forms/useEntryForm';
+import { useEntryFormContext } from '../../hooks/forms/useEntryFormContext';
 import { useAppStores } from '../../hooks/useAppStores';
-import { useEntryForm } from '../../hooks/useEntryForm';
-import { useEntryFormContext } from '../../hooks/useEntryFormContext';
 
 interface CareEditorProps {
   project: Project;

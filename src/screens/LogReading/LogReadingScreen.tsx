@@ -3,16 +3,16 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { DeleteEntryButton } from '../../components/forms/DeleteEntryButton';
 import { SubmitButton } from '../../components/forms/SubmitButton';
+import { ReadingSheet } from '../../components/readings/ReadingSheet';
 import { ProjectGate } from '../../components/states/ProjectGate';
 import type { Assessment } from '../../domain/assessment/assessProject';
 import { defineReadingForm } from '../../domain/log/entryForms';
 import type { Photo, Reading } from '../../domain/log/logEntry';
 import { canLogTurn } from '../../domain/project/project';
+import { useEntryFormContext } from '../../hooks/forms/useEntryFormContext';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
-import { useEntryFormContext } from '../../hooks/useEntryFormContext';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { ReadingSheet } from './components/ReadingSheet';
 
 interface ReadingEditorProps {
   assessment: Assessment;

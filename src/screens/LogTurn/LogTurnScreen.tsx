@@ -7,9 +7,9 @@ import { ProjectGate } from '../../components/states/ProjectGate';
 import { defineTurnForm } from '../../domain/log/entryForms';
 import type { Turn } from '../../domain/log/logEntry';
 import type { Project } from '../../domain/project/project';
+import { useEntryForm } from '../../hooks/forms/useEntryForm';
+import { useEntryFormContext } from '../../hooks/forms/useEntryFormContext';
 import { useAppStores } from '../../hooks/useAppStores';
-import { useEntryForm } from '../../hooks/useEntryForm';
-import { useEntryFormContext } from '../../hooks/useEntryFormContext';
 
 interface TurnEditorProps {
   project: Project;

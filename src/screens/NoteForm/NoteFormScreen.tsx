@@ -6,9 +6,9 @@ import { TextField } from '../../components/forms/TextField';
 import { SheetLayout } from '../../components/layout/SheetLayout';
 import { ProjectGate } from '../../components/states/ProjectGate';
 import { noteFieldSchema } from '../../domain/forms/fieldSchemas';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { AnnotatedRecord } from '../../stores/ProjectStore';
 
 const noteFormSchema = z.object({ note: noteFieldSchema });

@@ -9,9 +9,9 @@ import { ProjectGate } from '../../components/states/ProjectGate';
 import { definePartialHarvestForm } from '../../domain/harvest/harvestForm';
 import type { PartialHarvest } from '../../domain/log/logEntry';
 import type { Project } from '../../domain/project/project';
+import { useEntryForm } from '../../hooks/forms/useEntryForm';
+import { useEntryFormContext } from '../../hooks/forms/useEntryFormContext';
 import { useAppStores } from '../../hooks/useAppStores';
-import { useEntryForm } from '../../hooks/useEntryForm';
-import { useEntryFormContext } from '../../hooks/useEntryFormContext';
 
 interface PartialHarvestEditorProps {
   project: Project;

@@ -21,9 +21,9 @@ import {
   isOutdoorByDefault,
 } from '../../domain/project/projectForm';
 import type { RecipeSnapshot } from '../../domain/records/recipeSchemas';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { Method } from '../../types/compost';
 import { pickChangedFields } from '../../utils/pickChangedFields';
 import { IntervalFields } from './components/IntervalFields';

@@ -21,9 +21,9 @@ import {
   upsertItem,
 } from '../../domain/recipes/recipeItems';
 import type { RecipeItem } from '../../domain/records/recipeSchemas';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 
 type RecipeAmountScreenProps = StaticScreenProps<{
   /** The builder's draft. */

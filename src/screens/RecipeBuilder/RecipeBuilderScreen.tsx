@@ -8,7 +8,7 @@ import { layoutStyles } from '../../components/layout/layoutStyles';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { MixScrollContent } from '../../components/recipes/MixScrollContent';
-import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
+import { useIsCompactWidth } from '../../hooks/layout/useIsCompactWidth';
 import { RecipeItemsField } from './components/RecipeItemsField';
 import { RecipeMenuButton } from './components/RecipeMenuButton';
 import { type RecipeBuilderParams, useRecipeForm } from './useRecipeForm';

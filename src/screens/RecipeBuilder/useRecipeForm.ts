@@ -4,9 +4,12 @@ import {
   type RecipeFields,
 } from '../../domain/recipes/recipeForm';
 import type { RecipeItem } from '../../domain/records/recipeSchemas';
+import {
+  type SchemaForm,
+  useSchemaForm,
+} from '../../hooks/forms/useSchemaForm';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
-import { type SchemaForm, useSchemaForm } from '../../hooks/useSchemaForm';
 
 export type RecipeBuilderParams = {
   /** The recipe to edit. Without it, the builder creates one. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Chip } from '../../../components/controls/Chip';
 import { METHOD_LABELS } from '../../../data/labels';
-import { useDialogs } from '../../../hooks/useDialogs';
+import { useDialogs } from '../../../hooks/dialogs/useDialogs';
 import { formatCount } from '../../../utils/formatCount';
 import type { ComparisonSelection } from '../useComparisonSelection';
 

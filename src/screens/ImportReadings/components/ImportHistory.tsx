@@ -10,8 +10,8 @@ import {
   listUndoableImports,
   type UndoableImport,
 } from '../../../domain/import/importReceipt';
+import { useConfirmedAction } from '../../../hooks/dialogs/useConfirmedAction';
 import { useAppStores } from '../../../hooks/useAppStores';
-import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 
 const ImportRow = observer(function ImportRow({
   receipt,

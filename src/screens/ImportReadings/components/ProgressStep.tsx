@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActionButton } from '../../../components/controls/ActionButton';
-import { LabeledProgress } from '../../../components/display/LabeledProgress';
+import { LabeledProgress } from '../../../components/indicators/LabeledProgress';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { EmptyListMessage } from '../../../components/states/EmptyListMessage';
 import { useAppStores } from '../../../hooks/useAppStores';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '../../../components/controls/IconButton';
 import type { Ingredient } from '../../../domain/recipes/ingredient';
+import { useConfirmedAction } from '../../../hooks/dialogs/useConfirmedAction';
 import { useAppStores } from '../../../hooks/useAppStores';
-import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 
 interface DeleteIngredientButtonProps {
   ingredient: Ingredient;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StatusBadge } from '../../../components/display/StatusBadge';
+import { StatusBadge } from '../../../components/indicators/StatusBadge';
 import type { Comparison } from '../../../domain/processRecord/findings';
 
 export function ComparisonBadge({

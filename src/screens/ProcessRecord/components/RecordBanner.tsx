@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { LargeValue } from '../../../components/display/LargeValue';
 import { MetricRow } from '../../../components/display/MetricRow';
-import { ProgressBar } from '../../../components/display/ProgressBar';
 import { Typography } from '../../../components/display/Typography';
+import { ProgressBar } from '../../../components/indicators/ProgressBar';
 import { BannerCard } from '../../../components/layout/BannerCard';
 import { WrappingRow } from '../../../components/layout/WrappingRow';
 import {

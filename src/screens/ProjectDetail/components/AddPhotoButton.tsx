@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { IconButton } from '../../../components/controls/IconButton';
 import { getUserMessage } from '../../../domain/errors';
 import type { PhotoDraft } from '../../../domain/photos/photoEntries';
+import { useDialogs } from '../../../hooks/dialogs/useDialogs';
+import { usePhotoMenu } from '../../../hooks/dialogs/usePhotoMenu';
 import { useAppStores } from '../../../hooks/useAppStores';
-import { useDialogs } from '../../../hooks/useDialogs';
-import { usePhotoMenu } from '../../../hooks/usePhotoMenu';
 
 export function AddPhotoButton({
   projectId,

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/controls/ActionButton';
 import { layoutStyles } from '../../../components/layout/layoutStyles';
 import { canLogTurn, type Project } from '../../../domain/project/project';
+import { useIsCompactWidth } from '../../../hooks/layout/useIsCompactWidth';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppStores } from '../../../hooks/useAppStores';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
 import { spacingScale } from '../../../theme/metrics';
 import { AddPhotoButton } from './AddPhotoButton';
 

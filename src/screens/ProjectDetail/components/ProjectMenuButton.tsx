@@ -7,10 +7,10 @@ import {
 } from '../../../domain/phases/transitions';
 import { hasProcessRecord } from '../../../domain/processRecord/processRules';
 import { canLogTurn, type Project } from '../../../domain/project/project';
+import { useConfirmedAction } from '../../../hooks/dialogs/useConfirmedAction';
+import { type MenuItem, useDialogs } from '../../../hooks/dialogs/useDialogs';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppStores } from '../../../hooks/useAppStores';
-import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
-import { type MenuItem, useDialogs } from '../../../hooks/useDialogs';
 
 export function ProjectMenuButton({
   project,

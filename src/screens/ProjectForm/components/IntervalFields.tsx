@@ -5,7 +5,7 @@ import { WrappingRow } from '../../../components/layout/WrappingRow';
 import { METHOD_PROFILES } from '../../../data/methodProfiles';
 import type { ProjectFormValues } from '../../../domain/project/projectForm';
 import { DEFAULT_READING_INTERVAL_DAYS } from '../../../domain/project/projectSchedule';
-import type { SchemaForm } from '../../../hooks/useSchemaForm';
+import type { SchemaForm } from '../../../hooks/forms/useSchemaForm';
 
 interface IntervalFieldsProps {
   form: SchemaForm<ProjectFormValues>;

@@ -15,9 +15,9 @@ import {
   COORDINATE_DECIMAL_COUNT,
   type ProjectFormValues,
 } from '../../../domain/project/projectForm';
+import type { SchemaForm } from '../../../hooks/forms/useSchemaForm';
 import { useAppStores } from '../../../hooks/useAppStores';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import type { SchemaForm } from '../../../hooks/useSchemaForm';
 import type { LocationResult } from '../../../services/LocationProvider';
 
 const UNAVAILABLE_MESSAGE =

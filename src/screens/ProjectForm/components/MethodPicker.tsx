@@ -6,7 +6,7 @@ import { Typography } from '../../../components/display/Typography';
 import { LabeledField } from '../../../components/forms/LabeledField';
 import { layoutStyles } from '../../../components/layout/layoutStyles';
 import { METHOD_LABELS } from '../../../data/labels';
-import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
+import { useIsCompactWidth } from '../../../hooks/layout/useIsCompactWidth';
 import { radiusScale, spacingScale } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/ThemeContext';
 import { type Method, METHODS } from '../../../types/compost';

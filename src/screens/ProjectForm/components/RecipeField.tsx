@@ -3,9 +3,9 @@ import { ListRow } from '../../../components/controls/ListRow';
 import { analyzeMix } from '../../../domain/recipes/analyzeMix';
 import { describeVerdict } from '../../../domain/recipes/describeMix';
 import type { RecipeSnapshot } from '../../../domain/records/recipeSchemas';
+import { type MenuItem, useDialogs } from '../../../hooks/dialogs/useDialogs';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppStores } from '../../../hooks/useAppStores';
-import { type MenuItem, useDialogs } from '../../../hooks/useDialogs';
 
 interface RecipeFieldProps {
   value: RecipeSnapshot | null;

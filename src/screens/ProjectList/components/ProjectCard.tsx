@@ -5,8 +5,8 @@ import { Sparkline } from '../../../components/charts/Sparkline';
 import { ActionButton } from '../../../components/controls/ActionButton';
 import { PressableArea } from '../../../components/controls/PressableArea';
 import { MethodTile } from '../../../components/display/IconTile';
-import { ProjectStatusBadge } from '../../../components/display/StatusBadge';
 import { Typography } from '../../../components/display/Typography';
+import { ProjectStatusBadge } from '../../../components/indicators/StatusBadge';
 import { Card } from '../../../components/layout/Card';
 import { layoutStyles } from '../../../components/layout/layoutStyles';
 import { ProjectSyncIndicator } from '../../../components/sync/SyncIndicator';
@@ -17,9 +17,9 @@ import {
 import { getTargets } from '../../../domain/assessment/conditions';
 import { isCountdownDue } from '../../../domain/assessment/countdown';
 import { formatDegrees } from '../../../domain/format/formatQuantities';
+import { useIsCompactWidth } from '../../../hooks/layout/useIsCompactWidth';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppStores } from '../../../hooks/useAppStores';
-import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
 import { spacingScale } from '../../../theme/metrics';
 import { describeCard } from '../describeCard';
 

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../../components/controls/ListRow';
 import { IngredientTile } from '../../../components/recipes/IngredientTile';
 import { describeItem } from '../../../domain/recipes/describeMix';
+import { useIsCompactWidth } from '../../../hooks/layout/useIsCompactWidth';
 import { useAppStores } from '../../../hooks/useAppStores';
-import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
 import { spacingScale } from '../../../theme/metrics';
 import { AmountStepper, type AmountStepperProps } from './AmountStepper';
 

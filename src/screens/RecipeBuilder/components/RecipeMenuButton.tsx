@@ -5,11 +5,11 @@ import {
   defineRecipeForm,
   type RecipeFields,
 } from '../../../domain/recipes/recipeForm';
+import { useConfirmedAction } from '../../../hooks/dialogs/useConfirmedAction';
+import { useDialogs } from '../../../hooks/dialogs/useDialogs';
+import type { SchemaForm } from '../../../hooks/forms/useSchemaForm';
 import { useAppStores } from '../../../hooks/useAppStores';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
-import { useDialogs } from '../../../hooks/useDialogs';
-import type { SchemaForm } from '../../../hooks/useSchemaForm';
 
 interface RecipeMenuButtonProps {
   recipeId: string;

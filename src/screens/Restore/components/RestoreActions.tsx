@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { ActionButton } from '../../../components/controls/ActionButton';
-import { LabeledProgress } from '../../../components/display/LabeledProgress';
+import { LabeledProgress } from '../../../components/indicators/LabeledProgress';
 import { layoutStyles } from '../../../components/layout/layoutStyles';
 import { WrappingRow } from '../../../components/layout/WrappingRow';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/controls/ActionButton';
-import { ProgressBar } from '../../../components/display/ProgressBar';
 import { Typography } from '../../../components/display/Typography';
+import { ProgressBar } from '../../../components/indicators/ProgressBar';
 import { FIRE_RISK_WARNING } from '../../../data/guidanceText';
 import { MIN_TOUCH_SIZE, spacingScale } from '../../../theme/metrics';
 import type { RoundStep } from '../roundStep';

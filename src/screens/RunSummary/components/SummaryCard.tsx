@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/display/Icon';
 import { PileIllustration } from '../../../components/display/PileIllustration';
-import { StarRating } from '../../../components/display/StarRating';
 import { Typography } from '../../../components/display/Typography';
+import { StarRating } from '../../../components/indicators/StarRating';
 import { BannerCard } from '../../../components/layout/BannerCard';
 import type { FinishedProjectProps } from '../../../components/states/HarvestGate';
 import {

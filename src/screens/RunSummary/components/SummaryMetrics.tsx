@@ -10,8 +10,8 @@ import {
 } from '../../../domain/format/formatQuantities';
 import { formatYield } from '../../../domain/harvest/formatYield';
 import { getTotalInHarvestUnit } from '../../../domain/harvest/projectYields';
+import { useIsCompactWidth } from '../../../hooks/layout/useIsCompactWidth';
 import { useAppStores } from '../../../hooks/useAppStores';
-import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
 import { pluralizeNoun } from '../../../utils/pluralizeNoun';
 
 /** How many characters of the figures fit on one line of the card. */

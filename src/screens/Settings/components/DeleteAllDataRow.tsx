@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { ListRow } from '../../../components/controls/ListRow';
+import { useDialogs } from '../../../hooks/dialogs/useDialogs';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppStores } from '../../../hooks/useAppStores';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useDialogs } from '../../../hooks/useDialogs';
 import type { SessionStore } from '../../../stores/sync/SessionStore';
 import { usePalette } from '../../../theme/ThemeContext';
 

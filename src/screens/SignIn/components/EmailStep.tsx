@@ -5,9 +5,9 @@ import { SubmitButton } from '../../../components/forms/SubmitButton';
 import { TextField } from '../../../components/forms/TextField';
 import { RowsCard } from '../../../components/layout/Card';
 import { defineEmailForm } from '../../../domain/account/signInForms';
+import { useSchemaForm } from '../../../hooks/forms/useSchemaForm';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppStores } from '../../../hooks/useAppStores';
-import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { StepLayout } from './StepLayout';
 
 const NEW_SESSION_TEXT = {

@@ -5,7 +5,7 @@ import { Typography } from '../../../components/display/Typography';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../../components/layout/ScreenLayout';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
-import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
+import { useIsCompactHeight } from '../../../hooks/layout/useIsCompactHeight';
 import { spacingScale } from '../../../theme/metrics';
 import type { IconName } from '../../../types/icon';
 

@@ -8,9 +8,9 @@ import { CardSegment } from '../../../components/layout/CardSegment';
 import { TASK_ACTION_LABELS } from '../../../data/taskText';
 import { describeTaskCause } from '../../../domain/tasks/describeTaskCause';
 import type { Task } from '../../../domain/tasks/task';
+import { useIsCompactWidth } from '../../../hooks/layout/useIsCompactWidth';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppStores } from '../../../hooks/useAppStores';
-import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
 import { spacingScale } from '../../../theme/metrics';
 
 interface TaskRowProps {

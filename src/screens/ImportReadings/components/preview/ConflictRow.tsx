@@ -6,8 +6,8 @@ import {
   type ConflictResolution,
   MAX_UPDATE_COUNT,
 } from '../../../../domain/import/planImport';
+import { useDialogs } from '../../../../hooks/dialogs/useDialogs';
 import { useAppStores } from '../../../../hooks/useAppStores';
-import { useDialogs } from '../../../../hooks/useDialogs';
 
 const RESOLUTION_TEXT: Record<
   ConflictResolution,

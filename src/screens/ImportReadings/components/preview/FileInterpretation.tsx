@@ -6,8 +6,8 @@ import type { ImportPreview } from '../../../../domain/import/buildPreview';
 import type { CsvAnswer } from '../../../../domain/import/csvTypes';
 import { findColumnRole } from '../../../../domain/import/table/columnRoles';
 import { formatUtcOffset } from '../../../../domain/import/time/utcOffset';
+import { useDialogs } from '../../../../hooks/dialogs/useDialogs';
 import { useAppStores } from '../../../../hooks/useAppStores';
-import { useDialogs } from '../../../../hooks/useDialogs';
 import type { ImportSource } from '../../../../stores/import/ImportStore';
 
 interface FileInterpretationProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ProgressBar } from '../../../../components/display/ProgressBar';
 import { Typography } from '../../../../components/display/Typography';
+import { ProgressBar } from '../../../../components/indicators/ProgressBar';
 import { WrappingRow } from '../../../../components/layout/WrappingRow';
 import type { Assessment } from '../../../../domain/assessment/assessProject';
 import { formatCountdown } from '../../../../domain/assessment/countdown';
@@ -8,7 +8,7 @@ import {
   getPhaseProgress,
   listPhaseSteps,
 } from '../../../../domain/assessment/phaseProgress';
-import { useIsCompactWidth } from '../../../../hooks/useIsCompactWidth';
+import { useIsCompactWidth } from '../../../../hooks/layout/useIsCompactWidth';
 import { preventLineBreaks } from '../../../../utils/preventLineBreaks';
 import { BannerCaption } from './BannerCaption';
 

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { StarRating } from '../../../../components/display/StarRating';
 import { Typography } from '../../../../components/display/Typography';
 import { YieldValue } from '../../../../components/display/YieldValue';
+import { StarRating } from '../../../../components/indicators/StarRating';
 import { WrappingRow } from '../../../../components/layout/WrappingRow';
 import type { FinishedProjectProps } from '../../../../components/states/HarvestGate';
 import { formatCountdown } from '../../../../domain/assessment/countdown';

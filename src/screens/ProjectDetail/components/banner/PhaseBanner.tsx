@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../../components/display/Icon';
-import { ProjectStatusBadge } from '../../../../components/display/StatusBadge';
 import { Typography } from '../../../../components/display/Typography';
+import { ProjectStatusBadge } from '../../../../components/indicators/StatusBadge';
 import { BannerCard } from '../../../../components/layout/BannerCard';
 import { layoutStyles } from '../../../../components/layout/layoutStyles';
 import { METHOD_LABELS, PHASE_LABELS } from '../../../../data/labels';

@@ -9,9 +9,9 @@ import {
 } from '../../../../domain/harvest/harvestUndo';
 import type { Harvest, Project } from '../../../../domain/project/project';
 import { buildProjectTemplate } from '../../../../domain/project/projectTemplate';
+import { useConfirmedAction } from '../../../../hooks/dialogs/useConfirmedAction';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useAppStores } from '../../../../hooks/useAppStores';
-import { useConfirmedAction } from '../../../../hooks/useConfirmedAction';
 
 interface FinishedActionsProps {
   project: Project;

@@ -5,9 +5,9 @@ import { GroupHeading } from '../../../../components/display/GroupHeading';
 import { IconTile } from '../../../../components/display/IconTile';
 import { RowsCard } from '../../../../components/layout/Card';
 import { ServerErasureNotice } from '../../../../components/sync/ServerErasureNotice';
+import { useDialogs } from '../../../../hooks/dialogs/useDialogs';
 import { useAppStores } from '../../../../hooks/useAppStores';
 import { useAsyncAction } from '../../../../hooks/useAsyncAction';
-import { useDialogs } from '../../../../hooks/useDialogs';
 import { describePendingChanges } from './describeSyncStatus';
 import { SyncStatusRow } from './SyncStatusRow';
 

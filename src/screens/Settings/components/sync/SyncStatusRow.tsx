@@ -4,10 +4,10 @@ import { ActivityIndicator } from 'react-native';
 import { ActionButton } from '../../../../components/controls/ActionButton';
 import { ListRow } from '../../../../components/controls/ListRow';
 import { IconTile } from '../../../../components/display/IconTile';
+import { useRefusalDialog } from '../../../../hooks/dialogs/useRefusalDialog';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useAppStores } from '../../../../hooks/useAppStores';
 import { useAsyncAction } from '../../../../hooks/useAsyncAction';
-import { useRefusalDialog } from '../../../../hooks/useRefusalDialog';
 import { usePalette } from '../../../../theme/ThemeContext';
 import { describeSyncStatus } from './describeSyncStatus';
 

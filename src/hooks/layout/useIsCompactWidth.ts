@@ -1,6 +1,6 @@
 import { useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { TextScaleContext } from '../theme/ThemeContext';
+import { TextScaleContext } from '../../theme/ThemeContext';
 
 const COMPACT_WIDTH = 350;
 

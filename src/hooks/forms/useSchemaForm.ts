@@ -1,10 +1,10 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { type FormikErrors, useFormik } from 'formik';
 import { useCallback, useRef, useState } from 'react';
-import { getUserMessage } from '../domain/errors';
-import type { FormDefinition } from '../domain/forms/formDefinition';
-import { useAppNavigation } from './useAppNavigation';
-import { useDialogs } from './useDialogs';
+import { getUserMessage } from '../../domain/errors';
+import type { FormDefinition } from '../../domain/forms/formDefinition';
+import { useDialogs } from '../dialogs/useDialogs';
+import { useAppNavigation } from '../useAppNavigation';
 
 type FieldName<Values> = keyof Values & string;
 

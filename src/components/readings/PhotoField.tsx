@@ -1,18 +1,14 @@
 import { type ReactElement, useEffect } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { Chip } from '../../../components/controls/Chip';
-import { PressableArea } from '../../../components/controls/PressableArea';
-import { Icon } from '../../../components/display/Icon';
-import { PhotoImage } from '../../../components/photos/PhotoImage';
-import type { ReadingPhoto } from '../../../domain/log/entryForms';
-import { useAppStores } from '../../../hooks/useAppStores';
-import { usePhotoMenu } from '../../../hooks/usePhotoMenu';
-import {
-  MIN_TOUCH_SIZE,
-  radiusScale,
-  spacingScale,
-} from '../../../theme/metrics';
-import { usePalette } from '../../../theme/ThemeContext';
+import type { ReadingPhoto } from '../../domain/log/entryForms';
+import { usePhotoMenu } from '../../hooks/dialogs/usePhotoMenu';
+import { useAppStores } from '../../hooks/useAppStores';
+import { MIN_TOUCH_SIZE, radiusScale, spacingScale } from '../../theme/metrics';
+import { usePalette } from '../../theme/ThemeContext';
+import { Chip } from '../controls/Chip';
+import { PressableArea } from '../controls/PressableArea';
+import { Icon } from '../display/Icon';
+import { PhotoImage } from '../photos/PhotoImage';
 
 interface PhotoFieldProps {
   value: ReadingPhoto;

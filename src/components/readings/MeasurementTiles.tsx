@@ -1,31 +1,31 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FIRE_RISK_WARNING } from '../../../data/guidanceText';
-import type { Assessment } from '../../../domain/assessment/assessProject';
+import { FIRE_RISK_WARNING } from '../../data/guidanceText';
+import type { Assessment } from '../../domain/assessment/assessProject';
 import {
   getTargets,
   isFireTemperature,
   rateMoisture,
   rateTemperature,
   type Rating,
-} from '../../../domain/assessment/conditions';
+} from '../../domain/assessment/conditions';
 import {
   formatDegrees,
   formatMoistureRange,
   formatTemperatureRange,
-} from '../../../domain/format/formatQuantities';
-import { TEMPERATURE_UNITS } from '../../../domain/format/units';
+} from '../../domain/format/formatQuantities';
+import { TEMPERATURE_UNITS } from '../../domain/format/units';
 import {
   type MeasurementName,
   type ReadingFormDefinition,
   type ReadingFormValues,
   SQUEEZE_MOISTURE_PCT,
-} from '../../../domain/log/entryForms';
-import { useAppStores } from '../../../hooks/useAppStores';
-import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
-import type { SchemaForm } from '../../../hooks/useSchemaForm';
-import { spacingScale } from '../../../theme/metrics';
+} from '../../domain/log/entryForms';
+import type { SchemaForm } from '../../hooks/forms/useSchemaForm';
+import { useIsCompactWidth } from '../../hooks/layout/useIsCompactWidth';
+import { useAppStores } from '../../hooks/useAppStores';
+import { spacingScale } from '../../theme/metrics';
 import { MeasurementTile, type RatingLabel } from './MeasurementTile';
 
 interface MeasurementTilesProps {

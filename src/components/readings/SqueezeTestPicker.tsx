@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PressableArea } from '../../../components/controls/PressableArea';
-import { Typography } from '../../../components/display/Typography';
-import { LabeledField } from '../../../components/forms/LabeledField';
-import { SQUEEZE_DESCRIPTIONS, SQUEEZE_LABELS } from '../../../data/labels';
-import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
-import { radiusScale, spacingScale } from '../../../theme/metrics';
-import { usePalette } from '../../../theme/ThemeContext';
+import { SQUEEZE_DESCRIPTIONS, SQUEEZE_LABELS } from '../../data/labels';
+import { useIsCompactWidth } from '../../hooks/layout/useIsCompactWidth';
+import { radiusScale, spacingScale } from '../../theme/metrics';
+import { usePalette } from '../../theme/ThemeContext';
 import {
   type Method,
   SQUEEZE_LEVELS,
   type SqueezeLevel,
-} from '../../../types/compost';
+} from '../../types/compost';
+import { PressableArea } from '../controls/PressableArea';
+import { Typography } from '../display/Typography';
+import { LabeledField } from '../forms/LabeledField';
 
 interface SqueezeTestPickerProps {
   method: Method;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { Typography } from '../display/Typography';
 import { WrappingRow } from '../layout/WrappingRow';
 import { ProgressBar } from './ProgressBar';
-import { Typography } from './Typography';
 
 interface LabeledProgressProps {
   /** Describes the current step. */

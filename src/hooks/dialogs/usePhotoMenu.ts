@@ -1,10 +1,13 @@
-import { PHOTO_PERMISSION_TEXT, PHOTO_REFUSAL_TEXT } from '../data/photoText';
-import type { PhotoDraft } from '../domain/photos/photoEntries';
-import type { PhotoSource } from '../services/files/PhotoPicker';
-import { useAppStores } from './useAppStores';
-import { useAsyncAction } from './useAsyncAction';
+import {
+  PHOTO_PERMISSION_TEXT,
+  PHOTO_REFUSAL_TEXT,
+} from '../../data/photoText';
+import type { PhotoDraft } from '../../domain/photos/photoEntries';
+import type { PhotoSource } from '../../services/files/PhotoPicker';
+import { useAppStores } from '../useAppStores';
+import { useAsyncAction } from '../useAsyncAction';
+import { useOpenSystemSettings } from '../useOpenSystemSettings';
 import { type MenuItem, useDialogs } from './useDialogs';
-import { useOpenSystemSettings } from './useOpenSystemSettings';
 
 interface PhotoMenu {
   /** Offers the camera, the library and `extraItems`. */

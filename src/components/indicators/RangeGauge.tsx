@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radiusScale, spacingScale } from '../../theme/metrics';
 import { usePalette } from '../../theme/ThemeContext';
 import type { ValueRange } from '../../types/compost';
-import { Typography } from './Typography';
+import { Typography } from '../display/Typography';
 
 const TRACK_HEIGHT = 8;
 const THUMB_SIZE = 16;

@@ -7,25 +7,22 @@ import {
   useState,
 } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
-import { Chip } from '../../../components/controls/Chip';
-import { EntryTimeChip } from '../../../components/forms/EntryTimeChip';
-import { FieldError } from '../../../components/forms/FieldError';
-import { TextField } from '../../../components/forms/TextField';
-import { SheetLayout } from '../../../components/layout/SheetLayout';
-import { WrappingRow } from '../../../components/layout/WrappingRow';
-import type { Assessment } from '../../../domain/assessment/assessProject';
-import {
-  applyKeypadKey,
-  type KeypadKey,
-} from '../../../domain/forms/keypadInput';
+import type { Assessment } from '../../domain/assessment/assessProject';
+import { applyKeypadKey, type KeypadKey } from '../../domain/forms/keypadInput';
 import type {
   MeasurementName,
   ReadingFormDefinition,
   ReadingFormValues,
-} from '../../../domain/log/entryForms';
-import { supportsProbePoints } from '../../../domain/log/probePoints';
-import { useAppStores } from '../../../hooks/useAppStores';
-import type { SchemaForm } from '../../../hooks/useSchemaForm';
+} from '../../domain/log/entryForms';
+import { supportsProbePoints } from '../../domain/log/probePoints';
+import type { SchemaForm } from '../../hooks/forms/useSchemaForm';
+import { useAppStores } from '../../hooks/useAppStores';
+import { Chip } from '../controls/Chip';
+import { EntryTimeChip } from '../forms/EntryTimeChip';
+import { FieldError } from '../forms/FieldError';
+import { TextField } from '../forms/TextField';
+import { SheetLayout } from '../layout/SheetLayout';
+import { WrappingRow } from '../layout/WrappingRow';
 import { Keypad } from './Keypad';
 import { MeasurementTiles } from './MeasurementTiles';
 import { PhotoField } from './PhotoField';

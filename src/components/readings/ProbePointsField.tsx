@@ -1,14 +1,14 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { Chip } from '../../../components/controls/Chip';
-import { LabeledField } from '../../../components/forms/LabeledField';
-import { WrappingRow } from '../../../components/layout/WrappingRow';
 import {
   formatTemperature,
   formatTemperatureValue,
-} from '../../../domain/format/formatQuantities';
-import { combineProbePoints } from '../../../domain/log/probePoints';
-import { useAppStores } from '../../../hooks/useAppStores';
+} from '../../domain/format/formatQuantities';
+import { combineProbePoints } from '../../domain/log/probePoints';
+import { useAppStores } from '../../hooks/useAppStores';
+import { Chip } from '../controls/Chip';
+import { LabeledField } from '../forms/LabeledField';
+import { WrappingRow } from '../layout/WrappingRow';
 
 interface ProbePointsFieldProps {
   value: number[];

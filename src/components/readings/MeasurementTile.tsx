@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { PressableArea } from '../../../components/controls/PressableArea';
-import { Icon } from '../../../components/display/Icon';
-import { LargeValue } from '../../../components/display/LargeValue';
-import { Typography } from '../../../components/display/Typography';
-import { layoutStyles } from '../../../components/layout/layoutStyles';
-import { STATUS_ICONS } from '../../../data/labels';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth';
-import { radiusScale, spacingScale } from '../../../theme/metrics';
-import { STATUS_COLORS } from '../../../theme/palettes';
-import { usePalette } from '../../../theme/ThemeContext';
-import type { Status } from '../../../types/compost';
+import { STATUS_ICONS } from '../../data/labels';
+import { useIsCompactWidth } from '../../hooks/layout/useIsCompactWidth';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { radiusScale, spacingScale } from '../../theme/metrics';
+import { STATUS_COLORS } from '../../theme/palettes';
+import { usePalette } from '../../theme/ThemeContext';
+import type { Status } from '../../types/compost';
+import { PressableArea } from '../controls/PressableArea';
+import { Icon } from '../display/Icon';
+import { LargeValue } from '../display/LargeValue';
+import { Typography } from '../display/Typography';
+import { layoutStyles } from '../layout/layoutStyles';
 
 export interface RatingLabel {
   status: Status;

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PressableArea } from '../../../components/controls/PressableArea';
-import { Icon } from '../../../components/display/Icon';
-import { Typography } from '../../../components/display/Typography';
-import type { KeypadKey } from '../../../domain/forms/keypadInput';
-import { useAppStores } from '../../../hooks/useAppStores';
-import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
-import { radiusScale, spacingScale } from '../../../theme/metrics';
-import { usePalette } from '../../../theme/ThemeContext';
+import type { KeypadKey } from '../../domain/forms/keypadInput';
+import { useIsCompactHeight } from '../../hooks/layout/useIsCompactHeight';
+import { useAppStores } from '../../hooks/useAppStores';
+import { radiusScale, spacingScale } from '../../theme/metrics';
+import { usePalette } from '../../theme/ThemeContext';
+import { PressableArea } from '../controls/PressableArea';
+import { Icon } from '../display/Icon';
+import { Typography } from '../display/Typography';
 
 const COLUMN_COUNT = 4;
 

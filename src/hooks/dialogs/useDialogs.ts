@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import type { IconName } from '../types/icon';
+import type { IconName } from '../../types/icon';
 
 export interface ConfirmationOptions {
   title: string;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QUALITY_RATINGS } from '../../data/qualityRatings';
-import { Icon } from './Icon';
+import { Icon } from '../display/Icon';
 
 interface StarRatingProps {
   rating: number;

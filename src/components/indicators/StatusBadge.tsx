@@ -7,8 +7,8 @@ import { STATUS_COLORS } from '../../theme/palettes';
 import { usePalette } from '../../theme/ThemeContext';
 import type { Status } from '../../types/compost';
 import type { IconName } from '../../types/icon';
-import { Icon } from './Icon';
-import { Typography } from './Typography';
+import { Icon } from '../display/Icon';
+import { Typography } from '../display/Typography';
 
 interface StatusBadgeProps {
   status: Status;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radiusScale, spacingScale } from '../../theme/metrics';
 import { usePalette } from '../../theme/ThemeContext';
-import { Typography } from './Typography';
+import { Typography } from '../display/Typography';
 
 const MAX_DISPLAYED_COUNT = 99;
 

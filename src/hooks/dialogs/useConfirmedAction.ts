@@ -1,4 +1,4 @@
-import { useAsyncAction } from './useAsyncAction';
+import { useAsyncAction } from '../useAsyncAction';
 import { type ConfirmationOptions, useDialogs } from './useDialogs';
 
 /** Returns a press handler that runs `action` once the user confirms. */

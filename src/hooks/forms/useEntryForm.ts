@@ -1,9 +1,9 @@
-import type { FormDefinition } from '../domain/forms/formDefinition';
-import type { LogKind, RecordBody } from '../domain/records/recordKinds';
-import type { UndoAction } from '../stores/FeedbackStore';
-import { pickChangedFields } from '../utils/pickChangedFields';
-import { useAppNavigation } from './useAppNavigation';
-import { useAppStores } from './useAppStores';
+import type { FormDefinition } from '../../domain/forms/formDefinition';
+import type { LogKind, RecordBody } from '../../domain/records/recordKinds';
+import type { UndoAction } from '../../stores/FeedbackStore';
+import { pickChangedFields } from '../../utils/pickChangedFields';
+import { useAppNavigation } from '../useAppNavigation';
+import { useAppStores } from '../useAppStores';
 import { type SchemaForm, useSchemaForm } from './useSchemaForm';
 
 interface EntryFormOptions<Values, Kind extends LogKind> {

@@ -1,7 +1,7 @@
-import type { OutboxState } from '../domain/records/recordKinds';
-import type { RecordReference } from '../storage/storedRecord';
-import { useAppStores } from './useAppStores';
-import { useAsyncAction } from './useAsyncAction';
+import type { OutboxState } from '../../domain/records/recordKinds';
+import type { RecordReference } from '../../storage/storedRecord';
+import { useAppStores } from '../useAppStores';
+import { useAsyncAction } from '../useAsyncAction';
 import { useDialogs } from './useDialogs';
 
 export type OutboxRecord = RecordReference & OutboxState;
