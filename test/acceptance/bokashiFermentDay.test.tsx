@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { getDateDaysAgo } from '../helpers/openStores';
-import { renderApp } from '../helpers/renderApp';
 import {
   advanceDays,
   pressButton,
   submitProjectForm,
-} from '../helpers/userActions';
+} from '../helpers/actions/userActions';
+import { getDateDaysAgo } from '../helpers/openStores';
+import { renderApp } from '../helpers/renderApp';
 
 describe('a bokashi project started 5 days ago', () => {
   let services;

@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { addCustomIngredient, renderNewRecipe } from '../helpers/recipeActions';
+import {
+  addCustomIngredient,
+  renderNewRecipe,
+} from '../helpers/actions/recipeActions';
 
 describe('10 kg at C 40 %, N 0.8 % with 5 kg at C 40 %, N 2 %', () => {
   beforeEach(async () => {

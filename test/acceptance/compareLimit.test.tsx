@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { openCompare, toggleProjects } from '../helpers/actions/harvestActions';
 import { saveHarvest } from '../helpers/harvest';
-import { openCompare, toggleProjects } from '../helpers/harvestActions';
 import { insertProject } from '../helpers/openStores';
 import { renderApp } from '../helpers/renderApp';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { submitCuringForm } from '../helpers/harvestActions';
+import { submitCuringForm } from '../helpers/actions/harvestActions';
+import { advanceDays, submitReading } from '../helpers/actions/userActions';
 import { renderProjectDetail } from '../helpers/renderApp';
-import { advanceDays, submitReading } from '../helpers/userActions';
 
 describe('a curing hot pile that rises from 35 °C to 48 °C', () => {
   beforeEach(async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton } from '../helpers/actions/userActions';
 import { renderApp } from '../helpers/renderApp';
-import { pressButton } from '../helpers/userActions';
 
 describe('a fresh install', () => {
   it('shows the first-use button', async () => {

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { openExportZip } from '../helpers/openExportZip';
-import { renderApp } from '../helpers/renderApp';
 import {
   pressButton,
   submitProjectForm,
   submitReading,
-} from '../helpers/userActions';
+} from '../helpers/actions/userActions';
+import { openExportZip } from '../helpers/openExportZip';
+import { renderApp } from '../helpers/renderApp';
 
 it('exports a zip that contains both projects and their readings', async () => {
   const { services } = await renderApp();

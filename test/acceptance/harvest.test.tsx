@@ -1,11 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
-import { fillHarvestForm, submitCuringForm } from '../helpers/harvestActions';
-import { renderProjectDetail } from '../helpers/renderApp';
+import {
+  fillHarvestForm,
+  submitCuringForm,
+} from '../helpers/actions/harvestActions';
 import {
   advanceDays,
   pressButton,
   submitReading,
-} from '../helpers/userActions';
+} from '../helpers/actions/userActions';
+import { renderProjectDetail } from '../helpers/renderApp';
 
 describe('a 20 kg harvest of a curing project', () => {
   let services;

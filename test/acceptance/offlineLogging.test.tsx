@@ -3,9 +3,9 @@ import {
   completeSignIn,
   setOnline,
   startSession,
-} from '../helpers/accountActions';
+} from '../helpers/actions/accountActions';
+import { pressButton, submitReading } from '../helpers/actions/userActions';
 import { renderApp, renderProjectDetail } from '../helpers/renderApp';
-import { pressButton, submitReading } from '../helpers/userActions';
 
 const READING_ROW = { name: /^61°C/ };
 

@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import {
+  submitProjectForm,
+  submitReading,
+} from '../helpers/actions/userActions';
 import { renderApp } from '../helpers/renderApp';
-import { submitProjectForm, submitReading } from '../helpers/userActions';
 
 describe('a hot project at 40 °C and 55 % moisture', () => {
   beforeEach(async () => {

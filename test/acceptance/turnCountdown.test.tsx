@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import { pressButton, submitProjectForm } from '../helpers/actions/userActions';
 import { listFireTimes, waitForReconcilers } from '../helpers/reminders';
 import { renderApp } from '../helpers/renderApp';
-import { pressButton, submitProjectForm } from '../helpers/userActions';
 
 describe.each([
   ['today', ''],

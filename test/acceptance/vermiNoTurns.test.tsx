@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
-import { waitForReconcilers } from '../helpers/reminders';
-import { renderApp } from '../helpers/renderApp';
 import {
   advanceDays,
   submitProjectForm,
   submitReading,
-} from '../helpers/userActions';
+} from '../helpers/actions/userActions';
+import { waitForReconcilers } from '../helpers/reminders';
+import { renderApp } from '../helpers/renderApp';
 
 describe('a vermi project', () => {
   let services;

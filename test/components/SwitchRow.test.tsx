@@ -1,6 +1,10 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import {
+  fillField,
+  pressButton,
+  selectOption,
+} from '../helpers/actions/userActions';
 import { renderApp } from '../helpers/renderApp';
-import { fillField, pressButton, selectOption } from '../helpers/userActions';
 
 it('toggles the switch when its label is pressed', async () => {
   const { stores } = await renderApp();

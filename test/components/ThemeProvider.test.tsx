@@ -1,5 +1,5 @@
+import { pressButton, selectOption } from '../helpers/actions/userActions';
 import { renderApp } from '../helpers/renderApp';
-import { pressButton, selectOption } from '../helpers/userActions';
 
 describe("the system views' appearance", () => {
   let lifecycle;

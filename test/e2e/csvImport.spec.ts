@@ -1,8 +1,12 @@
 import { expect, test } from '@playwright/test';
 import { buildLoggerCsv } from '../../dev/samples/buildLoggerCsv';
 import { DAY_MS } from '../../src/domain/calendar';
-import { clickButton, openApp, openProject } from '../helpers/browser';
-import { openImportScreen, selectCsvFile } from '../helpers/csvImportBrowser';
+import { openImportScreen, selectCsvFile } from '../helpers/browser/csvImport';
+import {
+  clickButton,
+  openApp,
+  openProject,
+} from '../helpers/browser/pageActions';
 
 test.beforeEach(async ({ page }) => {
   await openApp(page, 'garden');

@@ -4,7 +4,7 @@ import {
   clickDigits,
   openApp,
   openProject,
-} from '../helpers/browser';
+} from '../helpers/browser/pageActions';
 
 test('a project, a reading and a turn survive a reload', async ({ page }) => {
   await openApp(page);

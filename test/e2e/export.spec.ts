@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
-import { clickButton, openApp } from '../helpers/browser';
+import { clickButton, openApp } from '../helpers/browser/pageActions';
 import { openExportZip } from '../helpers/openExportZip';
 
 test('the downloaded zip holds every project, reading and photo', async ({

@@ -1,13 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Page, test } from '@playwright/test';
 import { bannerPalette } from '../../src/theme/palettes';
-import { clickButton, openApp } from '../helpers/browser';
 import {
   fillHarvestForm,
   insertFinishedBokashi,
   openCelebration,
   openRunSummary,
-} from '../helpers/harvestBrowser';
+} from '../helpers/browser/harvest';
+import { clickButton, openApp } from '../helpers/browser/pageActions';
 
 async function downloadSharedImage(page: Page) {
   const download = page.waitForEvent('download');

@@ -1,5 +1,9 @@
 import { expect, type Page, test } from '@playwright/test';
-import { clickButton, openApp, openProject } from '../helpers/browser';
+import {
+  clickButton,
+  openApp,
+  openProject,
+} from '../helpers/browser/pageActions';
 
 const VIEWPORT_WIDTH = 390;
 

@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Page, test } from '@playwright/test';
 import { extractText } from 'unpdf';
-import { clickButton, openApp } from '../helpers/browser';
+import { clickButton, openApp } from '../helpers/browser/pageActions';
 import {
   insertWindrow,
   openProcessRecord,
-} from '../helpers/processRecordBrowser';
+} from '../helpers/browser/processRecord';
 
 /** Returns the text of each page of the PDF that the app downloads. */
 async function downloadRecord(page: Page, windrow = {}) {

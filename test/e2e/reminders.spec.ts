@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { clickButton } from '../helpers/browser';
+import { clickButton } from '../helpers/browser/pageActions';
 
 test.beforeEach(async ({ page }) => {
   // Not `openApp`, which grants notification permission.

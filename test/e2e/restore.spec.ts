@@ -1,8 +1,8 @@
 import { expect, type Page, test } from '@playwright/test';
 import { unzipSync, zipSync } from 'fflate';
-import { clickButton, openApp } from '../helpers/browser';
+import { clickButton, openApp } from '../helpers/browser/pageActions';
+import { chooseExport, downloadExport } from '../helpers/browser/restore';
 import { openExportZip } from '../helpers/openExportZip';
-import { chooseExport, downloadExport } from '../helpers/restoreBrowser';
 
 async function exportData(page: Page) {
   await clickButton(page, 'Settings');

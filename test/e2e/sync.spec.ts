@@ -1,16 +1,16 @@
 import { expect, type Page, test } from '@playwright/test';
 import {
-  clickButton,
-  clickDigits,
-  openApp,
-  openProject,
-} from '../helpers/browser';
-import {
   completeSignIn,
   createUniqueEmail,
   submitCode,
   waitForCode,
-} from '../helpers/browserAccount';
+} from '../helpers/browser/account';
+import {
+  clickButton,
+  clickDigits,
+  openApp,
+  openProject,
+} from '../helpers/browser/pageActions';
 
 let email: string;
 let firstPhone: Page;

@@ -5,8 +5,8 @@ import { App } from '../../App';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import type { RecordBody } from '../../src/domain/records/recordKinds';
 import type { AppStores } from '../../src/stores/createAppStores';
+import { pressButton } from './actions/userActions';
 import { insertProject, openStores } from './openStores';
-import { pressButton } from './userActions';
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });

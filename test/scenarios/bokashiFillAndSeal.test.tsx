@@ -4,10 +4,14 @@ import {
   openDiagnosis,
   startFillingProject,
   submitCareEvent,
-} from '../helpers/careActions';
+} from '../helpers/actions/careActions';
+import {
+  advanceDays,
+  pressButton,
+  selectDate,
+} from '../helpers/actions/userActions';
 import { listFireTimes } from '../helpers/reminders';
 import { renderApp } from '../helpers/renderApp';
-import { advanceDays, pressButton, selectDate } from '../helpers/userActions';
 
 describe('a bokashi bucket that has been filled for 20 days', () => {
   let services;

@@ -1,9 +1,9 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { range } from 'd3-array';
+import { pressButton } from '../helpers/actions/userActions';
 import { setPickedCsv } from '../helpers/csvImport';
 import { renderApp, renderProjectDetail } from '../helpers/renderApp';
 import { loadLog } from '../helpers/storedProject';
-import { pressButton } from '../helpers/userActions';
 
 const CLEAN_TEXT = 'Date,Temp °C\n2027-05-03 08:00,55\n2027-05-04 08:00,61';
 const EARLY_TEXT = `${CLEAN_TEXT}\n2027-04-28 08:00,20`;

@@ -1,13 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildDeletion } from '../../src/storage/RecordWriter';
-import { appendRecord, replaceEntries } from '../helpers/editExportZip';
-import { renderApp } from '../helpers/renderApp';
-import { createExportedProject } from '../helpers/restore';
 import {
   pressButton,
   submitProjectForm,
   submitReading,
-} from '../helpers/userActions';
+} from '../helpers/actions/userActions';
+import { appendRecord, replaceEntries } from '../helpers/editExportZip';
+import { renderApp } from '../helpers/renderApp';
+import { createExportedProject } from '../helpers/restore';
 
 async function chooseFile({ filePicker }, bytes) {
   filePicker.file = bytes && { name: 'tilth-export.zip', bytes };

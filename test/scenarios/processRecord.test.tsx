@@ -2,17 +2,17 @@ import { screen } from '@testing-library/react-native';
 import { range } from 'd3-array';
 import { METRIC_FORMAT } from '../../dev/fakes/createFakeServices';
 import { buildInsert } from '../../src/storage/RecordWriter';
-import { createReading, getDayTime } from '../helpers/assessment';
-import { insertProject } from '../helpers/openStores';
-import { createDailyLog, createRecipe } from '../helpers/processRecord';
-import { renderApp, renderProjectDetail } from '../helpers/renderApp';
 import {
   advanceDays,
   pressButton,
   selectOption,
   submitReading,
   typeOnKeypad,
-} from '../helpers/userActions';
+} from '../helpers/actions/userActions';
+import { createReading, getDayTime } from '../helpers/assessment';
+import { insertProject } from '../helpers/openStores';
+import { createDailyLog, createRecipe } from '../helpers/processRecord';
+import { renderApp, renderProjectDetail } from '../helpers/renderApp';
 
 const WINDROW_LOG = createDailyLog(
   [40, ...Array(10).fill(60), null, [52, 60, 65], ...Array(6).fill(62)],

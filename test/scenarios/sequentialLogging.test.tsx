@@ -1,12 +1,12 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { range } from 'd3-array';
-import { renderApp } from '../helpers/renderApp';
-import { findAssessmentByName, insertWindrows } from '../helpers/tasks';
 import {
   pressButton,
   pressControl,
   typeOnKeypad,
-} from '../helpers/userActions';
+} from '../helpers/actions/userActions';
+import { renderApp } from '../helpers/renderApp';
+import { findAssessmentByName, insertWindrows } from '../helpers/tasks';
 
 async function renderToday(projectCount: number) {
   const app = await renderApp({

@@ -4,9 +4,13 @@ import {
   finishProject,
   openDiagnosis,
   startFillingProject,
-} from '../helpers/careActions';
+} from '../helpers/actions/careActions';
+import {
+  advanceDays,
+  pressButton,
+  selectOption,
+} from '../helpers/actions/userActions';
 import { renderApp } from '../helpers/renderApp';
-import { advanceDays, pressButton, selectOption } from '../helpers/userActions';
 
 const US_FORMAT = {
   ...METRIC_FORMAT,

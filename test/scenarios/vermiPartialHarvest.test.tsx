@@ -3,15 +3,15 @@ import {
   finishProject,
   submitCareEvent,
   submitPartialHarvest,
-} from '../helpers/careActions';
-import { renderApp } from '../helpers/renderApp';
+} from '../helpers/actions/careActions';
 import {
   advanceDays,
   fillField,
   pressButton,
   pressControl,
   submitProjectForm,
-} from '../helpers/userActions';
+} from '../helpers/actions/userActions';
+import { renderApp } from '../helpers/renderApp';
 
 describe('a worm bin with one 4 kg tray harvested', () => {
   let services;

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { GARDEN_SAMPLE } from '../../dev/samples/gardenSample';
 import { loadSample } from '../../dev/samples/loadSample';
+import { pressButton, pressControl } from '../helpers/actions/userActions';
 import { saveHarvest } from '../helpers/harvest';
 import { insertProject } from '../helpers/openStores';
 import { renderApp } from '../helpers/renderApp';
-import { pressButton, pressControl } from '../helpers/userActions';
 
 async function renderAnalytics(seedData?) {
   const app = await renderApp({ seedData });

@@ -2,10 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import { FAKE_START_TIME } from '../../dev/fakes/createFakeServices';
 import { createFarmSample } from '../../dev/samples/farmSample';
 import { loadSample } from '../../dev/samples/loadSample';
-import { openCompare, toggleProjects } from '../helpers/harvestActions';
+import { openCompare, toggleProjects } from '../helpers/actions/harvestActions';
+import { fillField, pressButton } from '../helpers/actions/userActions';
 import { getDateDaysAgo, insertProject } from '../helpers/openStores';
 import { renderApp } from '../helpers/renderApp';
-import { fillField, pressButton } from '../helpers/userActions';
 
 async function insertPeakedProject(
   stores,

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { createNetworkError } from '../../dev/fakes/sync/serverErrors';
-import { startSession } from '../helpers/accountActions';
+import { startSession } from '../helpers/actions/accountActions';
+import { pressButton } from '../helpers/actions/userActions';
 import {
   insertPhoto,
   insertRemotePhoto,
@@ -9,7 +10,6 @@ import {
 } from '../helpers/files';
 import { insertProject } from '../helpers/openStores';
 import { renderApp } from '../helpers/renderApp';
-import { pressButton } from '../helpers/userActions';
 
 async function renderExport(seedLog = insertPhoto) {
   const app = await renderApp({

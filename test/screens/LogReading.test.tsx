@@ -1,8 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 import { METRIC_FORMAT } from '../../dev/fakes/createFakeServices';
-import { getDateDaysAgo, insertProject, TODAY } from '../helpers/openStores';
-import { renderApp, renderProjectDetail } from '../helpers/renderApp';
-import { loadLog } from '../helpers/storedProject';
 import {
   fillField,
   pressButton,
@@ -11,7 +8,10 @@ import {
   selectOption,
   submitReading,
   typeOnKeypad,
-} from '../helpers/userActions';
+} from '../helpers/actions/userActions';
+import { getDateDaysAgo, insertProject, TODAY } from '../helpers/openStores';
+import { renderApp, renderProjectDetail } from '../helpers/renderApp';
+import { loadLog } from '../helpers/storedProject';
 
 describe('a new reading', () => {
   it('takes five taps from the list with a temperature and a squeeze test', async () => {

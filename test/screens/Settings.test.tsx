@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { darkPalette } from '../../src/theme/palettes';
+import { pressButton, selectOption } from '../helpers/actions/userActions';
 import { renderApp } from '../helpers/renderApp';
 import { openStoredProject } from '../helpers/storedProject';
-import { pressButton, selectOption } from '../helpers/userActions';
 
 describe('SettingsScreen', () => {
   beforeEach(async () => {

@@ -2,6 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { MemoryServer } from '../../dev/fakes/sync/MemoryServer';
 import * as iconTiles from '../../src/components/display/IconTile';
 import { HOUR_MS } from '../../src/domain/calendar';
+import {
+  advanceDays,
+  pressButton,
+  pressControl,
+  typeOnKeypad,
+} from '../helpers/actions/userActions';
 import { getDateDaysAgo, insertProject } from '../helpers/openStores';
 import { renderApp } from '../helpers/renderApp';
 import { loadLog } from '../helpers/storedProject';
@@ -10,12 +16,6 @@ import {
   insertWarmVermiProject,
   insertWindrows,
 } from '../helpers/tasks';
-import {
-  advanceDays,
-  pressButton,
-  pressControl,
-  typeOnKeypad,
-} from '../helpers/userActions';
 
 async function renderToday(seedData?, services?) {
   const app = await renderApp({ seedData, services });

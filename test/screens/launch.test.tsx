@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { MemoryStorage } from '../../dev/fakes/MemoryStorage';
+import { pressButton } from '../helpers/actions/userActions';
 import { renderApp } from '../helpers/renderApp';
 import { openStoredProject } from '../helpers/storedProject';
-import { pressButton } from '../helpers/userActions';
 
 describe('launch', () => {
   it('hides the splash screen once records are loaded', async () => {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { METRIC_FORMAT } from '../../dev/fakes/createFakeServices';
+import { pressButton, typeOnKeypad } from '../helpers/actions/userActions';
 import { renderProjectDetail } from '../helpers/renderApp';
 import { loadLog } from '../helpers/storedProject';
-import { pressButton, typeOnKeypad } from '../helpers/userActions';
 
 const PROBE_KEY_LABEL = 'Add another probe point';
 

@@ -1,16 +1,16 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import {
+  pressButton,
+  selectOption,
+  submitProjectForm,
+} from '../helpers/actions/userActions';
+import {
   listFireTimes,
   resumeApp,
   waitForReconcilers,
 } from '../helpers/reminders';
 import { renderApp, renderProjectDetail } from '../helpers/renderApp';
-import {
-  pressButton,
-  selectOption,
-  submitProjectForm,
-} from '../helpers/userActions';
 
 const PROMPT_TITLE = 'Get a reminder when it’s time';
 const DENIED_MESSAGE = /^Notifications are off for Tilth/;

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { clickButton } from '../helpers/browser';
-import { insertFinishedBokashi } from '../helpers/harvestBrowser';
+import { insertFinishedBokashi } from '../helpers/browser/harvest';
+import { clickButton } from '../helpers/browser/pageActions';
 import { defineScene } from './defineScene';
 
 const LONG_NAME =

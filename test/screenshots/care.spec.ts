@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
-import { clickButton, clickOption, openProject } from '../helpers/browser';
+import {
+  clickButton,
+  clickOption,
+  openProject,
+} from '../helpers/browser/pageActions';
 import { defineScene } from './defineScene';
 
 const SYMPTOM_CHECK = 'Something looks or smells wrong?';

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { buildLoggerCsv } from '../../dev/samples/buildLoggerCsv';
-import { clickButton, openProject } from '../helpers/browser';
-import { openImportScreen, selectCsvFile } from '../helpers/csvImportBrowser';
+import { openImportScreen, selectCsvFile } from '../helpers/browser/csvImport';
+import { clickButton, openProject } from '../helpers/browser/pageActions';
 import { defineScene } from './defineScene';
 
 const FILE_NAME = 'north-bay-may.csv';

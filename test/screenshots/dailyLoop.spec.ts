@@ -3,7 +3,7 @@ import {
   clickDigits,
   clickOption,
   openProject,
-} from '../helpers/browser';
+} from '../helpers/browser/pageActions';
 import { defineScene } from './defineScene';
 
 const LONG_NAME =

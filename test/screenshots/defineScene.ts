@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page, test } from '@playwright/test';
 import type { SampleName } from '../../dev/preview/previewControls';
-import { openApp } from '../helpers/browser';
+import { openApp } from '../helpers/browser/pageActions';
 
 const SCENE_TIME = new Date('2027-05-15T09:41:00+01:00');
 const LAYOUT_DELAY_MS = 250;

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { clickButton, openProject } from '../helpers/browser';
+import { clickButton, openProject } from '../helpers/browser/pageActions';
 import { defineScene } from './defineScene';
 
 async function selectMenuItem(page: Page, label: string) {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { clickButton } from '../helpers/browser';
+import { clickButton } from '../helpers/browser/pageActions';
 import { defineScene } from './defineScene';
 
 async function openExport(page: Page) {

@@ -1,15 +1,15 @@
 import {
-  clickButton,
-  clickOption,
-  openApp,
-  openProject,
-} from '../helpers/browser';
-import {
   fillHarvestForm,
   insertFinishedBokashi,
   openCelebration,
   openRunSummary,
-} from '../helpers/harvestBrowser';
+} from '../helpers/browser/harvest';
+import {
+  clickButton,
+  clickOption,
+  openApp,
+  openProject,
+} from '../helpers/browser/pageActions';
 import { defineScene } from './defineScene';
 
 const LONG_NAME =

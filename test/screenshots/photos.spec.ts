@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
-import { clickButton, clickDigits, openProject } from '../helpers/browser';
+import {
+  clickButton,
+  clickDigits,
+  openProject,
+} from '../helpers/browser/pageActions';
 import { defineScene } from './defineScene';
 
 function locateNewestThumbnail(page: Page) {

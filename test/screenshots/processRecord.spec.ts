@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
-import { clickButton, clickOption } from '../helpers/browser';
+import { clickButton, clickOption } from '../helpers/browser/pageActions';
 import {
   insertWindrow,
   openProcessRecord,
-} from '../helpers/processRecordBrowser';
+} from '../helpers/browser/processRecord';
 import { defineScene } from './defineScene';
 
 function defineRecordScene(

@@ -3,7 +3,7 @@ import {
   createPresetItem,
   RECIPE_SAMPLE,
 } from '../../dev/samples/recipeSample';
-import { clickButton, clickOption } from '../helpers/browser';
+import { clickButton, clickOption } from '../helpers/browser/pageActions';
 import { defineScene } from './defineScene';
 
 const LONG_NAME =

@@ -1,5 +1,5 @@
 import { expect, type Page, test } from '@playwright/test';
-import { clickButton, openProject } from '../helpers/browser';
+import { clickButton, openProject } from '../helpers/browser/pageActions';
 import { defineScene } from './defineScene';
 
 function revokePermission(page: Page) {

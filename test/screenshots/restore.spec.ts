@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { strToU8, zipSync } from 'fflate';
-import { clickButton } from '../helpers/browser';
+import { clickButton } from '../helpers/browser/pageActions';
+import { chooseExport, downloadExport } from '../helpers/browser/restore';
 import { appendRecord } from '../helpers/editExportZip';
-import { chooseExport, downloadExport } from '../helpers/restoreBrowser';
 import { defineScene } from './defineScene';
 
 function eraseRecords() {

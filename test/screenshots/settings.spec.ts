@@ -1,4 +1,4 @@
-import { clickButton } from '../helpers/browser';
+import { clickButton } from '../helpers/browser/pageActions';
 import { defineScene } from './defineScene';
 
 defineScene('settings', 'garden', (page) => clickButton(page, 'Settings'));

@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { clickButton } from '../helpers/browser';
 import {
   completeSignIn,
   createUniqueEmail,
@@ -8,7 +7,8 @@ import {
   submitCode,
   submitEmail,
   waitForCode,
-} from '../helpers/browserAccount';
+} from '../helpers/browser/account';
+import { clickButton } from '../helpers/browser/pageActions';
 import { defineScene } from './defineScene';
 
 /** Returns the mailed code. */

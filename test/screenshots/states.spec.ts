@@ -1,9 +1,13 @@
 import type { Page } from '@playwright/test';
-import { clickButton, clickDigits, openProject } from '../helpers/browser';
 import {
   insertFinishedBokashi,
   openRunSummary,
-} from '../helpers/harvestBrowser';
+} from '../helpers/browser/harvest';
+import {
+  clickButton,
+  clickDigits,
+  openProject,
+} from '../helpers/browser/pageActions';
 import { defineScene } from './defineScene';
 
 async function openComparison(page: Page) {

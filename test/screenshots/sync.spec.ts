@@ -1,6 +1,10 @@
 import type { Page } from '@playwright/test';
-import { clickButton, clickDigits, openProject } from '../helpers/browser';
-import { completeSignIn, failRequests } from '../helpers/browserAccount';
+import { completeSignIn, failRequests } from '../helpers/browser/account';
+import {
+  clickButton,
+  clickDigits,
+  openProject,
+} from '../helpers/browser/pageActions';
 import { defineScene } from './defineScene';
 
 const FAULTS = {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { clickButton, clickDigits } from '../helpers/browser';
+import { clickButton, clickDigits } from '../helpers/browser/pageActions';
 import { defineScene } from './defineScene';
 
 const LONG_NAME = 'The long windrow behind the polytunnel by the old cow sheds';

@@ -4,12 +4,12 @@ import {
   openSignIn,
   runUntilIdle,
   startSession,
-} from '../../helpers/accountActions';
+} from '../../helpers/actions/accountActions';
+import { pressButton } from '../../helpers/actions/userActions';
 import { insertRemotePhoto } from '../../helpers/files';
 import { insertProject } from '../../helpers/openStores';
 import { renderApp } from '../../helpers/renderApp';
 import { EMAIL, openSignedInDevice } from '../../helpers/syncDevices';
-import { pressButton } from '../../helpers/userActions';
 
 const OTHER_EMAIL = 'neighbour@example.com';
 

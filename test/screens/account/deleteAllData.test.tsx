@@ -3,11 +3,11 @@ import {
   runUntilIdle,
   setOnline,
   startSession,
-} from '../../helpers/accountActions';
+} from '../../helpers/actions/accountActions';
+import { pressButton } from '../../helpers/actions/userActions';
 import { insertProject } from '../../helpers/openStores';
 import { renderApp } from '../../helpers/renderApp';
 import { EMAIL } from '../../helpers/syncDevices';
-import { pressButton } from '../../helpers/userActions';
 
 const PENDING_NOTICE = /still to be erased/;
 

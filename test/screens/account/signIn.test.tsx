@@ -8,10 +8,10 @@ import {
   setOnline,
   submitCode,
   submitEmail,
-} from '../../helpers/accountActions';
+} from '../../helpers/actions/accountActions';
+import { pressButton } from '../../helpers/actions/userActions';
 import { renderApp } from '../../helpers/renderApp';
 import { EMAIL } from '../../helpers/syncDevices';
-import { pressButton } from '../../helpers/userActions';
 
 let stores;
 let services;

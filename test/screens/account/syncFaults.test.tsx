@@ -4,11 +4,11 @@ import {
   runUntilIdle,
   setOnline,
   startSession,
-} from '../../helpers/accountActions';
+} from '../../helpers/actions/accountActions';
+import { pressButton } from '../../helpers/actions/userActions';
 import { insertPhoto } from '../../helpers/files';
 import { insertProject } from '../../helpers/openStores';
 import { renderApp } from '../../helpers/renderApp';
-import { pressButton } from '../../helpers/userActions';
 
 async function renderSyncStatus() {
   const app = await renderApp();

@@ -3,9 +3,9 @@ import {
   runUntilIdle,
   setOnline,
   startSession,
-} from '../../helpers/accountActions';
+} from '../../helpers/actions/accountActions';
+import { pressButton, submitReading } from '../../helpers/actions/userActions';
 import { renderProjectDetail } from '../../helpers/renderApp';
-import { pressButton, submitReading } from '../../helpers/userActions';
 
 let app;
 

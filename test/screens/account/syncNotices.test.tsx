@@ -5,11 +5,11 @@ import {
   runUntilIdle,
   setOnline,
   startSession,
-} from '../../helpers/accountActions';
+} from '../../helpers/actions/accountActions';
+import { pressButton } from '../../helpers/actions/userActions';
 import { insertProject } from '../../helpers/openStores';
 import { renderApp } from '../../helpers/renderApp';
 import { EMAIL, openSignedInDevice } from '../../helpers/syncDevices';
-import { pressButton } from '../../helpers/userActions';
 
 describe('the first download', () => {
   let app;

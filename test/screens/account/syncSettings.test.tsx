@@ -4,10 +4,10 @@ import {
   runUntilIdle,
   setOnline,
   startSession,
-} from '../../helpers/accountActions';
+} from '../../helpers/actions/accountActions';
+import { pressButton } from '../../helpers/actions/userActions';
 import { insertProject } from '../../helpers/openStores';
 import { renderApp } from '../../helpers/renderApp';
-import { pressButton } from '../../helpers/userActions';
 
 let stores;
 let services;

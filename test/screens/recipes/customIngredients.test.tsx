@@ -3,12 +3,12 @@ import {
   addCustomIngredient,
   fillIngredientForm,
   renderNewRecipe,
-} from '../../helpers/recipeActions';
+} from '../../helpers/actions/recipeActions';
 import {
   fillField,
   pressButton,
   selectOption,
-} from '../../helpers/userActions';
+} from '../../helpers/actions/userActions';
 
 it('takes its name from a search without results', async () => {
   await renderNewRecipe();

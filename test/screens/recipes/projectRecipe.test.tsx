@@ -3,13 +3,13 @@ import { createPresetItem } from '../../../dev/samples/recipeSample';
 import {
   addPresetIngredient,
   renderSavedRecipe,
-} from '../../helpers/recipeActions';
-import { renderApp, renderProjectDetail } from '../../helpers/renderApp';
+} from '../../helpers/actions/recipeActions';
 import {
   fillField,
   pressButton,
   pressControl,
-} from '../../helpers/userActions';
+} from '../../helpers/actions/userActions';
+import { renderApp, renderProjectDetail } from '../../helpers/renderApp';
 
 const RECIPE = { name: 'Autumn mix', items: [createPresetItem('straw', 2)] };
 const SNAPSHOT = { ...RECIPE, recipeId: 'deleted' };

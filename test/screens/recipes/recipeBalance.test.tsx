@@ -3,9 +3,9 @@ import { createPresetItem } from '../../../dev/samples/recipeSample';
 import {
   renderSavedRecipe,
   selectIngredient,
-} from '../../helpers/recipeActions';
+} from '../../helpers/actions/recipeActions';
+import { pressButton, selectOption } from '../../helpers/actions/userActions';
 import { createItem } from '../../helpers/recipeFixtures';
-import { pressButton, selectOption } from '../../helpers/userActions';
 
 async function renderBalance(items) {
   await renderSavedRecipe(items);

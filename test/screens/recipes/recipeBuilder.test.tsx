@@ -7,9 +7,9 @@ import {
   renderNewRecipe,
   renderSavedRecipe,
   submitAmount,
-} from '../../helpers/recipeActions';
+} from '../../helpers/actions/recipeActions';
+import { fillField, pressButton } from '../../helpers/actions/userActions';
 import { createItem, US_UNITS_FORMAT } from '../../helpers/recipeFixtures';
-import { fillField, pressButton } from '../../helpers/userActions';
 
 const STRAW = createPresetItem('straw', 2);
 

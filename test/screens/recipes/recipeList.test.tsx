@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createPresetItem } from '../../../dev/samples/recipeSample';
-import { renderSavedRecipe } from '../../helpers/recipeActions';
-import { renderApp } from '../../helpers/renderApp';
+import { renderSavedRecipe } from '../../helpers/actions/recipeActions';
 import {
   fillField,
   pressButton,
   pressControl,
-} from '../../helpers/userActions';
+} from '../../helpers/actions/userActions';
+import { renderApp } from '../../helpers/renderApp';
 
 const ITEMS = [createPresetItem('straw', 2)];
 

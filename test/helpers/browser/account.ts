@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { existsSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
-import { clickButton } from './browser';
-import { waitUntil } from './processes';
+import { waitUntil } from '../processes';
+import { clickButton } from './pageActions';
 
 /** All tests share one server, so each needs an account of its own. */
 export function createUniqueEmail() {

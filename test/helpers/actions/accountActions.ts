@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
-import type { FakeServices } from '../../dev/fakes/createFakeServices';
-import { type Device, EMAIL, signIn, waitForIdle } from './syncDevices';
+import type { FakeServices } from '../../../dev/fakes/createFakeServices';
+import { type Device, EMAIL, signIn, waitForIdle } from '../syncDevices';
 import { fillField, pressButton } from './userActions';
 
 /** Runs `action`, and renders the results of the sync that it starts. */

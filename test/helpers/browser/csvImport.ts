@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { clickButton } from './browser';
+import { clickButton } from './pageActions';
 
 /** Starts at a project's detail screen. */
 export async function openImportScreen(page: Page) {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { clickButton, openProject } from './browser';
+import { clickButton, openProject } from './pageActions';
 
 /** One element per day: a temperature, probe points, or null for no reading. */
 // prettier-ignore

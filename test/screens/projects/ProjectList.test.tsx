@@ -1,12 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
-import { FAKE_START_TIME } from '../../dev/fakes/createFakeServices';
-import * as statusBadges from '../../src/components/indicators/StatusBadge';
-import { buildUpsert } from '../../src/storage/RecordWriter';
-import { getDateDaysAgo, insertProject } from '../helpers/openStores';
-import { renderApp } from '../helpers/renderApp';
-import { addReadingNow, insertWarmVermiProject } from '../helpers/tasks';
-import { selectOption } from '../helpers/userActions';
+import { FAKE_START_TIME } from '../../../dev/fakes/createFakeServices';
+import * as statusBadges from '../../../src/components/indicators/StatusBadge';
+import { buildUpsert } from '../../../src/storage/RecordWriter';
+import { selectOption } from '../../helpers/actions/userActions';
+import { getDateDaysAgo, insertProject } from '../../helpers/openStores';
+import { renderApp } from '../../helpers/renderApp';
+import { addReadingNow, insertWarmVermiProject } from '../../helpers/tasks';
 
 async function seedProjects(stores) {
   await insertProject(stores, { name: 'Pile on track' });

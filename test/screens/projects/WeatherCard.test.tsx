@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { MemoryServer } from '../../dev/fakes/sync/MemoryServer';
-import { HOUR_MS } from '../../src/domain/calendar';
-import { runUntilIdle, setOnline } from '../helpers/accountActions';
-import { renderProjectDetail } from '../helpers/renderApp';
+import { MemoryServer } from '../../../dev/fakes/sync/MemoryServer';
+import { HOUR_MS } from '../../../src/domain/calendar';
+import { runUntilIdle, setOnline } from '../../helpers/actions/accountActions';
 import {
   pressButton,
   pressControl,
   submitReading,
-} from '../helpers/userActions';
+} from '../../helpers/actions/userActions';
+import { renderProjectDetail } from '../../helpers/renderApp';
 
 function renderOutdoorProject(forecast = {}, fields = {}) {
   const server = new MemoryServer();

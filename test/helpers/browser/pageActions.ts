@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { SampleName } from '../../dev/preview/previewControls';
+import type { SampleName } from '../../../dev/preview/previewControls';
 
 /** Opens the app without the preview's phone frame. */
 export async function openApp(page: Page, sample?: SampleName) {

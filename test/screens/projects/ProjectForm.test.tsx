@@ -1,14 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { FAKE_START_TIME } from '../../dev/fakes/createFakeServices';
-import { DAY_MS } from '../../src/domain/calendar';
-import { getDateDaysAgo, TODAY } from '../helpers/openStores';
-import { renderApp, renderProjectDetail } from '../helpers/renderApp';
+import { FAKE_START_TIME } from '../../../dev/fakes/createFakeServices';
+import { DAY_MS } from '../../../src/domain/calendar';
 import {
   fillField,
   pressButton,
   selectDate,
   selectOption,
-} from '../helpers/userActions';
+} from '../../helpers/actions/userActions';
+import { getDateDaysAgo, TODAY } from '../../helpers/openStores';
+import { renderApp, renderProjectDetail } from '../../helpers/renderApp';
 
 async function renderNewProjectForm() {
   const app = await renderApp();

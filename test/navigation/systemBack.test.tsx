@@ -1,8 +1,12 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from '../helpers/actions/userActions';
 import { renderApp, renderProjectDetail } from '../helpers/renderApp';
 import { pressHardwareBack } from '../helpers/systemEvents';
-import { fillField, pressButton, pressControl } from '../helpers/userActions';
 
 async function renderEditedForm() {
   await renderApp();

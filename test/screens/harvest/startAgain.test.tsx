@@ -1,8 +1,8 @@
 import { act } from '@testing-library/react-native';
-import { saveHarvest } from '../helpers/harvest';
-import { getDateDaysAgo, TODAY } from '../helpers/openStores';
-import { renderProjectDetail } from '../helpers/renderApp';
-import { pressButton } from '../helpers/userActions';
+import { pressButton } from '../../helpers/actions/userActions';
+import { saveHarvest } from '../../helpers/harvest';
+import { getDateDaysAgo, TODAY } from '../../helpers/openStores';
+import { renderProjectDetail } from '../../helpers/renderApp';
 
 const SETTINGS = {
   method: 'tumbler',

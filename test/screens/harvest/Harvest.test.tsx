@@ -1,9 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
-import { saveHarvest } from '../helpers/harvest';
-import { fillHarvestForm } from '../helpers/harvestActions';
-import { getDateDaysAgo } from '../helpers/openStores';
-import { renderProjectDetail } from '../helpers/renderApp';
-import { advanceDays, fillField, pressButton } from '../helpers/userActions';
+import { fillHarvestForm } from '../../helpers/actions/harvestActions';
+import {
+  advanceDays,
+  fillField,
+  pressButton,
+} from '../../helpers/actions/userActions';
+import { saveHarvest } from '../../helpers/harvest';
+import { getDateDaysAgo } from '../../helpers/openStores';
+import { renderProjectDetail } from '../../helpers/renderApp';
 
 it('keeps the form and shows the error if the harvest is not stored', async () => {
   const { services } = await renderProjectDetail();

@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { submitCuringForm } from '../helpers/harvestActions';
-import { renderProjectDetail } from '../helpers/renderApp';
-import { advanceDays, fillField, pressButton } from '../helpers/userActions';
+import { submitCuringForm } from '../../helpers/actions/harvestActions';
+import {
+  advanceDays,
+  fillField,
+  pressButton,
+} from '../../helpers/actions/userActions';
+import { renderProjectDetail } from '../../helpers/renderApp';
 
 it('counts down the planned length', async () => {
   await renderProjectDetail();

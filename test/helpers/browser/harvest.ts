@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { clickButton, clickOption, openProject } from './browser';
+import { clickButton, clickOption, openProject } from './pageActions';
 
 /** Starts at the project list, and leaves the form open. */
 export async function fillHarvestForm(page: Page, projectName: string) {

@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../helpers/actions/userActions';
 import {
   insertPhoto,
   insertRemotePhoto,
   waitForPendingTasks,
-} from '../helpers/files';
-import { saveHarvest } from '../helpers/harvest';
-import { renderProjectDetail } from '../helpers/renderApp';
-import { pressButton } from '../helpers/userActions';
+} from '../../helpers/files';
+import { saveHarvest } from '../../helpers/harvest';
+import { renderProjectDetail } from '../../helpers/renderApp';
 
 async function renderRunSummary(seedLog?) {
   const { stores, projectId } = await renderProjectDetail();

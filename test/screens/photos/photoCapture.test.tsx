@@ -1,8 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
-import { getPhotoPath } from '../../src/domain/photos/photoPaths';
-import { insertPhoto, loadPhotos, waitForPendingTasks } from '../helpers/files';
-import { renderProjectDetail } from '../helpers/renderApp';
-import { pressButton, typeOnKeypad } from '../helpers/userActions';
+import { getPhotoPath } from '../../../src/domain/photos/photoPaths';
+import { pressButton, typeOnKeypad } from '../../helpers/actions/userActions';
+import {
+  insertPhoto,
+  loadPhotos,
+  waitForPendingTasks,
+} from '../../helpers/files';
+import { renderProjectDetail } from '../../helpers/renderApp';
 
 let app;
 

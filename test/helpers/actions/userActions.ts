@@ -1,6 +1,6 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
-import type { FakeServices } from '../../dev/fakes/createFakeServices';
+import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 
 export async function pressControl(role: string, name: string | RegExp) {
   await fireEventAsync.press(await screen.findByRole(role, { name }));

@@ -1,14 +1,14 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { SAMPLE_PNG_BYTES } from '../../dev/fakes/files/samplePng';
-import { buildUpsert } from '../../src/storage/RecordWriter';
+import { SAMPLE_PNG_BYTES } from '../../../dev/fakes/files/samplePng';
+import { buildUpsert } from '../../../src/storage/RecordWriter';
+import { pressButton } from '../../helpers/actions/userActions';
 import {
   insertPhoto,
   insertRemotePhoto,
   writeSyncedRecord,
-} from '../helpers/files';
-import { getDateDaysAgo } from '../helpers/openStores';
-import { renderProjectDetail } from '../helpers/renderApp';
-import { pressButton } from '../helpers/userActions';
+} from '../../helpers/files';
+import { getDateDaysAgo } from '../../helpers/openStores';
+import { renderProjectDetail } from '../../helpers/renderApp';
 
 let stores, services, projectId;
 

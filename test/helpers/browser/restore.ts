@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { clickButton } from './browser';
+import { clickButton } from './pageActions';
 
 /** Starts and ends on Settings. */
 export async function downloadExport(page: Page) {

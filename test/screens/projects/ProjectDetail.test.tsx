@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { getDateDaysAgo } from '../helpers/openStores';
-import { renderApp, renderProjectDetail } from '../helpers/renderApp';
-import { loadLog, openStoredProject } from '../helpers/storedProject';
 import {
   fillField,
   pressButton,
   selectDate,
   submitReading,
-} from '../helpers/userActions';
+} from '../../helpers/actions/userActions';
+import { getDateDaysAgo } from '../../helpers/openStores';
+import { renderApp, renderProjectDetail } from '../../helpers/renderApp';
+import { loadLog, openStoredProject } from '../../helpers/storedProject';
 
 describe('Log Turn', () => {
   it('logs one turn for a double tap', async () => {

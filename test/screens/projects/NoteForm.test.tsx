@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
-import { renderProjectDetail } from '../helpers/renderApp';
-import { pressButton } from '../helpers/userActions';
+import { pressButton } from '../../helpers/actions/userActions';
+import { renderProjectDetail } from '../../helpers/renderApp';
 
 it('keeps a note that arrived while the untouched form was open', async () => {
   const { stores, projectId } = await renderProjectDetail({ note: 'Old' });

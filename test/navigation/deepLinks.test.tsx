@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createAppStores } from '../../src/stores/createAppStores';
+import { fillField, pressButton } from '../helpers/actions/userActions';
 import { getDateDaysAgo, insertProject } from '../helpers/openStores';
 import { listFireTimes, openReconciledProject } from '../helpers/reminders';
 import { renderApp } from '../helpers/renderApp';
-import { fillField, pressButton } from '../helpers/userActions';
 
 let projectId;
 let turnReminder;

@@ -1,7 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
-import { openDiagnosis, submitCareEvent } from '../helpers/careActions';
-import { renderProjectDetail } from '../helpers/renderApp';
-import { pressButton, submitReading } from '../helpers/userActions';
+import {
+  openDiagnosis,
+  submitCareEvent,
+} from '../../helpers/actions/careActions';
+import { pressButton, submitReading } from '../../helpers/actions/userActions';
+import { renderProjectDetail } from '../../helpers/renderApp';
 
 it('leaves a project pinned after a double tap on Pin', async () => {
   const { stores, services, projectId } = await renderProjectDetail();

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { GARDEN_SAMPLE } from '../../dev/samples/gardenSample';
-import { loadSample } from '../../dev/samples/loadSample';
-import { insertProject } from '../helpers/openStores';
-import { renderApp } from '../helpers/renderApp';
-import { insertWindrows } from '../helpers/tasks';
-import { fillField, pressButton } from '../helpers/userActions';
+import { GARDEN_SAMPLE } from '../../../dev/samples/gardenSample';
+import { loadSample } from '../../../dev/samples/loadSample';
+import { fillField, pressButton } from '../../helpers/actions/userActions';
+import { insertProject } from '../../helpers/openStores';
+import { renderApp } from '../../helpers/renderApp';
+import { insertWindrows } from '../../helpers/tasks';
 
 async function seedProjects(stores) {
   await insertWindrows(stores, 11);

@@ -1,6 +1,6 @@
-import type { FakeServices } from '../../dev/fakes/createFakeServices';
-import type { RecipeItem } from '../../src/domain/records/recipeSchemas';
-import { renderApp } from './renderApp';
+import type { FakeServices } from '../../../dev/fakes/createFakeServices';
+import type { RecipeItem } from '../../../src/domain/records/recipeSchemas';
+import { renderApp } from '../renderApp';
 import {
   fillField,
   pressButton,
