@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
 import { clickButton, openApp } from '../helpers/browser/pageActions';
+import { downloadExport } from '../helpers/browser/restore';
 import { openExportZip } from '../helpers/openExportZip';
 
 test('the downloaded zip holds every project, reading and photo', async ({
@@ -11,13 +11,9 @@ test('the downloaded zip holds every project, reading and photo', async ({
     () => window.tilthPreview.stores.dataExport.estimate,
   );
   await clickButton(page, 'Settings');
-  await clickButton(page, /^Export,/);
-  const pendingDownload = page.waitForEvent('download');
-  await clickButton(page, 'Export everything');
-  const download = await pendingDownload;
 
   const { files, projects, readings } = openExportZip(
-    await readFile(await download.path()),
+    await downloadExport(page),
   );
   expect(projects).toHaveLength(expected.projectCount);
   expect(readings).toHaveLength(expected.readingCount);

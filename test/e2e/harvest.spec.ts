@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { expect, type Page, test } from '@playwright/test';
 import { bannerPalette } from '../../src/theme/palettes';
 import {
@@ -7,15 +6,11 @@ import {
   openCelebration,
   openRunSummary,
 } from '../helpers/browser/harvest';
-import { clickButton, openApp } from '../helpers/browser/pageActions';
-
-async function downloadSharedImage(page: Page) {
-  const download = page.waitForEvent('download');
-  await clickButton(page, 'Share as image');
-  const path = test.info().outputPath('shared.png');
-  await (await download).saveAs(path);
-  return readFile(path);
-}
+import {
+  clickButton,
+  downloadFile,
+  openApp,
+} from '../helpers/browser/pageActions';
 
 /** Decodes `png` in the browser, and counts the pixels of `hexColor`. */
 function decodePng(page: Page, png: Buffer, hexColor: string) {
@@ -52,7 +47,7 @@ test('a harvest ends in a shared PNG with the temperature curve', async ({
 
   const image = await decodePng(
     page,
-    await downloadSharedImage(page),
+    await downloadFile(page, 'Share as image'),
     bannerPalette.primaryAction,
   );
 
@@ -69,7 +64,7 @@ test('the PNG of a project without temperatures or photos shows its phases', asy
 
   const image = await decodePng(
     page,
-    await downloadSharedImage(page),
+    await downloadFile(page, 'Share as image'),
     bannerPalette.bokashi,
   );
 

@@ -3,6 +3,7 @@ import {
   clickButton,
   openApp,
   openProject,
+  selectFile,
 } from '../helpers/browser/pageActions';
 
 const VIEWPORT_WIDTH = 390;
@@ -37,11 +38,11 @@ test('a photo from the library survives a reload', async ({ page }) => {
   await openProject(page, 'Kitchen bucket');
   const buffer = await page.screenshot();
   await clickButton(page, 'Add Photo');
-  const pendingChooser = page.waitForEvent('filechooser');
-  await clickButton(page, 'Choose from library');
-  await (
-    await pendingChooser
-  ).setFiles({ name: 'bucket.png', mimeType: 'image/png', buffer });
+  await selectFile(page, 'Choose from library', {
+    name: 'bucket.png',
+    mimeType: 'image/png',
+    buffer,
+  });
   await page.getByText('Photo added').waitFor();
 
   await page.reload();

@@ -1,7 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { expect, type Page, test } from '@playwright/test';
 import { extractText } from 'unpdf';
-import { clickButton, openApp } from '../helpers/browser/pageActions';
+import { downloadFile, openApp } from '../helpers/browser/pageActions';
 import {
   insertWindrow,
   openProcessRecord,
@@ -12,11 +11,8 @@ async function downloadRecord(page: Page, windrow = {}) {
   await openApp(page);
   await insertWindrow(page, windrow);
   await openProcessRecord(page, windrow.name);
-  const download = page.waitForEvent('download', { timeout: 90_000 });
-  await clickButton(page, 'Share as PDF');
-  const path = test.info().outputPath('record.pdf');
-  await (await download).saveAs(path);
-  const { text } = await extractText(new Uint8Array(await readFile(path)));
+  const pdf = await downloadFile(page, 'Share as PDF');
+  const { text } = await extractText(new Uint8Array(pdf));
   return text.map((pageText) => pageText.replace(/\s+/g, ' '));
 }
 

@@ -1,12 +1,10 @@
 import { expect, test } from '@playwright/test';
-import { clickButton } from '../helpers/browser/pageActions';
+import { clickButton, submitProjectForm } from '../helpers/browser/pageActions';
 
 test.beforeEach(async ({ page }) => {
   // Not `openApp`, which grants notification permission.
   await page.goto('/app.html');
-  await clickButton(page, 'New batch');
-  await page.getByLabel('Name').fill('North bay');
-  await clickButton(page, 'Save');
+  await submitProjectForm(page, 'North bay');
 });
 
 test('the first batch asks for notification permission', async ({ page }) => {

@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import { MINUTE_MS } from '../../src/domain/calendar';
+import { saveHarvest, startCuring } from './harvest';
 import { insertProject, openStores } from './openStores';
-
-const HARVEST_FIELDS = { yieldAmount: 20, yieldUnit: 'kg', rating: 4 };
+import { addReadingNow } from './tasks';
 
 /** The fakes resolve without timers, so one macrotask completes every run. */
 export function waitForReconcilers() {
@@ -37,10 +37,7 @@ export async function openReconciledProject(
     projectId,
     async logTemperature(tempC: number) {
       clock.advanceTime(MINUTE_MS);
-      await stores.logs.addReading(projectId, {
-        takenAt: clock.getCurrentTime(),
-        tempC,
-      });
+      await addReadingNow(stores, projectId, { tempC });
       await waitForReconcilers();
     },
     async logTurn() {
@@ -48,17 +45,11 @@ export async function openReconciledProject(
       await waitForReconcilers();
     },
     async startCuring() {
-      await stores.phases.changePhase(projectId, {
-        phase: 'curing',
-        changedAt: clock.getCurrentTime(),
-      });
+      await startCuring(stores, projectId);
       await waitForReconcilers();
     },
     async harvestProject() {
-      await stores.phases.harvestProject(projectId, {
-        ...HARVEST_FIELDS,
-        harvestedAt: clock.getCurrentTime(),
-      });
+      await saveHarvest(stores, projectId);
       await waitForReconcilers();
     },
     async saveSetting(name, value) {

@@ -1,6 +1,10 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { range } from 'd3-array';
-import { pressButton } from '../helpers/actions/userActions';
+import {
+  pressButton,
+  selectMenuItem,
+  setSwitch,
+} from '../helpers/actions/userActions';
 import { setPickedCsv } from '../helpers/csvImport';
 import { renderApp, renderProjectDetail } from '../helpers/renderApp';
 import { loadLog } from '../helpers/storedProject';
@@ -12,13 +16,8 @@ const DENSE_TEXT = [
   ...range(10).map((index) => `2027-05-03 08:0${index},5${index}`),
 ].join('\n');
 
-async function openImportScreen() {
-  await pressButton('More actions');
-  await pressButton('Import readings');
-}
-
 async function selectFile() {
-  await openImportScreen();
+  await selectMenuItem('Import readings');
   await pressButton('Choose a file');
 }
 
@@ -27,10 +26,6 @@ async function renderImport(csvText: string) {
   setPickedCsv(app.services, csvText);
   await selectFile();
   return app;
-}
-
-function enableSwitch(label: string) {
-  return fireEventAsync(screen.getByLabelText(label), 'valueChange', true);
 }
 
 async function loadTemperatures({ stores, projectId }) {
@@ -98,8 +93,7 @@ it('draws a log of a few minutes across the whole chart', async () => {
 it('counts the imported turns in the process record', async () => {
   await renderImport('Date,Temp °C,Turned?\n2027-05-03,60,Y');
   await pressButton('Import 1 reading and 1 turn');
-  await pressButton('More actions');
-  await pressButton('Process record');
+  await selectMenuItem('Process record');
   expect(screen.getByText('Turns · 1')).toBeOnTheScreen();
 });
 
@@ -130,14 +124,14 @@ it('omits rows before the start by default', async () => {
 
 it('offers to move the start to the first row', async () => {
   const { stores, projectId } = await renderImport(EARLY_TEXT);
-  await enableSwitch('Move the start to 28 April');
+  await setSwitch('Move the start to 28 April', true);
   await pressButton('Import 3 readings');
   expect(stores.projects.getProject(projectId).startedAt).toBe('2027-04-28');
 });
 
 it('offers to keep the hourly minimum and maximum of a dense log', async () => {
   const app = await renderImport(DENSE_TEXT);
-  await enableSwitch('Keep each hour’s low and high');
+  await setSwitch('Keep each hour’s low and high', true);
   await pressButton('Import 2 readings');
   expect(await loadTemperatures(app)).toEqual([50, 59]);
 });
@@ -151,7 +145,7 @@ it('adds nothing from the same file twice', async () => {
 
 it('adds nothing from a file that was imported hourly', async () => {
   await renderImport(DENSE_TEXT);
-  await enableSwitch('Keep each hour’s low and high');
+  await setSwitch('Keep each hour’s low and high', true);
   await pressButton('Import 2 readings');
   await selectFile();
   expect(screen.getByText('Nothing new in this file')).toBeOnTheScreen();
@@ -175,7 +169,7 @@ it('undoes an import after a restart', async () => {
     services: { storage: services.storage },
   });
   await pressButton('North bay');
-  await openImportScreen();
+  await selectMenuItem('Import readings');
   await pressButton('Undo the import of log.csv');
   await pressButton('Remove');
   expect(await loadTemperatures({ stores, projectId })).toEqual([]);

@@ -5,6 +5,7 @@ import { buildInsert } from '../../src/storage/RecordWriter';
 import {
   advanceDays,
   pressButton,
+  selectMenuItem,
   selectOption,
   submitReading,
   typeOnKeypad,
@@ -18,11 +19,6 @@ const WINDROW_LOG = createDailyLog(
   [40, ...Array(10).fill(60), null, [52, 60, 65], ...Array(6).fill(62)],
   [0, 3, 6, 9, 12, 15],
 );
-
-async function openProcessRecord() {
-  await pressButton('More actions');
-  await pressButton('Process record');
-}
 
 async function renderProcessRecord(entries = WINDROW_LOG, fields = {}) {
   const project = {
@@ -40,7 +36,7 @@ async function renderProcessRecord(entries = WINDROW_LOG, fields = {}) {
     },
   });
   await pressButton(project.name);
-  await openProcessRecord();
+  await selectMenuItem('Process record');
   return app;
 }
 
@@ -120,7 +116,7 @@ describe('screen', () => {
 
     await renderApp({ services: { storage: services.storage } });
     await pressButton('Windrow 7');
-    await openProcessRecord();
+    await selectMenuItem('Process record');
 
     expect(screen.getByText(/^21 CFR.*3 days in a row/)).toBeOnTheScreen();
   });
@@ -133,7 +129,7 @@ describe('screen', () => {
     await submitReading({ temperature: '131' });
     await advanceDays(services, 1);
     await submitReading({ temperature: '170' });
-    await openProcessRecord();
+    await selectMenuItem('Process record');
 
     expect(screen.getByLabelText('15 May, In range')).toBeOnTheScreen();
     expect(screen.getByLabelText('16 May, In range')).toBeOnTheScreen();

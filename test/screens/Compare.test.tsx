@@ -3,7 +3,11 @@ import { FAKE_START_TIME } from '../../dev/fakes/createFakeServices';
 import { createFarmSample } from '../../dev/samples/farmSample';
 import { loadSample } from '../../dev/samples/loadSample';
 import { openCompare, toggleProjects } from '../helpers/actions/harvestActions';
-import { fillField, pressButton } from '../helpers/actions/userActions';
+import {
+  fillField,
+  pressButton,
+  selectMenuItem,
+} from '../helpers/actions/userActions';
 import { getDateDaysAgo, insertProject } from '../helpers/openStores';
 import { renderApp } from '../helpers/renderApp';
 
@@ -63,8 +67,7 @@ it('preselects the project from which it was opened', async () => {
     },
   });
   await pressButton('Bay 2');
-  await pressButton('More actions');
-  await pressButton('Compare with other batches');
+  await selectMenuItem('Compare with other batches');
 
   expect(screen.getByRole('checkbox', { name: 'Bay 2' })).toBeChecked();
 });

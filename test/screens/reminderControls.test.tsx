@@ -1,8 +1,9 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import {
   pressButton,
   selectOption,
+  setSwitch,
   submitProjectForm,
 } from '../helpers/actions/userActions';
 import {
@@ -107,11 +108,7 @@ describe('the Reminders section', () => {
   });
 
   it('turns one kind off', async () => {
-    await fireEventAsync(
-      screen.getByLabelText('Time to turn'),
-      'valueChange',
-      false,
-    );
+    await setSwitch('Time to turn', false);
     await act(waitForReconcilers);
 
     expect(services.notifier.scheduled).toMatchObject([{ kind: 'reading' }]);

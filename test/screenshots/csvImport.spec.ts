@@ -1,7 +1,11 @@
 import type { Page } from '@playwright/test';
 import { buildLoggerCsv } from '../../dev/samples/buildLoggerCsv';
 import { openImportScreen, selectCsvFile } from '../helpers/browser/csvImport';
-import { clickButton, openProject } from '../helpers/browser/pageActions';
+import {
+  clickButton,
+  dismissSnackbar,
+  openProject,
+} from '../helpers/browser/pageActions';
 import { defineScene } from './defineScene';
 
 const FILE_NAME = 'north-bay-may.csv';
@@ -38,9 +42,7 @@ async function importTypedFile(page: Page) {
   await clickButton(page, /^Day first/);
   await clickButton(page, 'Import 4 readings');
   await openImportScreen(page);
-  await page.evaluate(() =>
-    window.tilthPreview.stores.feedback.dismissMessage(),
-  );
+  await dismissSnackbar(page);
 }
 
 defineScene('import-introduction', 'garden', async (page) => {

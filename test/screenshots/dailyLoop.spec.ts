@@ -3,6 +3,8 @@ import {
   clickDigits,
   clickOption,
   openProject,
+  selectMenuItem,
+  submitProjectForm,
 } from '../helpers/browser/pageActions';
 import { defineScene } from './defineScene';
 
@@ -22,9 +24,7 @@ for (const [name, filter] of [
   ['list-empty-filter', 'Curing'],
 ]) {
   defineScene(name, undefined, async (page) => {
-    await clickButton(page, 'New batch');
-    await page.getByLabel('Name').fill(LONG_NAME);
-    await clickButton(page, 'Save');
+    await submitProjectForm(page, LONG_NAME);
     await clickButton(page, 'Back');
     await clickOption(page, filter);
   });
@@ -46,9 +46,7 @@ defineScene('project-form-errors', undefined, async (page) => {
 });
 
 defineScene('detail-new-long-name', undefined, async (page) => {
-  await clickButton(page, 'New batch');
-  await page.getByLabel('Name').fill(LONG_NAME);
-  await clickButton(page, 'Save');
+  await submitProjectForm(page, LONG_NAME);
 });
 
 for (const [name, projectName] of [
@@ -74,8 +72,7 @@ defineScene('detail-menu', 'garden', async (page) => {
 
 defineScene('detail-delete-confirmation', 'garden', async (page) => {
   await openProject(page, 'North bay');
-  await clickButton(page, 'More actions');
-  await clickButton(page, 'Delete batch');
+  await selectMenuItem(page, 'Delete batch');
 });
 
 defineScene('log-reading', 'garden', async (page) => {
@@ -92,6 +89,5 @@ defineScene('log-reading-error', 'garden', async (page) => {
 
 defineScene('log-turn', 'garden', async (page) => {
   await openProject(page, 'North bay');
-  await clickButton(page, 'More actions');
-  await clickButton(page, 'Log an earlier turn');
+  await selectMenuItem(page, 'Log an earlier turn');
 });

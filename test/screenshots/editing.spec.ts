@@ -1,23 +1,26 @@
 import type { Page } from '@playwright/test';
-import { clickButton, openProject } from '../helpers/browser/pageActions';
+import {
+  clickButton,
+  openProject,
+  selectMenuItem,
+} from '../helpers/browser/pageActions';
 import { defineScene } from './defineScene';
 
-async function selectMenuItem(page: Page, label: string) {
+async function openProjectMenuItem(page: Page, label: string) {
   await openProject(page, 'North bay');
-  await clickButton(page, 'More actions');
-  await clickButton(page, label);
+  await selectMenuItem(page, label);
 }
 
 defineScene('edit-project', 'garden', (page) =>
-  selectMenuItem(page, 'Edit batch'),
+  openProjectMenuItem(page, 'Edit batch'),
 );
 
 defineScene('edit-note', 'garden', (page) =>
-  selectMenuItem(page, 'Add a note'),
+  openProjectMenuItem(page, 'Add a note'),
 );
 
 defineScene('edit-discard-confirmation', 'garden', async (page) => {
-  await selectMenuItem(page, 'Edit batch');
+  await openProjectMenuItem(page, 'Edit batch');
   await page.getByRole('textbox', { name: 'Name' }).fill('South bay');
   await clickButton(page, 'Close');
 });

@@ -9,6 +9,7 @@ import {
   clickOption,
   openApp,
   openProject,
+  selectMenuItem,
 } from '../helpers/browser/pageActions';
 import { defineScene } from './defineScene';
 
@@ -42,8 +43,7 @@ defineScene('phase-curing-menu', 'garden', async (page) => {
 defineScene('phase-planned-length', 'garden', async (page) => {
   await clickOption(page, 'Curing');
   await openProject(page, 'Leaf pile');
-  await clickButton(page, 'More actions');
-  await clickButton(page, 'Change planned length');
+  await selectMenuItem(page, 'Change planned length');
 });
 
 defineScene('phase-soil-early', 'garden', async (page) => {

@@ -1,5 +1,9 @@
 import { expect, type Page, test } from '@playwright/test';
-import { clickButton, openProject } from '../helpers/browser/pageActions';
+import {
+  clickButton,
+  openProject,
+  submitProjectForm,
+} from '../helpers/browser/pageActions';
 import { defineScene } from './defineScene';
 
 function revokePermission(page: Page) {
@@ -20,9 +24,7 @@ async function openReminderSettings(page: Page) {
 
 defineScene('reminders-prompt', undefined, async (page) => {
   await revokePermission(page);
-  await clickButton(page, 'New batch');
-  await page.getByLabel('Name').fill('North bay');
-  await clickButton(page, 'Save');
+  await submitProjectForm(page, 'North bay');
 });
 
 defineScene('reminders-settings', undefined, openReminderSettings);

@@ -7,13 +7,13 @@ import {
   clickButton,
   clickDigits,
   openProject,
+  selectMenuItem,
 } from '../helpers/browser/pageActions';
 import { defineScene } from './defineScene';
 
 async function openComparison(page: Page) {
   await openProject(page, 'North bay');
-  await clickButton(page, 'More actions');
-  await clickButton(page, 'Compare with other batches');
+  await selectMenuItem(page, 'Compare with other batches');
   await page.getByRole('checkbox', { name: 'Leaf pile,' }).click();
   await clickButton(page, 'Compare 2 batches');
 }

@@ -3,6 +3,7 @@ import { completeSignIn, failRequests } from '../helpers/browser/account';
 import {
   clickButton,
   clickDigits,
+  dismissSnackbar,
   openProject,
 } from '../helpers/browser/pageActions';
 import { defineScene } from './defineScene';
@@ -30,9 +31,7 @@ async function logReadingDuringFault(page: Page, faultName: string) {
   await clickDigits(page, '28');
   await clickButton(page, 'Save');
   await page.getByRole('button', { name: 'Undo' }).waitFor();
-  await page.evaluate(() =>
-    window.tilthPreview.stores.feedback.dismissMessage(),
-  );
+  await dismissSnackbar(page);
 }
 
 defineScene('sync-settings-off', undefined, (page) =>

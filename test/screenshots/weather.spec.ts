@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { clickButton, openProject } from '../helpers/browser/pageActions';
+import { openProject, submitProjectForm } from '../helpers/browser/pageActions';
 import { defineScene } from './defineScene';
 
 async function showWeatherCard(page: Page, projectName: string) {
@@ -42,8 +42,6 @@ defineScene('weather-offline', 'garden', async (page) => {
 });
 
 defineScene('weather-no-coordinates', undefined, async (page) => {
-  await clickButton(page, 'New batch');
-  await page.getByLabel('Name').fill('North bay');
-  await clickButton(page, 'Save');
+  await submitProjectForm(page, 'North bay');
   await page.getByText('Get weather advice').scrollIntoViewIfNeeded();
 });

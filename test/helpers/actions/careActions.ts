@@ -1,17 +1,13 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { fillHarvestForm } from './harvestActions';
-import { fillField, pressButton, selectOption } from './userActions';
+import { fillField, pressButton, selectOption, setSwitch } from './userActions';
 
 /** Starts at the project list and ends at the new project's detail screen. */
 export async function startFillingProject(method: string) {
   await pressButton('New batch');
   await fillField('Name', 'Back step');
   await selectOption(method);
-  await fireEventAsync(
-    screen.getByLabelText('Still filling'),
-    'valueChange',
-    true,
-  );
+  await setSwitch('Still filling', true);
   await pressButton('Save');
 }
 

@@ -14,6 +14,16 @@ export function selectOption(name: string | RegExp) {
   return pressControl('radio', name);
 }
 
+/** Opens the screen's "More actions" menu, and presses the item `name`. */
+export async function selectMenuItem(name: string | RegExp) {
+  await pressButton('More actions');
+  await pressButton(name);
+}
+
+export function setSwitch(label: string | RegExp, value: boolean) {
+  return fireEventAsync(screen.getByLabelText(label), 'valueChange', value);
+}
+
 export async function fillField(label: string, text: string) {
   const fields = await screen.findAllByLabelText(label);
   await fireEventAsync.changeText(

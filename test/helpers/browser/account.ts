@@ -3,7 +3,7 @@ import { existsSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { waitUntil } from '../processes';
-import { clickButton } from './pageActions';
+import { clickButton, dismissSnackbar } from './pageActions';
 
 /** All tests share one server, so each needs an account of its own. */
 export function createUniqueEmail() {
@@ -42,9 +42,7 @@ export async function completeSignIn(page: Page, email = createUniqueEmail()) {
   await submitEmail(page, email);
   await submitCode(page, await waitForCode(email));
   await page.getByText('Up to date').waitFor();
-  await page.evaluate(() =>
-    window.tilthPreview.stores.feedback.dismissMessage(),
-  );
+  await dismissSnackbar(page);
   await clickButton(page, 'Back');
 }
 

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { clickButton, openProject } from './pageActions';
+import { openProject, selectMenuItem } from './pageActions';
 
 /** One element per day: a temperature, probe points, or null for no reading. */
 // prettier-ignore
@@ -94,6 +94,5 @@ export function insertWindrow(
 /** Starts at the project list. */
 export async function openProcessRecord(page: Page, name = 'Windrow 7') {
   await openProject(page, name);
-  await clickButton(page, 'More actions');
-  await clickButton(page, 'Process record');
+  await selectMenuItem(page, 'Process record');
 }

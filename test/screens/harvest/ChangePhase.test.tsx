@@ -4,6 +4,7 @@ import {
   advanceDays,
   fillField,
   pressButton,
+  selectMenuItem,
 } from '../../helpers/actions/userActions';
 import { renderProjectDetail } from '../../helpers/renderApp';
 
@@ -43,8 +44,7 @@ it('returns to the active phase on Undo', async () => {
 it('returns to the active phase from the menu', async () => {
   await renderProjectDetail();
   await submitCuringForm();
-  await pressButton('More actions');
-  await pressButton('Undo move to Curing');
+  await selectMenuItem('Undo move to Curing');
   await pressButton('Undo move');
 
   expect(screen.getByText('Turn in 3 days')).toBeOnTheScreen();
@@ -54,8 +54,7 @@ it('changes the planned length later', async () => {
   const { services } = await renderProjectDetail();
   await submitCuringForm('21');
   await advanceDays(services, 5);
-  await pressButton('More actions');
-  await pressButton('Change planned length');
+  await selectMenuItem('Change planned length');
   await fillField('Planned length', '35');
   await pressButton('Save');
 

@@ -1,12 +1,12 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { SAMPLE_PNG_BYTES } from '../../../dev/fakes/files/samplePng';
-import { buildUpsert } from '../../../src/storage/RecordWriter';
 import { pressButton } from '../../helpers/actions/userActions';
 import {
   insertPhoto,
   insertRemotePhoto,
   writeSyncedRecord,
 } from '../../helpers/files';
+import { saveHarvest } from '../../helpers/harvest';
 import { getDateDaysAgo } from '../../helpers/openStores';
 import { renderProjectDetail } from '../../helpers/renderApp';
 
@@ -77,20 +77,7 @@ it('deletes a reading that held only the deleted photo', async () => {
 it('offers no deletion in a finished project', async () => {
   await addPhoto();
   await openNewestPhoto();
-  const now = services.clock.getCurrentTime();
-  const harvest = {
-    yieldAmount: 20,
-    yieldUnit: 'kg',
-    rating: 4,
-    harvestedAt: now,
-    enteredAt: now,
-    isUndone: false,
-  };
-  await act(() =>
-    stores.writer.saveEdits([
-      buildUpsert({ kind: 'harvest', id: projectId, projectId }, harvest),
-    ]),
-  );
+  await act(() => saveHarvest(stores, projectId));
   expect(screen.queryByRole('button', { name: 'Delete photo' })).toBeNull();
 });
 

@@ -1,12 +1,11 @@
 import { act } from '@testing-library/react-native';
-import { pressButton } from '../../helpers/actions/userActions';
+import { pressButton, selectMenuItem } from '../../helpers/actions/userActions';
 import { renderProjectDetail } from '../../helpers/renderApp';
 
 it('keeps a note that arrived while the untouched form was open', async () => {
   const { stores, projectId } = await renderProjectDetail({ note: 'Old' });
   const { projects } = stores;
-  await pressButton('More actions');
-  await pressButton('Edit note');
+  await selectMenuItem('Edit note');
   await act(() => projects.updateNote(projects.getProject(projectId), 'New'));
 
   await pressButton('Save');

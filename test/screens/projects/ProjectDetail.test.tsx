@@ -3,6 +3,7 @@ import {
   fillField,
   pressButton,
   selectDate,
+  selectMenuItem,
   submitReading,
 } from '../../helpers/actions/userActions';
 import { getDateDaysAgo } from '../../helpers/openStores';
@@ -33,8 +34,7 @@ describe('Log Turn', () => {
 
   it('can be backdated from the menu', async () => {
     await renderProjectDetail({ startedAt: getDateDaysAgo(5) });
-    await pressButton('More actions');
-    await pressButton('Log an earlier turn');
+    await selectMenuItem('Log an earlier turn');
     await pressButton(/^Date and time/);
     await selectDate(`${getDateDaysAgo(1)}T18:00`);
     await pressButton('Save');
@@ -67,8 +67,7 @@ describe('ProjectDetailScreen', () => {
 
   it('shows a note that was added from the menu', async () => {
     await renderProjectDetail();
-    await pressButton('More actions');
-    await pressButton('Add a note');
+    await selectMenuItem('Add a note');
     await fillField('Note', 'Mostly horse bedding');
     await pressButton('Save');
     expect(screen.getByText('Mostly horse bedding')).toBeOnTheScreen();
@@ -81,8 +80,7 @@ describe('ProjectDetailScreen', () => {
     'after %s in the deletion dialog, leaves %i projects',
     async (answer, expectedCount) => {
       const { stores } = await renderProjectDetail();
-      await pressButton('More actions');
-      await pressButton('Delete batch');
+      await selectMenuItem('Delete batch');
       await pressButton(answer);
       expect(stores.projects.assessments).toHaveLength(expectedCount);
     },

@@ -5,6 +5,7 @@ import {
   fillField,
   pressButton,
   selectDate,
+  selectMenuItem,
   selectOption,
 } from '../../helpers/actions/userActions';
 import { getDateDaysAgo, TODAY } from '../../helpers/openStores';
@@ -18,11 +19,6 @@ async function renderNewProjectForm() {
     ...app,
     listProjects: () => app.stores.catalog.listEntities('project'),
   };
-}
-
-async function openEditForm() {
-  await pressButton('More actions');
-  await pressButton('Edit batch');
 }
 
 describe('a new project', () => {
@@ -114,7 +110,7 @@ describe('the location', () => {
 describe('an edited project', () => {
   it('shows its new name on the detail screen', async () => {
     await renderProjectDetail();
-    await openEditForm();
+    await selectMenuItem('Edit batch');
     await fillField('Name', 'South bay');
     await pressButton('Save');
     expect(
@@ -131,7 +127,7 @@ describe('an edited project', () => {
         turnedAt: FAKE_START_TIME - 2 * DAY_MS,
       }),
     );
-    await openEditForm();
+    await selectMenuItem('Edit batch');
     await pressButton('Started');
     await selectDate(TODAY);
     await pressButton('Save');
@@ -157,7 +153,7 @@ describe('the placement of a new bokashi project', () => {
 describe('saving the edit form', () => {
   it('keeps a field that changed while the form was open', async () => {
     const { stores, projectId } = await renderProjectDetail();
-    await openEditForm();
+    await selectMenuItem('Edit batch');
     await fillField('Volume', '900');
     await act(() =>
       stores.projects.updateProject(projectId, { name: 'Renamed' }),
@@ -171,7 +167,7 @@ describe('saving the edit form', () => {
 
   it('applies a turn interval to the countdown', async () => {
     await renderProjectDetail();
-    await openEditForm();
+    await selectMenuItem('Edit batch');
     await fillField('Turn every', '7');
     await pressButton('Save');
     expect(screen.getByText('Turn in 7 days')).toBeOnTheScreen();
@@ -179,7 +175,7 @@ describe('saving the edit form', () => {
 
   it('restores the default interval if the field is cleared', async () => {
     await renderProjectDetail({ turnIntervalDays: 7 });
-    await openEditForm();
+    await selectMenuItem('Edit batch');
     await fillField('Turn every', '');
     await pressButton('Save');
     expect(screen.getByText('Turn in 3 days')).toBeOnTheScreen();

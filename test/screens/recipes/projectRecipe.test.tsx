@@ -8,6 +8,7 @@ import {
   fillField,
   pressButton,
   pressControl,
+  selectMenuItem,
 } from '../../helpers/actions/userActions';
 import { renderApp, renderProjectDetail } from '../../helpers/renderApp';
 
@@ -51,8 +52,7 @@ describe('the project form', () => {
     const { stores, projectId } = await renderProjectDetail({
       recipe: SNAPSHOT,
     });
-    await pressButton('More actions');
-    await pressButton('Edit batch');
+    await selectMenuItem('Edit batch');
     await pressButton('Recipe, Autumn mix');
     await pressButton('No recipe');
     await pressButton('Save');

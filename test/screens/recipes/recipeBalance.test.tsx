@@ -1,10 +1,14 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createPresetItem } from '../../../dev/samples/recipeSample';
 import {
   renderSavedRecipe,
   selectIngredient,
 } from '../../helpers/actions/recipeActions';
-import { pressButton, selectOption } from '../../helpers/actions/userActions';
+import {
+  pressButton,
+  selectOption,
+  setSwitch,
+} from '../../helpers/actions/userActions';
 import { createItem } from '../../helpers/recipeFixtures';
 
 async function renderBalance(items) {
@@ -41,11 +45,7 @@ it('says why a chosen ingredient cannot reach 30:1', async () => {
 
 it('dries a mix that is above the moisture target on request', async () => {
   await renderBalance([createPresetItem('vegetableProduce', 10)]);
-  await fireEventAsync(
-    screen.getByLabelText(/^Dry it with/),
-    'valueChange',
-    true,
-  );
+  await setSwitch(/^Dry it with/, true);
   await pressButton('Add to recipe');
   expect(screen.getByText('55%')).toBeOnTheScreen();
 });

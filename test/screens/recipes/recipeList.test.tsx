@@ -5,6 +5,7 @@ import {
   fillField,
   pressButton,
   pressControl,
+  selectMenuItem,
 } from '../../helpers/actions/userActions';
 import { renderApp } from '../../helpers/renderApp';
 
@@ -19,8 +20,7 @@ it('leads from the empty list to the builder', async () => {
 
 it('shows the new name of a renamed recipe', async () => {
   await renderSavedRecipe(ITEMS);
-  await pressButton('More actions');
-  await pressButton('Rename');
+  await selectMenuItem('Rename');
   await fillField('Recipe name', 'Winter mix');
   await pressButton('Save recipe');
   expect(screen.getByRole('button', { name: 'Winter mix' })).toBeOnTheScreen();
@@ -29,8 +29,7 @@ it('shows the new name of a renamed recipe', async () => {
 it('gives unsaved changes to a duplicate and not to the original', async () => {
   await renderSavedRecipe(ITEMS);
   await pressButton('More Straw');
-  await pressButton('More actions');
-  await pressButton('Duplicate');
+  await selectMenuItem('Duplicate');
   expect(
     screen.getByRole('button', { name: 'Autumn mix copy' }),
   ).toHaveTextContent(/3 kg/);
@@ -41,8 +40,7 @@ it('gives unsaved changes to a duplicate and not to the original', async () => {
 
 it('removes a recipe after its deletion is confirmed', async () => {
   await renderSavedRecipe(ITEMS);
-  await pressButton('More actions');
-  await pressButton('Delete recipe');
+  await selectMenuItem('Delete recipe');
   await pressButton('Delete');
   expect(screen.getByText('Build your first recipe')).toBeOnTheScreen();
 });
