@@ -3,7 +3,7 @@ import { FakeConnectivity } from '../../dev/fakes/sync/FakeConnectivity';
 import { MemoryServer } from '../../dev/fakes/sync/MemoryServer';
 import { renderProjectDetail } from '../helpers/renderApp';
 
-function renderOutdoorPile({ isOnline }) {
+function renderOutdoorProject({ isOnline }) {
   const server = new MemoryServer();
   server.forecast.rainNext24hMm = 15;
   return renderProjectDetail(
@@ -14,13 +14,13 @@ function renderOutdoorPile({ isOnline }) {
 
 describe('an outdoor pile with a forecast of 15 mm of rain', () => {
   it('shows "Cover the pile"', async () => {
-    await renderOutdoorPile({ isOnline: true });
+    await renderOutdoorProject({ isOnline: true });
 
     expect(screen.getByText('Cover the pile')).toBeOnTheScreen();
   });
 
   it('hides the weather card when offline with no cache', async () => {
-    await renderOutdoorPile({ isOnline: false });
+    await renderOutdoorProject({ isOnline: false });
 
     expect(screen.queryByText(/Cover the pile|weather/i)).toBeNull();
   });

@@ -6,7 +6,7 @@ import {
   openProject,
 } from '../helpers/browser/pageActions';
 
-test('a project, a reading and a turn survive a reload', async ({ page }) => {
+test('a project and its log persist across a reload', async ({ page }) => {
   await openApp(page);
   await clickButton(page, 'Start your first batch');
   await page.getByLabel('Name').fill('North bay');

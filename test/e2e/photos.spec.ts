@@ -34,7 +34,7 @@ async function dragRight(page: Page) {
 
 test.beforeEach(({ page }) => openApp(page, 'garden'));
 
-test('a photo from the library survives a reload', async ({ page }) => {
+test('a library photo persists across a reload', async ({ page }) => {
   await openProject(page, 'Kitchen bucket');
   const buffer = await page.screenshot();
   await clickButton(page, 'Add Photo');

@@ -7,7 +7,9 @@ test.beforeEach(async ({ page }) => {
   await submitProjectForm(page, 'North bay');
 });
 
-test('the first batch asks for notification permission', async ({ page }) => {
+test('the first project prompts for notification permission', async ({
+  page,
+}) => {
   await expect(
     page.getByRole('button', { name: 'Allow reminders' }),
   ).toBeVisible();

@@ -1,7 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 import { unzipSync, zipSync } from 'fflate';
 import { clickButton, openApp } from '../helpers/browser/pageActions';
-import { chooseExport, downloadExport } from '../helpers/browser/restore';
+import { selectExportFile, downloadExport } from '../helpers/browser/restore';
 import { openExportZip } from '../helpers/openExportZip';
 
 async function exportData(page: Page) {
@@ -18,21 +18,21 @@ async function exportData(page: Page) {
   return { zip, content: Object.fromEntries([...keyedRecords, ...photos]) };
 }
 
-test('a compressed export gives a new phone the same records and photos', async ({
+test('a compressed export restores the same records and photos on a new device', async ({
   page,
   browser,
 }) => {
   await openApp(page, 'garden');
   const expected = await exportData(page);
-  const newPhone = await browser.newPage();
-  await openApp(newPhone);
+  const targetDevice = await browser.newPage();
+  await openApp(targetDevice);
 
-  await clickButton(newPhone, 'Settings');
-  await chooseExport(newPhone, zipSync(unzipSync(expected.zip)));
-  await clickButton(newPhone, 'Restore this export');
-  await clickButton(newPhone, 'See my batches');
-  await newPhone.reload();
+  await clickButton(targetDevice, 'Settings');
+  await selectExportFile(targetDevice, zipSync(unzipSync(expected.zip)));
+  await clickButton(targetDevice, 'Restore this export');
+  await clickButton(targetDevice, 'See my batches');
+  await targetDevice.reload();
 
-  expect((await exportData(newPhone)).content).toEqual(expected.content);
-  await newPhone.close();
+  expect((await exportData(targetDevice)).content).toEqual(expected.content);
+  await targetDevice.close();
 });

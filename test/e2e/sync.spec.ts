@@ -13,8 +13,8 @@ import {
 } from '../helpers/browser/pageActions';
 
 let email: string;
-let firstPhone: Page;
-let secondPhone: Page;
+let firstDevice: Page;
+let secondDevice: Page;
 
 async function logTemperature(page: Page, digits: string) {
   await clickButton(page, 'Log Reading');
@@ -33,43 +33,43 @@ function locatePendingMarks(page: Page) {
 // Both phones end at the detail screen of one synced project.
 test.beforeEach(async ({ browser, page }) => {
   email = createUniqueEmail();
-  firstPhone = page;
-  secondPhone = await (await browser.newContext()).newPage();
-  for (const phone of [firstPhone, secondPhone]) {
-    await openApp(phone);
-    await completeSignIn(phone, email);
+  firstDevice = page;
+  secondDevice = await (await browser.newContext()).newPage();
+  for (const device of [firstDevice, secondDevice]) {
+    await openApp(device);
+    await completeSignIn(device, email);
   }
-  await clickButton(firstPhone, 'Start your first batch');
-  await firstPhone.getByLabel('Name').fill('North bay');
-  await clickButton(firstPhone, 'Save');
-  await openProject(secondPhone, 'North bay');
+  await clickButton(firstDevice, 'Start your first batch');
+  await firstDevice.getByLabel('Name').fill('North bay');
+  await clickButton(firstDevice, 'Save');
+  await openProject(secondDevice, 'North bay');
 });
 
-test.afterEach(() => secondPhone.context().close());
+test.afterEach(() => secondDevice.context().close());
 
-test('an offline reading reaches a phone that has already pulled a newer record', async () => {
-  await firstPhone.context().setOffline(true);
-  await logTemperature(firstPhone, '58');
-  await expect(locateReading(firstPhone, '58')).toBeVisible();
-  await expect(locatePendingMarks(firstPhone)).toHaveCount(2);
+test('an offline reading reaches a device that has already pulled a newer record', async () => {
+  await firstDevice.context().setOffline(true);
+  await logTemperature(firstDevice, '58');
+  await expect(locateReading(firstDevice, '58')).toBeVisible();
+  await expect(locatePendingMarks(firstDevice)).toHaveCount(2);
 
-  const newerRecordPull = secondPhone.waitForResponse(
+  const newerRecordPull = secondDevice.waitForResponse(
     async (response) =>
       response.url().includes('/sync/pull') &&
       (await response.json()).records.some(({ kind }) => kind === 'reading'),
   );
-  await logTemperature(secondPhone, '63');
+  await logTemperature(secondDevice, '63');
   await newerRecordPull;
-  await expect(locateReading(secondPhone, '58')).toBeHidden();
+  await expect(locateReading(secondDevice, '58')).toBeHidden();
 
-  await firstPhone.context().setOffline(false);
+  await firstDevice.context().setOffline(false);
 
-  await expect(locateReading(secondPhone, '58')).toBeVisible();
-  await expect(locateReading(firstPhone, '63')).toBeVisible();
-  await expect(locatePendingMarks(firstPhone)).toHaveCount(0);
+  await expect(locateReading(secondDevice, '58')).toBeVisible();
+  await expect(locateReading(firstDevice, '63')).toBeVisible();
+  await expect(locatePendingMarks(firstDevice)).toHaveCount(0);
 });
 
-test('a photo taken offline reaches the second phone unchanged', async () => {
+test('a photo taken offline reaches the second device unchanged', async () => {
   const hashPhoto = (page: Page) =>
     page
       .getByRole('button', { name: /^View photo/ })
@@ -80,37 +80,37 @@ test('a photo taken offline reaches the second phone unchanged', async () => {
           await crypto.subtle.digest('SHA-256', bytes),
         ).join();
       });
-  await firstPhone.context().setOffline(true);
-  await clickButton(firstPhone, 'Add Photo');
-  await clickButton(firstPhone, 'Take a photo');
-  await expect(locatePendingMarks(firstPhone)).toHaveCount(2);
+  await firstDevice.context().setOffline(true);
+  await clickButton(firstDevice, 'Add Photo');
+  await clickButton(firstDevice, 'Take a photo');
+  await expect(locatePendingMarks(firstDevice)).toHaveCount(2);
 
-  await firstPhone.context().setOffline(false);
+  await firstDevice.context().setOffline(false);
 
-  expect(await hashPhoto(secondPhone)).toBe(await hashPhoto(firstPhone));
+  expect(await hashPhoto(secondDevice)).toBe(await hashPhoto(firstDevice));
 });
 
 test('sync continues after a reload', async () => {
-  await secondPhone.reload();
-  await openProject(secondPhone, 'North bay');
+  await secondDevice.reload();
+  await openProject(secondDevice, 'North bay');
 
-  await logTemperature(firstPhone, '58');
+  await logTemperature(firstDevice, '58');
 
-  await expect(locateReading(secondPhone, '58')).toBeVisible();
+  await expect(locateReading(secondDevice, '58')).toBeVisible();
 });
 
-test('"Delete all data" deletes the account, and the other phone keeps its copy', async () => {
-  await clickButton(firstPhone, 'Back');
-  await clickButton(firstPhone, 'Settings');
-  await clickButton(firstPhone, 'Delete all data');
-  await clickButton(firstPhone, 'Delete everything');
+test('"Delete all data" deletes the account, and the other device keeps its copy', async () => {
+  await clickButton(firstDevice, 'Back');
+  await clickButton(firstDevice, 'Settings');
+  await clickButton(firstDevice, 'Delete all data');
+  await clickButton(firstDevice, 'Delete everything');
 
-  await clickButton(secondPhone, 'Back');
-  await clickButton(secondPhone, 'Sign in again');
-  await clickButton(secondPhone, 'Email me a code');
-  await submitCode(secondPhone, await waitForCode(email));
+  await clickButton(secondDevice, 'Back');
+  await clickButton(secondDevice, 'Sign in again');
+  await clickButton(secondDevice, 'Email me a code');
+  await submitCode(secondDevice, await waitForCode(email));
 
   await expect(
-    secondPhone.getByText(/belong to an account that has since been deleted/),
+    secondDevice.getByText(/belong to an account that has since been deleted/),
   ).toBeVisible();
 });

@@ -13,7 +13,7 @@ import {
 import { listFireTimes } from '../helpers/reminders';
 import { renderApp } from '../helpers/renderApp';
 
-describe('a bokashi bucket that has been filled for 20 days', () => {
+describe('a bokashi project that has been filling for 20 days', () => {
   let services;
 
   beforeEach(async () => {
@@ -35,7 +35,7 @@ describe('a bokashi bucket that has been filled for 20 days', () => {
     expect(screen.queryByText('Log this sign')).toBeNull();
   });
 
-  it('gets a reminder two days after a drain', async () => {
+  it('schedules a reminder two days after a drain', async () => {
     await pressButton('Drained');
 
     expect(listFireTimes(services, 'drain')).toEqual(['2027-06-06 09:00']);
@@ -53,6 +53,9 @@ describe('a bokashi bucket that has been filled for 20 days', () => {
 
     it('starts its ferment', () => {
       expect(screen.getByText('Ferment day 1 of 14')).toBeOnTheScreen();
+    });
+
+    it('schedules a reminder for the end of the ferment', () => {
       expect(listFireTimes(services, 'fermentEnd')).toEqual([
         '2027-06-18 09:00',
       ]);
@@ -88,7 +91,7 @@ describe('a bokashi bucket that has been filled for 20 days', () => {
         ).toBeOnTheScreen();
       });
 
-      it('starts again as a bucket that is filling', async () => {
+      it('starts again as a project that is filling', async () => {
         await pressButton('Close');
         await pressButton(/^Start again/);
         await pressButton('Save');

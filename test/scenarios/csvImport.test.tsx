@@ -39,7 +39,7 @@ it('previews the dates without storing anything', async () => {
   expect(await loadTemperatures(app)).toEqual([]);
 });
 
-it('shows the imported readings on the batch', async () => {
+it('shows the imported readings on the project', async () => {
   await renderImport(CLEAN_TEXT);
   await pressButton('Import 2 readings');
   expect(await screen.findByText(/Peak 61° on day 3/)).toBeOnTheScreen();

@@ -9,7 +9,7 @@ import { appendRecord, replaceEntries } from '../helpers/editExportZip';
 import { renderApp } from '../helpers/renderApp';
 import { createExportedProject } from '../helpers/restore';
 
-async function chooseFile({ filePicker }, bytes) {
+async function selectExportFile({ filePicker }, bytes) {
   filePicker.file = bytes && { name: 'tilth-export.zip', bytes };
   await pressButton('Settings');
   await pressButton(/^Restore,/);
@@ -17,24 +17,24 @@ async function chooseFile({ filePicker }, bytes) {
 }
 
 /** Exports one project, runs `editData`, and previews the export on that phone. */
-async function previewOnSamePhone(editData?) {
+async function previewOnSameDevice(editData?) {
   const exported = await createExportedProject();
   await editData?.(exported.device.stores, exported);
   const { storage, fileStore } = exported.device.services;
   const { services } = await renderApp({ services: { storage, fileStore } });
-  await chooseFile(services, exported.zip);
+  await selectExportFile(services, exported.zip);
 }
 
-async function previewOnNewPhone(editZip = (zip) => zip) {
+async function previewOnNewDevice(editZip = (zip) => zip) {
   const { zip } = await createExportedProject();
   const app = await renderApp();
-  await chooseFile(app.services, editZip(zip));
+  await selectExportFile(app.services, editZip(zip));
   return app;
 }
 
 /** Confirms a restore that stops at its photo. Returns a function that resumes it. */
 async function startPausedRestore() {
-  const { fileStore } = (await previewOnNewPhone()).services;
+  const { fileStore } = (await previewOnNewDevice()).services;
   let resumeCopy;
   jest.spyOn(fileStore, 'copyFile').mockImplementationOnce(async (...paths) => {
     await new Promise((resolve) => (resumeCopy = resolve));
@@ -44,8 +44,8 @@ async function startPausedRestore() {
   return () => act(async () => resumeCopy());
 }
 
-it('moves a batch and its reading to a new phone', async () => {
-  const oldPhone = await renderApp();
+it('transfers a project and its reading to a new device', async () => {
+  const sourceDevice = await renderApp();
   await submitProjectForm({ name: 'North bay', method: 'Hot' });
   await submitReading({ temperature: '61', moisture: '50' });
   await pressButton('Back');
@@ -55,10 +55,10 @@ it('moves a batch and its reading to a new phone', async () => {
   await screen.findByText('Your export is ready');
   screen.unmount();
 
-  const newPhone = await renderApp();
-  await chooseFile(
-    newPhone.services,
-    oldPhone.services.sharer.sharedFiles[0].bytes,
+  const targetDevice = await renderApp();
+  await selectExportFile(
+    targetDevice.services,
+    sourceDevice.services.sharer.sharedFiles[0].bytes,
   );
   await pressButton('Restore this export');
   await screen.findByText('Your data is back');
@@ -68,23 +68,23 @@ it('moves a batch and its reading to a new phone', async () => {
   expect(screen.getByText('61°')).toBeVisible();
 });
 
-it('previews what the export holds', async () => {
-  await previewOnNewPhone();
+it('previews the record counts of the export', async () => {
+  await previewOnNewDevice();
   for (const label of ['Batch: 1', 'Reading: 1', 'Photo: 1']) {
     expect(await screen.findByLabelText(label)).toBeVisible();
   }
 });
 
-it('offers no restore if the phone has everything', async () => {
-  await previewOnSamePhone();
+it('offers no restore if the device has every record', async () => {
+  await previewOnSameDevice();
   await screen.findByText('Nothing to restore');
   expect(
     screen.queryByRole('button', { name: 'Restore this export' }),
   ).toBeNull();
 });
 
-it('says that a deleted batch comes back as a copy', async () => {
-  await previewOnSamePhone(({ projects }, { projectId }) =>
+it('reports that a deleted project is restored as a copy', async () => {
+  await previewOnSameDevice(({ projects }, { projectId }) =>
     projects.deleteProject(projectId),
   );
   expect(
@@ -92,42 +92,42 @@ it('says that a deleted batch comes back as a copy', async () => {
   ).toBeVisible();
 });
 
-it('says that a deleted entry is left out', async () => {
-  await previewOnSamePhone(({ writer }, { photo }) =>
+it('reports that a deleted entry is omitted', async () => {
+  await previewOnSameDevice(({ writer }, { photo }) =>
     writer.saveEdits([buildDeletion(photo)]),
   );
   expect(await screen.findByText('1 log entry left out')).toBeVisible();
 });
 
 it('warns of records that need a newer app', async () => {
-  await previewOnNewPhone((zip) =>
+  await previewOnNewDevice((zip) =>
     appendRecord(zip, { kind: 'field', id: 'a', body: {} }),
   );
   expect(await screen.findByText(/can’t show 1 item/)).toBeVisible();
 });
 
 it('shows the reason for a refusal', async () => {
-  await previewOnNewPhone((zip) =>
+  await previewOnNewDevice((zip) =>
     replaceEntries(zip, { 'manifest.json': undefined }),
   );
   expect(await screen.findByText(/isn’t a Tilth export/)).toBeVisible();
 });
 
 it('returns to the first step if the picker is cancelled', async () => {
-  await previewOnNewPhone(() => undefined);
+  await previewOnNewDevice(() => undefined);
   expect(
     await screen.findByRole('button', { name: 'Choose a file' }),
   ).toBeVisible();
 });
 
 it('removes the extracted files when the preview is closed', async () => {
-  const { services } = await previewOnNewPhone();
+  const { services } = await previewOnNewDevice();
   await pressButton('Back');
   expect(services.fileStore.listFilePaths()).toEqual([]);
 });
 
 it('retries after a full disk without asking for the file again', async () => {
-  const { storage } = (await previewOnNewPhone()).services;
+  const { storage } = (await previewOnNewDevice()).services;
   storage.remainingWriteCount = 0;
   await pressButton('Restore this export');
   await screen.findByText('The restore didn’t finish');

@@ -102,13 +102,13 @@ describe('screen', () => {
     expect(screen.getByText('April 2027')).toBeOnTheScreen();
   });
 
-  it('counts again when the user picks another rule', async () => {
+  it('recomputes the counts when another rule is selected', async () => {
     await renderProcessRecord();
     await selectOption('EPA');
     expect(await screen.findByText('1 short of 5')).toBeOnTheScreen();
   });
 
-  it('remembers the rule after a restart', async () => {
+  it('persists the rule across a restart', async () => {
     const { services } = await renderProcessRecord();
     await selectOption('FDA');
     await selectOption('Static');
@@ -199,7 +199,7 @@ describe('PDF', () => {
     expect(html).not.toContain('<i>');
   });
 
-  it('states on screen and on paper that a logger file is shortened', async () => {
+  it('reports a truncated log on the screen and in the PDF', async () => {
     const app = await renderProcessRecord(
       range(3001).map((index) =>
         createReading(0, { takenAt: getDayTime(0) + index, tempC: 60 }),

@@ -13,7 +13,7 @@ import {
 } from '../helpers/actions/userActions';
 import { renderApp } from '../helpers/renderApp';
 
-describe('a worm bin with one 4 kg tray harvested', () => {
+describe('a vermi project with a partial harvest of 4 kg', () => {
   let services;
 
   beforeEach(async () => {
@@ -33,7 +33,7 @@ describe('a worm bin with one 4 kg tray harvested', () => {
     expect(screen.getByText('Fed ×1')).toBeOnTheScreen();
   });
 
-  it('counts the tray in Analytics', async () => {
+  it('counts the yield in Analytics', async () => {
     await pressButton('Back');
     await pressControl('tab', 'Analytics');
 
@@ -49,7 +49,7 @@ describe('a worm bin with one 4 kg tray harvested', () => {
     expect(screen.getByText('Harvested 4.5 kg')).toBeOnTheScreen();
   });
 
-  it('adds the tray to the final yield in the Run Summary', async () => {
+  it('adds it to the final yield in the Run Summary', async () => {
     await advanceDays(services, 60);
     await finishProject('6');
 

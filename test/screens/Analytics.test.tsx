@@ -28,7 +28,7 @@ it('shows no average before the first harvest', async () => {
   expect(screen.getByLabelText('Avg. days: none')).toBeOnTheScreen();
 });
 
-it('says how many harvests are not ranked', async () => {
+it('states how many harvests are not ranked', async () => {
   await renderAnalytics(async (stores) =>
     saveHarvest(stores, await insertProject(stores)),
   );

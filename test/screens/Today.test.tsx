@@ -32,7 +32,7 @@ function insertDueTumbler(stores) {
   });
 }
 
-async function insertDryPile(stores) {
+async function insertDryProject(stores) {
   await addReadingNow(stores, await insertProject(stores), { moisturePct: 30 });
 }
 
@@ -43,7 +43,7 @@ function insertUndrainedBokashi(stores) {
   });
 }
 
-async function insertPileWithSymptom(stores) {
+async function insertProjectWithSymptom(stores) {
   await stores.logs.addSymptom(await insertProject(stores), 'flies');
 }
 
@@ -126,9 +126,9 @@ describe('TodayScreen', () => {
 describe('a task button', () => {
   it.each([
     ['Turned', { kind: 'turn' }, insertDueTumbler],
-    ['Watered', { careType: 'watered' }, insertDryPile],
+    ['Watered', { careType: 'watered' }, insertDryProject],
     ['Drained', { careType: 'drained' }, insertUndrainedBokashi],
-    ['Resolved', { isResolved: true }, insertPileWithSymptom],
+    ['Resolved', { isResolved: true }, insertProjectWithSymptom],
   ])(
     '%s logs %j and completes the task',
     async (label, expectedEntry, seedData) => {
@@ -143,7 +143,7 @@ describe('a task button', () => {
 
   it.each([
     ['Turned', insertDueTumbler],
-    ['Watered', insertDryPile],
+    ['Watered', insertDryProject],
     ['Done', insertWarmVermiProject],
   ])('%s can be undone', async (label, seedData) => {
     await renderToday(seedData);

@@ -107,7 +107,7 @@ describe('the Reminders section', () => {
     await openSettings();
   });
 
-  it('turns one kind off', async () => {
+  it('disables one kind', async () => {
     await setSwitch('Time to turn', false);
     await act(waitForReconcilers);
 

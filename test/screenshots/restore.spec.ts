@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { strToU8, zipSync } from 'fflate';
 import { clickButton } from '../helpers/browser/pageActions';
-import { chooseExport, downloadExport } from '../helpers/browser/restore';
+import { selectExportFile, downloadExport } from '../helpers/browser/restore';
 import { appendRecord } from '../helpers/editExportZip';
 import { defineScene } from './defineScene';
 
@@ -14,7 +14,7 @@ async function previewExport(page: Page, changeData: () => unknown) {
   await clickButton(page, 'Settings');
   const zip = await downloadExport(page);
   await page.evaluate(changeData);
-  await chooseExport(page, zip);
+  await selectExportFile(page, zip);
   await page.getByText('In this export', { exact: true }).waitFor();
 }
 
@@ -30,7 +30,7 @@ defineScene('restore-checking', 'garden', async (page) => {
     zipArchiver.extractZip = (_zipPath, _directory, { onProgress }) =>
       new Promise(() => onProgress(0.7));
   });
-  await chooseExport(page, await downloadExport(page));
+  await selectExportFile(page, await downloadExport(page));
 });
 
 defineScene('restore-preview', 'garden', (page) =>
@@ -56,7 +56,7 @@ defineScene('restore-preview-warnings', 'garden', async (page) => {
   await clickButton(page, 'Settings');
   const zip = await downloadExport(page);
   await page.evaluate(eraseRecords);
-  await chooseExport(
+  await selectExportFile(
     page,
     appendRecord(zip, { kind: 'field', id: 'a', body: {} }),
   );
@@ -94,5 +94,5 @@ defineScene('restore-failed', 'garden', async (page) => {
 
 defineScene('restore-refused', undefined, async (page) => {
   await clickButton(page, 'Settings');
-  await chooseExport(page, zipSync({ 'notes.txt': strToU8('Leaves') }));
+  await selectExportFile(page, zipSync({ 'notes.txt': strToU8('Leaves') }));
 });

@@ -11,9 +11,9 @@ export async function startFillingProject(method: string) {
   await pressButton('Save');
 }
 
-export async function openDiagnosis(sign: string) {
+export async function openDiagnosis(symptomLabel: string) {
   await pressButton('Something looks or smells wrong?');
-  await pressButton(sign);
+  await pressButton(symptomLabel);
 }
 
 export async function submitCareEvent(label: string) {

@@ -10,7 +10,7 @@ export async function downloadExport(page: Page) {
 }
 
 /** Starts on Settings. */
-export async function chooseExport(page: Page, bytes: Uint8Array) {
+export async function selectExportFile(page: Page, bytes: Uint8Array) {
   await clickButton(page, /^Restore,/);
   await selectFile(page, 'Choose a file', {
     name: 'tilth-export.zip',

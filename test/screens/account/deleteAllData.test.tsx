@@ -24,11 +24,16 @@ beforeEach(async () => {
   await pressButton('Settings');
 });
 
-describe('for someone who never signed in', () => {
-  it('returns to the first-use state without a request', async () => {
+describe('without an account', () => {
+  it('returns to the first-use state', async () => {
     await deleteAllData();
 
     expect(screen.getByText('Start your first batch')).toBeOnTheScreen();
+  });
+
+  it('sends no request', async () => {
+    await deleteAllData();
+
     expect(services.api.requestNames).toEqual([]);
   });
 
@@ -56,10 +61,10 @@ describe('for someone who never signed in', () => {
   });
 });
 
-describe('for someone who is signed in', () => {
+describe('with a session', () => {
   beforeEach(() => startSession({ stores, services }));
 
-  it('explains what happens to other phones', async () => {
+  it('explains the effect on other devices', async () => {
     await pressButton('Delete all data');
 
     expect(
@@ -73,7 +78,7 @@ describe('for someone who is signed in', () => {
     expect(services.server.findAccount(EMAIL)).toBeUndefined();
   });
 
-  it('says that the server copy remains while offline', async () => {
+  it('states that the server copy remains while offline', async () => {
     await setOnline(services, false);
 
     await deleteAllData();
@@ -92,7 +97,7 @@ describe('for someone who is signed in', () => {
   });
 });
 
-it('tells someone who signed out how to erase the server copy', async () => {
+it('explains how to erase the server copy after a sign-out', async () => {
   await startSession({ stores, services });
   await runUntilIdle(() => stores.session.signOut());
 

@@ -45,7 +45,7 @@ describe('the email step', () => {
     expect(screen.getByDisplayValue(EMAIL)).toBeOnTheScreen();
   });
 
-  it('says how long a rate limit lasts', async () => {
+  it('states how long a rate limit lasts', async () => {
     services.api.errors.requestCode = createServerError(
       'rateLimited',
       42 * MINUTE_MS,
@@ -95,7 +95,7 @@ describe('the code step', () => {
     expect(getCodeField()).toHaveDisplayValue('');
   });
 
-  it('says how long a rate limit lasts', async () => {
+  it('states how long a rate limit lasts', async () => {
     services.api.errors.verifyCode = createServerError(
       'rateLimited',
       5 * HOUR_MS,
@@ -124,12 +124,17 @@ describe('the code step', () => {
     expect(screen.queryByText('Send a new code')).toBeNull();
   });
 
-  it('sends a new code and restarts the countdown', async () => {
+  it('requests a new code after the countdown', async () => {
     await advanceSeconds(30);
-
     await pressButton('Send a new code');
 
     expect(services.api.countRequests('requestCode')).toBe(2);
+  });
+
+  it('restarts the countdown for a new code', async () => {
+    await advanceSeconds(30);
+    await pressButton('Send a new code');
+
     expect(screen.getByText('Send again in 30 s')).toBeOnTheScreen();
   });
 

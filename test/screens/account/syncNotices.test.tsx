@@ -79,7 +79,7 @@ describe('after a 401', () => {
     expect(screen.getByText('Pending')).toBeOnTheScreen();
   });
 
-  it('remembers the address', async () => {
+  it('prefills the address', async () => {
     await pressButton('Sign in again');
 
     expect(screen.getByDisplayValue(EMAIL)).toBeOnTheScreen();

@@ -42,7 +42,7 @@ describe('the sync status', () => {
     expect(screen.getByText('1 change waiting to sync.')).toBeOnTheScreen();
   });
 
-  it('says so when Retry fails', async () => {
+  it('reports a failed Retry', async () => {
     await setOnline(services, false);
 
     await pressButton('Retry');
@@ -82,13 +82,18 @@ describe('signing out', () => {
     expect(screen.getByText(/^You have 1 change waiting/)).toBeOnTheScreen();
   });
 
-  it('turns sync off and keeps the local data', async () => {
-    await saveChange();
-
+  it('disables sync', async () => {
     await pressButton('Sign out');
     await pressButton('Sign out');
 
     expect(screen.getByText('Sign in to sync')).toBeOnTheScreen();
+  });
+
+  it('keeps the local data', async () => {
+    await saveChange();
+    await pressButton('Sign out');
+    await pressButton('Sign out');
+
     expect(stores.projects.assessments).toHaveLength(1);
   });
 });

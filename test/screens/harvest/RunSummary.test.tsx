@@ -47,6 +47,11 @@ it('shows an unavailable photo below the shared card', async () => {
   expect(screen.getAllByRole('button', { name: /^View photo/ })).toHaveLength(
     1,
   );
+});
+
+it('can be shared if a photo is unavailable', async () => {
+  await renderRunSummary(insertRemotePhoto);
+
   expect(getShareButton()).toBeEnabled();
 });
 

@@ -81,7 +81,7 @@ it('offers no deletion in a finished project', async () => {
   expect(screen.queryByRole('button', { name: 'Delete photo' })).toBeNull();
 });
 
-it('says so when another device deletes the only photo', async () => {
+it('shows a notice when another device deletes the only photo', async () => {
   const { id } = await addPhoto();
   await openNewestPhoto();
   await act(() =>

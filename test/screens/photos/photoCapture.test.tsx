@@ -50,18 +50,25 @@ describe('Add Photo', () => {
     expect(await listFilePaths()).toEqual([]);
   });
 
-  it('leaves nothing behind if the picker is cancelled', async () => {
+  it('stores no record or file if the picker is cancelled', async () => {
     app.services.photoPicker.status = 'cancelled';
     await addPhoto();
     expect(listThumbnails()).toEqual([]);
     expect(await listFilePaths()).toEqual([]);
   });
 
-  it('explains a denied permission and links to Settings', async () => {
+  it('explains a denied permission', async () => {
     app.services.photoPicker.status = 'denied';
     await addPhoto();
+
     expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
+  });
+
+  it('links to the system settings after a denial', async () => {
+    app.services.photoPicker.status = 'denied';
+    await addPhoto();
     await pressButton('Open Settings');
+
     expect(app.services.lifecycle.systemSettingsOpenCount).toBe(1);
   });
 
@@ -142,7 +149,7 @@ describe('a photo on a stored reading', () => {
     await pressButton(/^61°C, Today/);
   });
 
-  it('survives an edit of another field', async () => {
+  it('is unchanged by an edit of another field', async () => {
     await typeOnKeypad('.5');
     await pressButton('Save');
     expect(await listFilePaths()).toEqual([storedPath]);

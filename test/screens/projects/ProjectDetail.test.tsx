@@ -78,10 +78,10 @@ describe('ProjectDetailScreen', () => {
     ['Cancel', 1],
   ])(
     'after %s in the deletion dialog, leaves %i projects',
-    async (answer, expectedCount) => {
+    async (buttonLabel, expectedCount) => {
       const { stores } = await renderProjectDetail();
       await selectMenuItem('Delete batch');
-      await pressButton(answer);
+      await pressButton(buttonLabel);
       expect(stores.projects.assessments).toHaveLength(expectedCount);
     },
   );

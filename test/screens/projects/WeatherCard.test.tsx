@@ -47,7 +47,7 @@ describe('the weather card', () => {
     expect(screen.getByText('Water today')).toBeOnTheScreen();
   });
 
-  it('advises insulating a worm bin before a frost', async () => {
+  it('advises insulating a vermi project before a frost', async () => {
     await renderOutdoorProject({ minTempNext24hC: -2 }, { method: 'vermi' });
 
     expect(screen.getByText('Insulate the bin')).toBeOnTheScreen();
@@ -104,7 +104,7 @@ describe('the weather card', () => {
       expect(screen.queryByText('Cover the pile')).toBeNull();
     });
 
-    it('drops the age after reconnecting', async () => {
+    it('hides the age after reconnecting', async () => {
       const services = await renderAfterOfflineHours(5);
 
       await setOnline(services, true);

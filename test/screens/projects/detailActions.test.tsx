@@ -41,7 +41,7 @@ it('keeps the care sheet open if the save fails', async () => {
   expect(screen.getByRole('radio', { name: 'Added material' })).toBeChecked();
 });
 
-it('offers a partial harvest from the harvest form of a worm bin', async () => {
+it('offers a partial harvest from the harvest form of a vermi project', async () => {
   await renderProjectDetail({ method: 'vermi' });
   await pressButton('Harvest');
   await pressButton('Take only some and keep it going');

@@ -56,12 +56,21 @@ describe('edited while a draft uses it', () => {
     expect(screen.getByText('40')).toBeOnTheScreen();
   });
 
-  it('leaves its last values in the draft when it is deleted', async () => {
-    await pressButton('Edit Spent hops');
-    await pressButton('Delete ingredient');
-    await pressButton('Delete');
-    expect(screen.queryByText('Spent hops')).toBeNull();
-    await pressButton('Back');
-    expect(screen.getByText('Brown · 40:1')).toBeOnTheScreen();
+  describe('and then deleted', () => {
+    beforeEach(async () => {
+      await pressButton('Edit Spent hops');
+      await pressButton('Delete ingredient');
+      await pressButton('Delete');
+    });
+
+    it('is removed from the picker', () => {
+      expect(screen.queryByText('Spent hops')).toBeNull();
+    });
+
+    it('keeps its last values in the draft', async () => {
+      await pressButton('Back');
+
+      expect(screen.getByText('Brown · 40:1')).toBeOnTheScreen();
+    });
   });
 });

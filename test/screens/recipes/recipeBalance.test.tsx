@@ -16,7 +16,7 @@ async function renderBalance(items) {
   await pressButton('Balance it for me');
 }
 
-it('says how much of an ingredient and how much water to add', async () => {
+it('states how much of an ingredient and how much water to add', async () => {
   await renderBalance([createPresetItem('chickenLitter', 10)]);
   expect(screen.getByText('Add 14.8 kg')).toBeOnTheScreen();
   expect(screen.getByText('Water it with 17.2 L')).toBeOnTheScreen();
@@ -36,7 +36,7 @@ it('answers in buckets for a recipe that is measured in buckets', async () => {
   expect(screen.getByText('Add about 12.5 buckets')).toBeOnTheScreen();
 });
 
-it('says why a chosen ingredient cannot reach 30:1', async () => {
+it('states why a chosen ingredient cannot reach 30:1', async () => {
   await renderBalance([createPresetItem('grassClippings', 10)]);
   await pressButton('Dry leaves');
   await selectIngredient('Coffee grounds');

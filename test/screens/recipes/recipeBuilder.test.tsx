@@ -13,7 +13,7 @@ import { createItem, US_UNITS_FORMAT } from '../../helpers/recipeFixtures';
 
 const STRAW = createPresetItem('straw', 2);
 
-describe('the live figures', () => {
+describe('the computed values', () => {
   it('are 82 and 61 % for 10 kg of vegetable produce with 5 kg of cardboard', async () => {
     await renderNewRecipe();
     await addPresetIngredient('Vegetable produce', '10');
@@ -24,7 +24,7 @@ describe('the live figures', () => {
     expect(screen.getByText('Too carbon-rich')).toBeOnTheScreen();
   });
 
-  it('follow the stepper', async () => {
+  it('are updated by the stepper', async () => {
     await renderSavedRecipe([STRAW, createPresetItem('foodScraps', 10)]);
     await pressButton('More Straw');
     expect(screen.getByText('13 kg')).toBeOnTheScreen();

@@ -26,7 +26,7 @@ it('shows the new name of a renamed recipe', async () => {
   expect(screen.getByRole('button', { name: 'Winter mix' })).toBeOnTheScreen();
 });
 
-it('gives unsaved changes to a duplicate and not to the original', async () => {
+it('applies unsaved changes to a duplicate and not to the original', async () => {
   await renderSavedRecipe(ITEMS);
   await pressButton('More Straw');
   await selectMenuItem('Duplicate');

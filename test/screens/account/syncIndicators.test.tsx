@@ -13,13 +13,13 @@ beforeEach(async () => {
   app = await renderProjectDetail();
 });
 
-it('shows no mark to someone who never signed in', async () => {
+it('shows no indicator without an account', async () => {
   await submitReading({ temperature: '61' });
 
   expect(screen.queryByText('Pending')).toBeNull();
 });
 
-it('shows no mark after a sign-out', async () => {
+it('shows no indicator after a sign-out', async () => {
   await startSession(app);
   await runUntilIdle(() => app.stores.session.signOut());
 
@@ -41,7 +41,7 @@ it('marks the card of a project that has a pending reading', async () => {
 describe.each([
   ['project', 0],
   ['row', 1],
-])('the mark of a refused reading’s %s', (_description, markIndex) => {
+])('the indicator of a refused reading’s %s', (_description, markIndex) => {
   beforeEach(async () => {
     await startSession(app);
     app.services.server.isStorageFull = true;
