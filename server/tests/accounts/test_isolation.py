@@ -4,14 +4,12 @@ from tests.helpers.events import receive_event_type
 from tests.helpers.records import (
     JPEG_BYTES,
     PHOTO_ID,
+    PROJECT_TOMBSTONE,
     build_jpeg,
     build_record,
-    build_tombstone,
 )
 from tests.helpers.responses import get_error
 from tilth_server.sync import events
-
-PROJECT_TOMBSTONE = build_tombstone(kind="project", id="project-1")
 
 
 def test_each_account_pulls_its_own_version(device, other_account_device):

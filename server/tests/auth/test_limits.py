@@ -11,7 +11,7 @@ def derive_wrong_code(code):
     return f"{(int(code) + 1) % 1_000_000:06d}"
 
 
-def fail_attempts(server, attempt_count):
+def submit_wrong_codes(server, attempt_count):
     """Request a code, submit `attempt_count` wrong ones and return the right one."""
     code = server.fetch_code()
     for _ in range(attempt_count):
@@ -26,13 +26,13 @@ def test_wrong_code_is_reported_as_wrong(server):
 
 
 def test_fifth_attempt_can_succeed(server):
-    code = fail_attempts(server, 4)
+    code = submit_wrong_codes(server, 4)
 
     assert server.verify_code(code).status_code == 200
 
 
 def test_five_wrong_attempts_invalidate_the_code(server):
-    code = fail_attempts(server, 5)
+    code = submit_wrong_codes(server, 5)
 
     assert get_error(server.verify_code(code)) == (400, "expiredCode")
 
@@ -51,8 +51,8 @@ def test_only_five_of_thirty_simultaneous_wrong_codes_are_compared(
 
 
 def test_ten_failures_block_the_email_for_a_day(server):
-    fail_attempts(server, 5)
-    fail_attempts(server, 5)
+    submit_wrong_codes(server, 5)
+    submit_wrong_codes(server, 5)
 
     response = server.verify_code(server.fetch_code())
 
@@ -61,8 +61,8 @@ def test_ten_failures_block_the_email_for_a_day(server):
 
 
 def test_failure_block_ends_with_its_window(server, database):
-    fail_attempts(server, 5)
-    fail_attempts(server, 5)
+    submit_wrong_codes(server, 5)
+    submit_wrong_codes(server, 5)
     database.execute("UPDATE sign_in_codes SET failures_expire_at = '2000-01-01'")
 
     assert server.verify_code(server.fetch_code()).status_code == 200

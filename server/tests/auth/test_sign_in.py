@@ -8,7 +8,7 @@ from tests.helpers.server import EMAIL, OTHER_EMAIL
 from tilth_server.models import Base
 
 
-def test_mailed_code_gives_a_working_token(server):
+def test_mailed_code_returns_a_valid_token(server):
     token = server.verify_code(server.fetch_code()).json()["token"]
 
     headers = {"Authorization": f"Bearer {token}"}
@@ -68,7 +68,7 @@ def test_code_is_single_use(server):
     assert get_error(server.verify_code(code)) == (400, "expiredCode")
 
 
-def test_simultaneous_uses_of_one_code_give_one_token(server):
+def test_concurrent_uses_of_one_code_return_one_token(server):
     code = server.fetch_code()
 
     with ThreadPoolExecutor(10) as executor:

@@ -43,8 +43,8 @@ def test_internationalized_email_is_delivered(
     assert len(smtp_inbox.messages) == 1
 
 
-def test_refused_message_gives_503(start_smtp_backed_server, smtp_inbox):
-    smtp_inbox.is_refusing = True
+def test_refused_message_returns_503(start_smtp_backed_server, smtp_inbox):
+    smtp_inbox.rejects_messages = True
 
     response = start_smtp_backed_server().request_code()
 
@@ -61,7 +61,7 @@ def test_encryption_never_falls_back_to_plaintext(
     assert smtp_inbox.messages == []
 
 
-def test_unresponsive_smtp_server_gives_503(start_smtp_backed_server, monkeypatch):
+def test_unresponsive_smtp_server_returns_503(start_smtp_backed_server, monkeypatch):
     monkeypatch.setattr(smtp_mailer, "SEND_TIMEOUT_SECONDS", 0.1)
 
     with socket.create_server(("127.0.0.1", 0)) as listener:

@@ -8,8 +8,8 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 
+from tests.helpers.polling import wait_until
 from tests.helpers.server import find_unused_port
-from tests.helpers.waiting import wait_until
 from tilth_server.config import ProductionConfig
 
 SERVER_DIRECTORY = Path(__file__).parents[2]

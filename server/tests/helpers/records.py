@@ -29,3 +29,7 @@ def build_records(record_count, id_prefix="reading", **overrides):
 
 def build_jpeg(size_bytes):
     return JPEG_SIGNATURE.ljust(size_bytes, b"\x00")
+
+
+PHOTO_TOMBSTONE = build_tombstone(kind="photo", id=PHOTO_ID)
+PROJECT_TOMBSTONE = build_tombstone(kind="project", id="project-1")

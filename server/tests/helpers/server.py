@@ -8,7 +8,7 @@ import httpx
 import uvicorn
 
 from tests.helpers.device import Device
-from tests.helpers.waiting import wait_until
+from tests.helpers.polling import wait_until
 from tilth_server.app import create_app
 
 EMAIL = "owner@example.com"

@@ -16,10 +16,10 @@ class SmtpInbox:
     def __init__(self):
         self.port = find_unused_port()
         self.messages = []
-        self.is_refusing = False
+        self.rejects_messages = False
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
-        if self.is_refusing:
+        if self.rejects_messages:
             return f"550 No mailbox for {envelope.rcpt_tos[0]}"
         message = message_from_bytes(envelope.content, policy=email.policy.default)
         self.messages.append(message)

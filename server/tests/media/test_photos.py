@@ -4,17 +4,15 @@ from tests.helpers.media import list_media_files
 from tests.helpers.records import (
     JPEG_BYTES,
     PHOTO_ID,
+    PHOTO_TOMBSTONE,
+    PROJECT_TOMBSTONE,
     build_jpeg,
     build_record,
-    build_tombstone,
 )
 from tests.helpers.responses import get_error
 
 MAX_PHOTO_BYTES = 10 * 1024 * 1024
-TOMBSTONES = [
-    build_tombstone(kind="photo", id=PHOTO_ID),
-    build_tombstone(kind="project", id="project-1"),
-]
+TOMBSTONES = [PHOTO_TOMBSTONE, PROJECT_TOMBSTONE]
 
 
 def test_another_device_downloads_the_photo_at_its_cloud_ref(server, device):

@@ -11,9 +11,9 @@ import psycopg
 import pytest
 
 from tests.helpers.media import list_media_files
+from tests.helpers.polling import wait_until
 from tests.helpers.records import JPEG_BYTES, PHOTO_ID, build_record, build_records
 from tests.helpers.responses import get_error
-from tests.helpers.waiting import wait_until
 
 RECORDS = build_records(100)
 
@@ -153,7 +153,7 @@ class TestKillDuringUpload:
         assert device.download_photo().content == JPEG_BYTES
 
 
-def test_acknowledged_writes_survive_a_kill(
+def test_acknowledged_writes_persist_after_a_kill(
     production_process, production_device, device
 ):
     production_device.add_photo().raise_for_status()

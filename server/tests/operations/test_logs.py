@@ -53,7 +53,7 @@ def test_successful_requests_log_only_route_and_status(
 def test_failed_requests_add_only_exception_classes(
     production_process, production_device, smtp_inbox, forecast_server
 ):
-    smtp_inbox.is_refusing = True
+    smtp_inbox.rejects_messages = True
     forecast_server.status = 500
 
     production_device.post("/auth/code", json={"email": EMAIL})

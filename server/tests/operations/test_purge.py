@@ -4,13 +4,15 @@ import os
 import pytest
 
 from tests.helpers.media import list_media_files
-from tests.helpers.records import JPEG_BYTES, PHOTO_ID, build_tombstone
-from tests.helpers.waiting import wait_until
+from tests.helpers.polling import wait_until
+from tests.helpers.records import (
+    JPEG_BYTES,
+    PHOTO_TOMBSTONE,
+    PROJECT_TOMBSTONE,
+)
 from tilth_server import purge
 from tilth_server.database import create_database_engine
 
-PHOTO_TOMBSTONE = build_tombstone(kind="photo", id=PHOTO_ID)
-PROJECT_TOMBSTONE = build_tombstone(kind="project", id="project-1")
 EXPIRING_TABLE_NAMES = [
     "cached_forecasts",
     "device_sessions",

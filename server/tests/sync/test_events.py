@@ -5,8 +5,8 @@ from tests.helpers.events import (
     receive_close_code,
     receive_event_type,
 )
+from tests.helpers.polling import wait_until
 from tests.helpers.records import build_record
-from tests.helpers.waiting import wait_until
 from tilth_server.sync import events
 
 TERMINATE_LISTENERS = """

@@ -1,9 +1,8 @@
 import pytest
 
-from tests.helpers.records import build_record, build_tombstone
+from tests.helpers.records import PROJECT_TOMBSTONE, build_record, build_tombstone
 
 PROJECT = build_record(kind="project", id="project-1")
-PROJECT_TOMBSTONE = build_tombstone(kind="project", id="project-1")
 CHILD = build_record(projectId="project-1")
 
 OLDER = build_record(updatedAt=1, body='"older"')

@@ -80,20 +80,20 @@ def test_single_null_hour_is_skipped(fetch_weather, forecast_server):
         pytest.param("{}", id="no hourly data"),
     ],
 )
-def test_unusable_data_gives_503(fetch_weather, forecast_server, body):
+def test_unusable_data_returns_503(fetch_weather, forecast_server, body):
     forecast_server.body = body
 
     assert get_error(fetch_weather()) == (503, "forecastUnavailable")
 
 
 @pytest.mark.parametrize("status", [400, 429, 500])
-def test_upstream_error_gives_503(fetch_weather, forecast_server, status):
+def test_upstream_error_returns_503(fetch_weather, forecast_server, status):
     forecast_server.status = status
 
     assert get_error(fetch_weather()) == (503, "forecastUnavailable")
 
 
-def test_upstream_timeout_gives_503(fetch_weather, monkeypatch):
+def test_upstream_timeout_returns_503(fetch_weather, monkeypatch):
     monkeypatch.setattr(open_meteo, "REQUEST_TIMEOUT_SECONDS", 0.1)
 
     with socket.create_server(("127.0.0.1", 0)) as listener:
