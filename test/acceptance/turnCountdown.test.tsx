@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { pressButton, submitProjectForm } from '../helpers/actions/userActions';
-import { listFireTimes, waitForReconcilers } from '../helpers/reminders';
+import { listFireTimes } from '../helpers/reminders';
 import { renderApp } from '../helpers/renderApp';
+import { waitForIdle } from '../helpers/syncDevices';
 
 describe.each([
   ['today', ''],
@@ -13,7 +14,7 @@ describe.each([
     ({ services } = await renderApp());
     await submitProjectForm({ method: 'Hot', startedAt });
     await pressButton('Log Turn');
-    await act(waitForReconcilers);
+    await act(waitForIdle);
   });
 
   it('shows "Turn in 3 days" on its card', async () => {

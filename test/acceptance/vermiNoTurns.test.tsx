@@ -4,8 +4,8 @@ import {
   submitProjectForm,
   submitReading,
 } from '../helpers/actions/userActions';
-import { waitForReconcilers } from '../helpers/reminders';
 import { renderApp } from '../helpers/renderApp';
+import { waitForIdle } from '../helpers/syncDevices';
 
 describe('a vermi project', () => {
   let services;
@@ -14,7 +14,7 @@ describe('a vermi project', () => {
     ({ services } = await renderApp());
     jest.spyOn(services.notifier, 'schedule');
     await submitProjectForm({ name: 'Shed worms', method: 'Worms' });
-    await act(waitForReconcilers);
+    await act(waitForIdle);
   });
 
   it('has no Log Turn button', () => {
@@ -33,7 +33,7 @@ describe('a vermi project', () => {
   it('never has a turn reminder', async () => {
     await advanceDays(services, 45);
     await submitReading({ temperature: '20' });
-    await act(waitForReconcilers);
+    await act(waitForIdle);
 
     const scheduledKinds = services.notifier.schedule.mock.calls.map(
       ([notification]) => notification.kind,

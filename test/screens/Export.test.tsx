@@ -5,11 +5,11 @@ import { pressButton } from '../helpers/actions/userActions';
 import {
   insertPhoto,
   insertRemotePhoto,
-  waitForPendingTasks,
   writeSyncedRecord,
 } from '../helpers/files';
 import { insertProject } from '../helpers/openStores';
 import { renderApp } from '../helpers/renderApp';
+import { waitForIdle } from '../helpers/syncDevices';
 
 async function renderExport(seedLog = insertPhoto) {
   const app = await renderApp({
@@ -69,7 +69,7 @@ it.each(['Cancel', 'Back'])(
     await pressButton('Export everything');
     await screen.findByText('75%');
     await pressButton(buttonName);
-    await act(waitForPendingTasks);
+    await act(waitForIdle);
     expect(services.fileStore.listFilePaths('/cache')).toEqual([]);
   },
 );
@@ -108,7 +108,7 @@ it('keeps the zip for the receiving app when the screen closes', async () => {
   const { services } = await renderExport();
   await pressButton('Export everything');
   await pressButton('Done');
-  await act(waitForPendingTasks);
+  await act(waitForIdle);
   expect(services.fileStore.listFilePaths('/cache')).toEqual([
     expect.stringMatching(/\.zip$/),
   ]);

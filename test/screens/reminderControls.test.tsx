@@ -6,12 +6,9 @@ import {
   setSwitch,
   submitProjectForm,
 } from '../helpers/actions/userActions';
-import {
-  listFireTimes,
-  resumeApp,
-  waitForReconcilers,
-} from '../helpers/reminders';
+import { listFireTimes, resumeApp } from '../helpers/reminders';
 import { renderApp, renderProjectDetail } from '../helpers/renderApp';
+import { waitForIdle } from '../helpers/syncDevices';
 
 const PROMPT_TITLE = 'Get a reminder when it’s time';
 const DENIED_MESSAGE = /^Notifications are off for Tilth/;
@@ -24,7 +21,7 @@ function createUnpermittedServices(overrides = {}) {
 
 async function pressAndReconcile(name: string | RegExp) {
   await pressButton(name);
-  await act(waitForReconcilers);
+  await act(waitForIdle);
 }
 
 /** Starts at a project's detail screen. */
@@ -109,7 +106,7 @@ describe('the Reminders section', () => {
 
   it('disables one kind', async () => {
     await setSwitch('Time to turn', false);
-    await act(waitForReconcilers);
+    await act(waitForIdle);
 
     expect(services.notifier.scheduled).toMatchObject([{ kind: 'reading' }]);
   });
@@ -117,7 +114,7 @@ describe('the Reminders section', () => {
   it('changes the hour', async () => {
     await pressButton('Remind me at, 9:00');
     await selectOption('18:00');
-    await act(waitForReconcilers);
+    await act(waitForIdle);
 
     expect(listFireTimes(services, 'turn')).toEqual(['2027-05-18 18:00']);
   });
@@ -128,7 +125,7 @@ describe('the Reminders section', () => {
       .mockRejectedValueOnce(new Error('Simulated failure'));
     await pressButton('Remind me at, 9:00');
     await selectOption('18:00');
-    await act(waitForReconcilers);
+    await act(waitForIdle);
     await pressAndReconcile('Try again');
 
     expect(listFireTimes(services, 'turn')).toEqual(['2027-05-18 18:00']);

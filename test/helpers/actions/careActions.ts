@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { fillHarvestForm } from './harvestActions';
 import { fillField, pressButton, selectOption, setSwitch } from './userActions';
 

@@ -1,12 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressButton } from '../../helpers/actions/userActions';
-import {
-  insertPhoto,
-  insertRemotePhoto,
-  waitForPendingTasks,
-} from '../../helpers/files';
+import { insertPhoto, insertRemotePhoto } from '../../helpers/files';
 import { saveHarvest } from '../../helpers/harvest';
 import { renderProjectDetail } from '../../helpers/renderApp';
+import { waitForIdle } from '../../helpers/syncDevices';
 
 async function renderRunSummary(seedLog?) {
   const { stores, projectId } = await renderProjectDetail();
@@ -15,7 +12,7 @@ async function renderRunSummary(seedLog?) {
     await saveHarvest(stores, projectId);
   });
   await pressButton('Run Summary');
-  await act(waitForPendingTasks);
+  await act(waitForIdle);
 }
 
 function getShareButton() {

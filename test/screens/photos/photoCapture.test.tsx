@@ -1,12 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { getPhotoPath } from '../../../src/domain/photos/photoPaths';
 import { pressButton, typeOnKeypad } from '../../helpers/actions/userActions';
-import {
-  insertPhoto,
-  loadPhotos,
-  waitForPendingTasks,
-} from '../../helpers/files';
+import { insertPhoto, loadPhotos } from '../../helpers/files';
 import { renderProjectDetail } from '../../helpers/renderApp';
+import { waitForIdle } from '../../helpers/syncDevices';
 
 let app;
 
@@ -19,7 +16,7 @@ function listThumbnails() {
 }
 
 async function listFilePaths() {
-  await act(waitForPendingTasks);
+  await act(waitForIdle);
   return app.services.fileStore.listFilePaths();
 }
 
