@@ -12,25 +12,33 @@ export function roundNumber(value: number, decimalCount: number): number {
   return Number(value.toFixed(decimalCount));
 }
 
+/** Applies the locale's separators to `decimalText`, such as "-1240.5". */
+function localizeDecimal(decimalText: string, format: DisplayFormat): string {
+  const [integerText = '', fractionDigits] = decimalText.split('.');
+  const integer = integerText
+    .replace(/\B(?=(\d{3})+$)/g, format.groupingSeparator)
+    .replace('-', '−');
+  return fractionDigits
+    ? integer + format.decimalSeparator + fractionDigits
+    : integer;
+}
+
 /** Formats with the locale's separators and without trailing zeros. */
 export function formatNumber(
   value: number,
   format: DisplayFormat,
   maxDecimalCount = 0,
 ): string {
-  const rounded = roundNumber(value, maxDecimalCount);
-  const [integerDigits = '', fractionDigits] = String(Math.abs(rounded)).split(
-    '.',
-  );
-  const sign = rounded < 0 ? '−' : '';
-  const integer = integerDigits.replace(
-    /\B(?=(\d{3})+$)/g,
-    format.groupingSeparator,
-  );
-  const fraction = fractionDigits
-    ? format.decimalSeparator + fractionDigits
-    : '';
-  return sign + integer + fraction;
+  return localizeDecimal(String(roundNumber(value, maxDecimalCount)), format);
+}
+
+/** Like `formatNumber`, but keeps trailing zeros. */
+export function formatFixedNumber(
+  value: number,
+  format: DisplayFormat,
+  decimalCount: number,
+): string {
+  return localizeDecimal(value.toFixed(decimalCount), format);
 }
 
 /** Returns "12.5 kg" or "1,240 kg": one decimal below 100, none above. */

@@ -1,6 +1,6 @@
 import { clampValue } from '../../utils/clampValue';
 import type { DisplayFormat } from '../format/displayFormat';
-import { formatNumber } from '../format/formatQuantities';
+import { formatFixedNumber, formatNumber } from '../format/formatQuantities';
 import { type DisplayUnit, MASS_UNITS, VOLUME_UNITS } from '../format/units';
 import { harvestBodySchema } from '../records/projectSchemas';
 import type { RecordBody } from '../records/recordKinds';
@@ -27,15 +27,10 @@ export function getYieldDisplayUnit(
   return (yieldUnit === 'kg' ? MASS_UNITS : VOLUME_UNITS)[unitSystem];
 }
 
-/** Adds decimals as `value` gets smaller, but never rounds its integer part. */
-function formatSignificantDigits(
-  value: number,
-  digitCount: number,
-  format: DisplayFormat,
-): string {
+/** Never negative, so the integer part of `value` is not rounded. */
+function getDecimalCount(value: number, significantDigitCount: number): number {
   const integerDigitCount = Math.floor(Math.log10(value)) + 1;
-  const decimalCount = clampValue(digitCount - integerDigitCount, 0, 4);
-  return formatNumber(value, format, decimalCount);
+  return clampValue(significantDigitCount - integerDigitCount, 0, 4);
 }
 
 export function formatYieldParts(
@@ -45,7 +40,7 @@ export function formatYieldParts(
   const unit = getYieldDisplayUnit(yieldUnit, format);
   const amount = unit.convertToDisplay(yieldAmount);
   return {
-    value: formatSignificantDigits(amount, 3, format),
+    value: formatNumber(amount, format, getDecimalCount(amount, 3)),
     unit: unit.symbol,
   };
 }
@@ -56,7 +51,7 @@ export function formatYield(amount: Yield, format: DisplayFormat): string {
   return `${value} ${unit}`;
 }
 
-/** Formats a yield per litre of starting volume, as in "0.38" and "kg/L". */
+/** Formats a yield per litre of starting volume, as in "0.40" and "kg/L". */
 export function formatYieldPerVolume(
   yieldPerLitre: number,
   yieldUnit: YieldUnit,
@@ -67,7 +62,7 @@ export function formatYieldPerVolume(
   const ratio =
     unit.convertToDisplay(yieldPerLitre) / volumeUnit.convertToDisplay(1);
   return {
-    value: formatSignificantDigits(ratio, 2, format),
+    value: formatFixedNumber(ratio, format, getDecimalCount(ratio, 2)),
     unit: `${unit.symbol}/${volumeUnit.symbol}`,
   };
 }

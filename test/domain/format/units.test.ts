@@ -62,6 +62,13 @@ describe('formatNumber', () => {
     expect(formatNumber(1240.5, format, 1)).toBe('1.240,5');
   });
 
+  it.each([
+    [-240, '−240'],
+    [-1240, '−1,240'],
+  ])('formats %d as %s', (value, expected) => {
+    expect(formatNumber(value, METRIC_FORMAT)).toBe(expected);
+  });
+
   it('omits the sign of a value that rounds to zero', () => {
     expect(formatNumber(-0.2, METRIC_FORMAT)).toBe('0');
   });
