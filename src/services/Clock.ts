@@ -4,6 +4,6 @@ export interface Clock {
   getCurrentTime(): Timestamp;
   /** Calls `callback` once after `delayMs`. Returns a function that cancels it. */
   startTimer(callback: () => void, delayMs: number): () => void;
-  /** Resolves after pending touches and renders have had a chance to run. */
+  /** Resolves in a later macrotask, so that queued touches and renders can run. */
   yieldToEventLoop(): Promise<void>;
 }

@@ -45,7 +45,7 @@ function listProjectIds(
 
 /**
  * The device's record database. Operations run one at a time, and listeners
- * are told of a change only after it is stored.
+ * are notified of a change only after it is stored.
  */
 export class RecordRepository {
   private readonly queue = new SerialQueue();
@@ -74,6 +74,15 @@ export class RecordRepository {
   subscribeToChanges(listener: ChangeListener): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
+  }
+
+  /** Calls `listener` when all records are erased. Returns an unsubscriber. */
+  subscribeToErasure(listener: () => void): () => void {
+    return this.subscribeToChanges(({ origin }) => {
+      if (origin === 'erase') {
+        listener();
+      }
+    });
   }
 
   /** Loads the catalog and each project's header, but no log pages. */
@@ -107,7 +116,7 @@ export class RecordRepository {
     });
   }
 
-  /** Reads backwards until it has as many pending records as the header counts. */
+  /** Reads pages newest first, until the header's pending count is reached. */
   loadPendingRecords(
     partitionId: string,
     stateField: 'syncState' | 'uploadState',
@@ -115,14 +124,17 @@ export class RecordRepository {
     const countField =
       stateField === 'syncState' ? 'pendingCount' : 'pendingUploadCount';
     return this.readPartition(partitionId, async (partition) => {
-      let records: StoredRecord[] = [];
-      await this.cache.loadLatestPages(partition, (firstPageIndex) => {
-        records = partition
-          .listRecords(firstPageIndex)
+      const listPendingRecords = (pageIndex: number): StoredRecord[] =>
+        partition
+          .listRecords(pageIndex)
           .filter((record) => record[stateField] === 'pending');
-        return records.length === partition.header.outbox[countField];
-      });
-      return records;
+      const firstPageIndex = await this.cache.loadLatestPages(
+        partition,
+        (pageIndex) =>
+          listPendingRecords(pageIndex).length ===
+          partition.header.outbox[countField],
+      );
+      return listPendingRecords(firstPageIndex);
     });
   }
 
@@ -182,7 +194,7 @@ export class RecordRepository {
     return this.queue.runTask(() => this.runErasure());
   }
 
-  /** Removes every tombstone, and the sync checkpoint that accounts for them. */
+  /** Removes every tombstone, and the sync checkpoint that this invalidates. */
   removeTombstones(): Promise<void> {
     return this.runOperation(async () => {
       await this.syncCheckpoint.removeValue();
@@ -251,7 +263,7 @@ export class RecordRepository {
   ): Promise<Result> {
     return this.queue.runTask(async () => {
       try {
-        // A record stored beside the marker would be erased at the next launch.
+        // While the marker is stored, the next launch would erase a new record.
         await this.finishPendingErasure();
         return await operation();
       } catch (error) {

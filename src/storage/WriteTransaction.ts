@@ -4,7 +4,11 @@ import {
   getEntryTime,
   type LogEntry,
 } from '../domain/log/logEntry';
-import { extendSummary, summarizeLog } from '../domain/log/logSummary';
+import {
+  extendSummary,
+  type LogSummary,
+  summarizeLog,
+} from '../domain/log/logSummary';
 import type { Timestamp } from '../types/compost';
 import type { Partition } from './partitions/Partition';
 import type { PartitionCache } from './partitions/PartitionCache';
@@ -42,6 +46,25 @@ interface ResolvedWrites {
   /** The entries of the records that the log did not hold, oldest first. */
   newEntries: LogEntry[];
   hasEditedBody: boolean;
+}
+
+/**
+ * Entries and a phase change that are later than the whole log extend its
+ * summary. Any other change requires a new summary of every page.
+ */
+function canExtendSummary(
+  summary: LogSummary,
+  { newEntries, hasEditedBody }: ResolvedWrites,
+  newPhaseChangedAt: Timestamp | undefined,
+): boolean {
+  const isBackdated = (time: Timestamp | undefined): boolean =>
+    time !== undefined && time <= (summary.lastEntryAt ?? -1);
+  const [earliestEntry] = newEntries;
+  return (
+    !hasEditedBody &&
+    !isBackdated(earliestEntry && getEntryTime(earliestEntry)) &&
+    !isBackdated(newPhaseChangedAt)
+  );
 }
 
 /** Applies a list of writes in memory, then commits them atomically. */
@@ -143,24 +166,15 @@ export class WriteTransaction<Write extends RecordWrite> {
         writes.every((write) => write.isNew || log.canResolveReference(write)),
       );
     }
-    const { records, newEntries, hasEditedBody } = await this.resolveLogWrites(
-      log,
-      writes,
-    );
+    const resolved = await this.resolveLogWrites(log, writes);
 
-    // Entries and a phase change that follow the whole log extend its summary.
-    // Any other change requires the summary to be computed from every page.
     const { summary } = log.header;
-    const phaseChangedAt = await this.cache.getPhaseChangeTime(projectId);
+    const phaseChangedAt = await this.cache.loadPhaseChangeTime(projectId);
     const hasNewPhase = phaseChangedAt !== summary.phaseChangedAt;
-    const isBackdated = (time: Timestamp | undefined): boolean =>
-      time !== undefined && time <= (summary.lastEntryAt ?? -1);
-    const needsFullSummary =
-      hasEditedBody ||
-      isBackdated(newEntries[0] && getEntryTime(newEntries[0])) ||
-      (hasNewPhase && isBackdated(phaseChangedAt));
+    const newPhaseChangedAt = hasNewPhase ? phaseChangedAt : undefined;
     let sortedLog: SortedLog | undefined;
-    if (needsFullSummary) {
+    if (!canExtendSummary(summary, resolved, newPhaseChangedAt)) {
+      // Precedes `putRecord`, because loading a damaged page commits the log.
       await this.cache.loadPages(log);
       sortedLog = log.getSortedLog();
       log.header.summary = summarizeLog([], phaseChangedAt);
@@ -173,12 +187,12 @@ export class WriteTransaction<Write extends RecordWrite> {
       };
     }
 
-    await this.progress.visitChunks(records, (chunk) => {
+    await this.progress.visitChunks(resolved.records, (chunk) => {
       chunk.forEach((record) => log.putRecord(record));
       this.writtenRecords.push(...chunk);
     });
     await this.progress.visitChunks(
-      sortedLog?.listEntries() ?? newEntries,
+      sortedLog?.listEntries() ?? resolved.newEntries,
       (entries) => {
         log.header.summary = extendSummary(log.header.summary, entries);
       },

@@ -37,6 +37,11 @@ export function getRecordKey({ kind, id }: RecordReference): string {
   return `${kind}/${id}`;
 }
 
+/** Returns undefined for a kind without a `name` field. */
+export function getBodyName(body: object): string | undefined {
+  return 'name' in body ? String(body.name) : undefined;
+}
+
 export function getPartitionId({ kind, projectId }: RecordReference): string {
   return projectId === undefined || isCatalogKind(kind)
     ? CATALOG_PARTITION_ID

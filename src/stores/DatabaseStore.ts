@@ -7,7 +7,7 @@ import { RecordRepository } from '../storage/RecordRepository';
 type DatabaseState =
   { status: 'opening' | 'open' } | { status: 'failed'; message: string };
 
-/** Opens the device's database and reports its health. */
+/** Opens the device's database and reports its state and any data loss. */
 export class DatabaseStore {
   state: DatabaseState = { status: 'opening' };
   /**
@@ -30,8 +30,8 @@ export class DatabaseStore {
       countUnreadableValue: action,
       dismissUnreadableValues: action,
     });
-    this.repository.subscribeToChanges(({ origin }) => {
-      if (origin === 'erase' && this.unreadableValueCount > 0) {
+    this.repository.subscribeToErasure(() => {
+      if (this.unreadableValueCount > 0) {
         this.dismissUnreadableValues();
       }
     });

@@ -131,7 +131,7 @@ export class LogStore {
     projectId: string,
     inserts: RecordEdit[],
   ): Promise<UndoAction> {
-    this.projects.getUnfinishedProject(projectId);
+    this.projects.assertProjectUnfinished(projectId);
     await this.writer.saveEdits(inserts);
     return () => this.writer.saveEdits(inserts.map(buildDeletion));
   }
@@ -142,12 +142,12 @@ export class LogStore {
     fields: Partial<RecordBody<Kind>>,
     relatedEdits: RecordEdit[] = [],
   ): Promise<void> {
-    this.projects.getUnfinishedProject(entry.projectId);
+    this.projects.assertProjectUnfinished(entry.projectId);
     await this.writer.saveEdits([buildUpsert(entry, fields), ...relatedEdits]);
   }
 
   async deleteEntry(entry: LogEntry): Promise<void> {
-    this.projects.getUnfinishedProject(entry.projectId);
+    this.projects.assertProjectUnfinished(entry.projectId);
     await this.writer.saveEdits([
       buildDeletion(entry),
       ...(await this.buildDependentDeletions(entry)),

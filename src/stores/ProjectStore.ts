@@ -31,7 +31,7 @@ export type AnnotatedRecord = Entity<
 
 const PROJECT_FIELDS_SCHEMA = projectBodySchema.partial();
 
-/** Returns an edit for each record whose value differs between the two. */
+/** Returns an edit for each record whose value differs from `current`. */
 function buildScheduleEdits(
   current: ProjectSchedule & { id: string },
   { isFilling = false, turnIntervalDays, readingIntervalDays }: ProjectSchedule,
@@ -113,14 +113,17 @@ export class ProjectStore {
   }
 
   /** Throws a `UserFacingError` if the project is deleted or finished. */
-  getUnfinishedProject(projectId: string): Project {
-    const project = this.getProject(projectId);
-    if (project.phase === 'finished') {
+  assertProjectUnfinished(projectId: string): void {
+    if (this.getProject(projectId).phase === 'finished') {
       throw new UserFacingError(
         'This batch is finished, so only its notes can be changed.',
       );
     }
-    return project;
+  }
+
+  getUnfinishedProject(projectId: string): Project {
+    this.assertProjectUnfinished(projectId);
+    return this.getProject(projectId);
   }
 
   /** Returns the new project's id. */

@@ -8,7 +8,7 @@ import { PreferencesStore } from './PreferencesStore';
 import { ProjectStore } from './ProjectStore';
 import { TimeStore } from './TimeStore';
 
-/** The stores that every feature builds on. */
+/** The stores that every feature depends on. */
 export interface CoreStores {
   services: AppServices;
   database: DatabaseStore;

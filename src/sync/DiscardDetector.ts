@@ -1,5 +1,9 @@
 import type { RepositoryChange } from '../storage/RecordRepository';
-import { hasUnsyncedChange, type StoredRecord } from '../storage/storedRecord';
+import {
+  getBodyName,
+  hasUnsyncedChange,
+  type StoredRecord,
+} from '../storage/storedRecord';
 
 /** A record whose deletion elsewhere discarded changes made on this device. */
 export interface DiscardedChange {
@@ -31,8 +35,7 @@ export class DiscardDetector {
   trackDeletion(local: StoredRecord): void {
     const { kind, id, body } = local;
     if (body && (hasUnsyncedChange(local) || this.unconfirmedIds.has(id))) {
-      const name = 'name' in body ? String(body.name) : undefined;
-      this.candidatesById.set(id, { kind, id, name });
+      this.candidatesById.set(id, { kind, id, name: getBodyName(body) });
     }
   }
 

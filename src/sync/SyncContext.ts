@@ -4,7 +4,7 @@ import type { ApiClient, Credentials } from '../services/sync/ApiClient';
 import type { RecordRepository } from '../storage/RecordRepository';
 import type { PullHooks } from './PullHooks';
 
-/** What the steps of one session's sync share. */
+/** The credentials and dependencies of one session's sync steps. */
 export interface SyncContext extends Credentials {
   api: ApiClient;
   clock: Clock;
@@ -13,7 +13,7 @@ export interface SyncContext extends Credentials {
   pullHooks: PullHooks;
   /**
    * Throws if the session has ended. Call it before each request and write,
-   * so that no data moves after a sign-out or an erasure.
+   * so that no data is sent or stored after a sign-out or an erasure.
    */
   assertActive(): void;
 }

@@ -22,7 +22,7 @@ export async function pushChanges(
 ): Promise<void> {
   const batches = generateBatches(context.repository, discardDetector);
 
-  // The loops share one generator, so a failure in one of them ends them all.
+  // A loop that throws closes the shared generator, which ends the others.
   async function pushRemainingBatches(): Promise<void> {
     for await (const batch of batches) {
       await pushBatch(context, batch);

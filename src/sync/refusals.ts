@@ -1,6 +1,6 @@
 import { ApiError } from '../services/sync/ApiError';
 
-/** These concern the session or the moment, not the request's content. */
+/** Authentication and transient errors, which the request's body cannot cause. */
 const RECOVERABLE_CLIENT_STATUSES = [401, 408, 429];
 
 /**

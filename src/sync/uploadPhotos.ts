@@ -14,17 +14,17 @@ type UploadResult = Omit<OutboxState, 'syncState'>;
 
 /**
  * Uploads the pending photos whose records the server has accepted. Returns
- * early once `shouldYield` is true, so that records wait for one photo at most.
+ * early once `shouldStop` is true, so that records wait for one photo at most.
  * A failed attempt is counted in `failureCountsById` and ends the call.
  */
 export async function uploadPhotos(
   context: SyncContext,
   failureCountsById: Map<string, number>,
-  shouldYield: () => boolean,
+  shouldStop: () => boolean,
 ): Promise<void> {
   const { repository } = context;
   for await (const photo of generateUploads(repository, failureCountsById)) {
-    if (shouldYield()) {
+    if (shouldStop()) {
       return;
     }
     const result = await uploadPhoto(context, photo).catch((error: unknown) => {
@@ -83,7 +83,7 @@ async function uploadPhoto(
     return { uploadState: 'done', cloudRef };
   } catch (error) {
     const syncError = getRefusalMessage(error);
-    // 404: the record was deleted or lost in a restore. The next pull tells.
+    // A 404 means a deletion or a server restore. The next pull detects both.
     if (syncError === undefined || hasStatus(error, 404)) {
       throw error;
     }

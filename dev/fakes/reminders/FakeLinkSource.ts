@@ -1,9 +1,8 @@
 import type { LinkSource } from '../../../src/services/reminders/ReminderServices';
 
 export class FakeLinkSource implements LinkSource {
+  initialUrl: string | null = null;
   private readonly listeners = new Set<(url: string) => void>();
-
-  constructor(public initialUrl: string | null = null) {}
 
   async getInitialUrl(): Promise<string | null> {
     return this.initialUrl;

@@ -62,7 +62,7 @@ export class FakeNotifier implements Notifier {
     runInAction(() => this.scheduledById.set(id, notification));
   }
 
-  async display(notification: LocalNotification): Promise<void> {
+  async displayNotification(notification: LocalNotification): Promise<void> {
     this.validateNotification(notification);
     runInAction(() => this.displayedById.set(notification.id, notification));
   }
@@ -104,7 +104,7 @@ export class FakeNotifier implements Notifier {
     this.isPermissionGranted = isGranted;
   }
 
-  /** Displays each scheduled notification whose time has come. */
+  /** Displays each scheduled notification whose `fireAt` has been reached. */
   deliverDueNotifications(): void {
     runInAction(() => {
       for (const notification of this.scheduled) {

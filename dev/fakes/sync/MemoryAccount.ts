@@ -132,7 +132,7 @@ export class MemoryAccount {
     this.epoch = createUuid();
   }
 
-  /** Stores the winner again, so that the loser's next pull delivers it. */
+  /** If `pushed` is outdated, resequences the stored record for the next pull. */
   private mergeRecord(pushed: RecordEnvelope): void {
     const project = this.findRecord('project', pushed.projectId ?? '');
     const stored = this.findRecord(pushed.kind, pushed.id);

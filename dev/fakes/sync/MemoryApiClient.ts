@@ -100,8 +100,9 @@ export class MemoryApiClient implements ApiClient {
     await this.fileStore.writeBytes(path, bytes);
   }
 
-  readonly fetchForecast: ApiClient['fetchForecast'] = (): Promise<Forecast> =>
-    this.sendRequest('fetchForecast', () => this.server.forecast);
+  fetchForecast(): Promise<Forecast> {
+    return this.sendRequest('fetchForecast', () => this.server.forecast);
+  }
 
   readonly subscribeToChangeHints: ChangeHintSubscriber = (
     token,
@@ -113,10 +114,10 @@ export class MemoryApiClient implements ApiClient {
       }
     });
 
-  private async sendRequest<Response>(
+  private async sendRequest<Body>(
     name: RequestName,
-    handleRequest: () => Response,
-  ): Promise<Response> {
+    handleRequest: () => Body,
+  ): Promise<Body> {
     this.requestNames.push(name);
     await this.beforeRequest?.(name);
     const error = this.connectivity.isOnline

@@ -41,7 +41,7 @@ export class NotifeeNotifier implements Notifier {
     });
   }
 
-  async display(notification: LocalNotification): Promise<void> {
+  async displayNotification(notification: LocalNotification): Promise<void> {
     await this.registerChannels();
     await notifee.displayNotification(convertToNotifee(notification));
   }

@@ -3,7 +3,7 @@ import type { ApiSchemas } from '../../services/sync/ApiClient';
 import { ApiError } from '../../services/sync/ApiError';
 import type { Timestamp } from '../../types/compost';
 
-/** A proxy's error page has any other shape. */
+/** The fields are optional, because a proxy's error response lacks them. */
 type ErrorBody = Partial<ApiSchemas['ErrorResponse']> | null;
 
 /** Drops the request from `error`, because its headers contain the token. */

@@ -11,7 +11,7 @@ import { ChangeHintSocket } from './ChangeHintSocket';
 import { convertToApiError } from './convertToApiError';
 
 const REQUEST_TIMEOUT_MS = 20_000;
-/** For requests that carry up to a few megabytes over a weak signal. */
+/** For requests that transfer a few megabytes over a slow connection. */
 const TRANSFER_TIMEOUT_MS = 120_000;
 
 const ROUTES = {

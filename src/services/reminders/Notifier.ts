@@ -15,7 +15,7 @@ export interface Notifier {
    */
   schedule(notification: LocalNotification): Promise<void>;
   /** Replaces a displayed notification with the same id. Requires permission. */
-  display(notification: LocalNotification): Promise<void>;
+  displayNotification(notification: LocalNotification): Promise<void>;
   /** Removes the scheduled and the displayed notification with this id. */
   cancel(notificationId: string): Promise<void>;
   listScheduledNotifications(): Promise<LocalNotification[]>;

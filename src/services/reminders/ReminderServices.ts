@@ -11,7 +11,7 @@ export interface LinkSource {
   subscribeToUrls(listener: (url: string) => void): () => void;
 }
 
-/** The surfaces outside the app, and the links that lead back into it. */
+/** Notifications, widgets, the Live Activity and their deep links. */
 export interface ReminderServices {
   notifier: Notifier;
   widgets: WidgetSnapshotModule;

@@ -68,7 +68,7 @@ export class Partition {
     );
   }
 
-  /** Lists the loaded pages only. */
+  /** Lists the records of the loaded pages, from `firstPageIndex` onwards. */
   listRecords(firstPageIndex = 0): StoredRecord[] {
     const records: StoredRecord[] = [];
     for (const pageIndex of range(firstPageIndex, this.header.pageCount)) {

@@ -81,24 +81,27 @@ export class PartitionCache {
     }
   }
 
-  /** Loads the last 1, 2, 4, ... pages, until `isSufficient` or none remains. */
+  /**
+   * Loads the last 1, 2, 4, ... pages, until `isSufficient` returns true or no
+   * page remains. Returns the index of the first of those pages.
+   */
   async loadLatestPages(
     partition: Partition,
     isSufficient: (firstPageIndex: number) => boolean,
-  ): Promise<void> {
+  ): Promise<number> {
     for (let pageCount = 1; ; pageCount *= 2) {
       const firstPageIndex = Math.max(
         0,
         partition.header.pageCount - pageCount,
       );
       await this.loadPages(partition, firstPageIndex);
-      if (isSufficient(firstPageIndex) || firstPageIndex === 0) {
-        return;
+      if (firstPageIndex === 0 || isSufficient(firstPageIndex)) {
+        return firstPageIndex;
       }
     }
   }
 
-  async getPhaseChangeTime(projectId: string): Promise<Timestamp | undefined> {
+  async loadPhaseChangeTime(projectId: string): Promise<Timestamp | undefined> {
     const catalog = await this.loadPartition(CATALOG_PARTITION_ID);
     const record = catalog.findRecord({ kind: 'phase', id: projectId });
     return getPhaseChangeTime(convertToEntity<'phase'>(record));
@@ -152,7 +155,7 @@ export class PartitionCache {
       (partition) => partition.loadedRecordCount,
     );
     for (const [id, partition] of this.partitions) {
-      // The catalog and the most recent log stay, however large they are.
+      // The catalog and the most recently used log are never evicted.
       if (recordCount <= MAX_CACHED_RECORD_COUNT || this.partitions.size <= 2) {
         return;
       }
@@ -194,7 +197,7 @@ export class PartitionCache {
     if (id !== CATALOG_PARTITION_ID) {
       header.summary = summarizeLog(
         convertToLog(records),
-        await this.getPhaseChangeTime(id),
+        await this.loadPhaseChangeTime(id),
       );
     }
     await this.commitPartitions([partition]);

@@ -15,7 +15,7 @@ export interface RecordLocation {
  */
 export class RecordIndex {
   private readonly locationsByKey = new Map<string, RecordLocation>();
-  /** From each of these to the end of its page, no record is indexed. */
+  /** A stack of unindexed ranges. Each one extends to the end of its page. */
   private readonly unindexedStarts: RecordLocation[] = [];
 
   constructor(private readonly pages: ReadonlyMap<number, StoredRecord[]>) {}

@@ -9,7 +9,7 @@ import { convertToLog } from './convertToLog';
 
 const entryBisector = bisector(compareEntries);
 
-/** Both lists are sorted, so only the part from the first addition needs a sort. */
+/** Both arrays are sorted, so entries before the first addition need no sort. */
 function mergeEntries(entries: LogEntry[], additions: LogEntry[]): LogEntry[] {
   const [firstAddition] = additions;
   if (!firstAddition) {
@@ -26,7 +26,7 @@ export class SortedLog {
   private entries: readonly LogEntry[];
   /** The writes since `listEntries`. A record without a body has no entry. */
   private readonly changesByKey = new Map<string, LogEntry | undefined>();
-  /** Saves building the key of every unchanged entry. */
+  /** Avoids building a key string for each unchanged entry. */
   private readonly changedIds = new Set<string>();
 
   constructor(records: readonly StoredRecord[]) {

@@ -1,15 +1,15 @@
 import { action, computed, makeObservable, observableRef } from 'mobx';
-import { getUserMessage, UserFacingError } from '../../domain/errors';
+import { getUserMessage } from '../../domain/errors';
 import {
   estimateExport,
   type ExportEstimate,
 } from '../../domain/export/exportEstimate';
 import type { ExportManifest } from '../../domain/export/exportFormat';
-import { formatFileSize } from '../../domain/format/formatFileSize';
 import type { ProgressOptions } from '../../services/files/ZipArchiver';
 import { SerialQueue } from '../../utils/SerialQueue';
 import { waitUnlessAborted } from '../../utils/waitUnlessAborted';
 import type { CoreStores } from '../createCoreStores';
+import { assertFreeSpace } from '../files/assertFreeSpace';
 import type { PhotoFileStore } from '../files/PhotoFileStore';
 import type { TemporaryFiles } from '../files/TemporaryFiles';
 import type { SyncStore } from '../sync/SyncStore';
@@ -26,7 +26,7 @@ export type ExportState =
   | { status: 'ready'; zipPath: string; manifest: ExportManifest }
   | { status: 'failed'; message: string };
 
-/** Builds the export zip and hands it to the share sheet. */
+/** Builds the export zip and passes it to the share sheet. */
 export class ExportStore {
   state: ExportState = { status: 'idle' };
   private abortController?: AbortController;
@@ -109,7 +109,11 @@ export class ExportStore {
       if (this.isPartial) {
         await waitUnlessAborted(this.sync.requestSync(), signal);
       }
-      await this.checkFreeSpace();
+      await assertFreeSpace(
+        this.core,
+        this.estimate.requiredByteCount,
+        'to build the export',
+      );
       const manifest = await new ExportWriter(
         this.core,
         this.photoFiles,
@@ -126,18 +130,6 @@ export class ExportStore {
     } catch (error) {
       await this.temporaryFiles.discardPath(directory);
       throw error;
-    }
-  }
-
-  private async checkFreeSpace(): Promise<void> {
-    const { preferences, services } = this.core;
-    const missingByteCount =
-      this.estimate.requiredByteCount -
-      (await services.fileStore.getFreeByteCount());
-    if (missingByteCount > 0) {
-      throw new UserFacingError(
-        `There isn’t enough space on this phone to build the export. Free up about ${formatFileSize(missingByteCount, preferences.format)}, then try again.`,
-      );
     }
   }
 

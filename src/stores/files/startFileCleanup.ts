@@ -18,7 +18,7 @@ function listProjectsWithDeletedPhotos({
 
 /**
  * Removes files as their records are deleted, here or by sync. Failures are
- * ignored, because each launch removes whatever an earlier one left behind.
+ * ignored, because each launch removes the remaining orphaned files.
  */
 export function startFileCleanup(
   { database, services }: CoreStores,

@@ -18,7 +18,7 @@ import {
 import type { CoreStores } from '../createCoreStores';
 import { createYieldingReporter } from './runSteps';
 
-/** Returns no edit if the start was changed since, or the log still needs it. */
+/** Returns no edit if `startedAt` was edited, or an event precedes its old value. */
 function buildStartReversal(
   project: Project,
   { startChange }: ImportReceipt,
@@ -40,7 +40,7 @@ function buildStartReversal(
     : [buildUpsert(project, { startedAt: previousDate })];
 }
 
-/** Remembers the imports made on this device, so that each can be undone. */
+/** Stores a receipt for each import on this device, so that it can be undone. */
 export class ImportHistoryStore {
   /** Newest first. Includes imports that failed or were undone. */
   receipts: ImportReceipt[] = [];
@@ -57,12 +57,10 @@ export class ImportHistoryStore {
       receipts: observableRef,
       setReceipts: action,
     });
-    database.repository.subscribeToChanges(({ origin }) => {
-      if (origin === 'erase') {
-        this.setReceipts([]);
-        // After a failure, the next import drops the receipts of erased projects.
-        this.storedReceipts.removeValue().catch(() => undefined);
-      }
+    database.repository.subscribeToErasure(() => {
+      this.setReceipts([]);
+      // After a failure, the next import drops the receipts of erased projects.
+      this.storedReceipts.removeValue().catch(() => undefined);
     });
   }
 

@@ -34,7 +34,7 @@ import { selectCsvFile } from './selectCsvFile';
 const READ_FAILED_MESSAGE =
   'Tilth couldn’t read it. Check that it has downloaded, isn’t empty and is saved as “CSV UTF-8”, then try again.';
 
-/** The selected file, and what the user has said about it. */
+/** The selected file's tables, and the user's answers to its questions. */
 export interface ImportSource {
   projectId: string;
   fileName: string;
@@ -49,7 +49,7 @@ export type ImportState =
   | { status: 'question'; source: ImportSource; question: CsvQuestion }
   | { status: 'preview'; source: ImportSource; preview: ImportPreview };
 
-/** Takes a CSV file from the picker, through its questions, into a project. */
+/** Runs a CSV import: file selection, questions, preview and save. */
 export class ImportStore {
   state: ImportState = { status: 'idle' };
   settings: ImportSettings = DEFAULT_IMPORT_SETTINGS;
@@ -119,7 +119,7 @@ export class ImportStore {
       buildImportEdits(receipt, plan),
       createYieldingReporter(services.clock, () => onProgress?.(0)),
     );
-    projects.getUnfinishedProject(projectId);
+    projects.assertProjectUnfinished(projectId);
     await writer.saveEdits(
       edits,
       createYieldingReporter(services.clock, onProgress),

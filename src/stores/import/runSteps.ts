@@ -4,7 +4,7 @@ import type { Steps } from '../../utils/steps';
 
 const TIME_SLICE_MS = 40;
 
-/** The reporter pauses once per time slice, so the screen stays responsive. */
+/** The reporter yields to the event loop once per `TIME_SLICE_MS`. */
 export function createYieldingReporter(
   clock: Clock,
   onProgress?: (fraction: number) => void,

@@ -34,7 +34,7 @@ export class PinnedStatusStore {
    */
   async pinProject(projectId: string): Promise<boolean> {
     const { preferences, projects, services } = this.core;
-    projects.getUnfinishedProject(projectId);
+    projects.assertProjectUnfinished(projectId);
     await preferences.saveSetting('pinnedProjectId', projectId);
     if (await services.liveActivity?.areActivitiesEnabled()) {
       return true;
@@ -89,11 +89,11 @@ export class PinnedStatusStore {
     const delayUntilMidnightMs =
       datedNotification.fireAt - clock.getCurrentTime();
     if (isAndroid && delayUntilMidnightMs >= MIN_SCHEDULE_DELAY_MS) {
-      await notifier.display(countdownNotification);
+      await notifier.displayNotification(countdownNotification);
       // Replaces the countdown when it expires, and survives a reboot.
       await notifier.schedule(datedNotification);
     } else {
-      await notifier.display(datedNotification);
+      await notifier.displayNotification(datedNotification);
     }
   }
 }

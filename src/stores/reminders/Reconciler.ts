@@ -2,8 +2,8 @@ import { action, makeObservable, observable } from 'mobx';
 import { SerialQueue } from '../../utils/SerialQueue';
 
 /**
- * Runs `reconcile`, which brings a system surface up to date, one call at a
- * time. Requests that arrive during a run are merged into one further run.
+ * Serializes the calls to `reconcileState`. Requests that arrive during a run
+ * are coalesced into one further run.
  */
 export class Reconciler {
   /** Whether the latest run failed. The next request is the retry. */
@@ -11,7 +11,7 @@ export class Reconciler {
   private readonly queue = new SerialQueue();
   private queuedRun?: Promise<void>;
 
-  constructor(private readonly reconcile: () => Promise<void>) {
+  constructor(private readonly reconcileState: () => Promise<void>) {
     makeObservable<this, 'setHasFailed'>(this, {
       hasFailed: observable,
       setHasFailed: action,
@@ -23,7 +23,7 @@ export class Reconciler {
     this.queuedRun ??= this.queue.runTask(async () => {
       this.queuedRun = undefined;
       try {
-        await this.reconcile();
+        await this.reconcileState();
         this.setHasFailed(false);
       } catch {
         this.setHasFailed(true);

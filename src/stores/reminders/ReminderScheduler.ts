@@ -8,8 +8,8 @@ import {
 import type { Notifier } from '../../services/reminders/Notifier';
 import { DeviceValue } from '../../storage/DeviceValue';
 import type { LocalNotification } from '../../types/notification';
+import { computePerProject } from '../computePerProject';
 import type { CoreStores } from '../createCoreStores';
-import { computePerProject } from './computePerProject';
 import type { NotificationPermissionStore } from './NotificationPermissionStore';
 import {
   type NotificationsById,
@@ -148,7 +148,7 @@ export class ReminderScheduler {
     const newReminderIds = newTasks.map(getReminderId);
     for (const reminder of reheatReminders) {
       if (newReminderIds.includes(reminder.id)) {
-        await this.notifier.display(reminder);
+        await this.notifier.displayNotification(reminder);
       }
     }
     const currentIds = reheatTasks.map(getReheatEpisodeId).sort();

@@ -5,8 +5,8 @@ import {
   type ProjectTimeline,
 } from '../../domain/widgets/buildWidgetSnapshot';
 import type { WidgetSnapshotModule } from '../../services/reminders/ReminderServices';
+import { computePerProject } from '../computePerProject';
 import type { CoreStores } from '../createCoreStores';
-import { computePerProject } from './computePerProject';
 import { Reconciler } from './Reconciler';
 
 /** Writes the widget snapshot whenever its content changes. */

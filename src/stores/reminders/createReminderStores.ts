@@ -24,7 +24,7 @@ export function createReminderStores(core: CoreStores): ReminderStores {
   const widgets = new WidgetPublisher(core);
   const deepLinks = new DeepLinkStore(core);
 
-  async function reconcileSurfaces(): Promise<void> {
+  async function runReconcilers(): Promise<void> {
     if (database.isOpen) {
       await notificationPermission.reconciler.requestRun();
       await Promise.all(
@@ -39,12 +39,12 @@ export function createReminderStores(core: CoreStores): ReminderStores {
     () => database.isOpen,
     () => void notificationPermission.reconciler.requestRun(),
   );
-  services.lifecycle.subscribeToForeground(() => void reconcileSurfaces());
+  services.lifecycle.subscribeToForeground(() => void runReconcilers());
   services.links.subscribeToUrls((url) => deepLinks.openUrl(url));
   services.notifier.setPressHandler(async (press) => {
     await deepLinks.handlePress(press);
     // In the background, the system may suspend the app once this resolves.
-    await reconcileSurfaces();
+    await runReconcilers();
   });
 
   return { notificationPermission, reminders, pinnedStatus, deepLinks };

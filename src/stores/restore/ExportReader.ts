@@ -1,12 +1,10 @@
 import { sum } from 'd3-array';
-import { UserFacingError } from '../../domain/errors';
 import {
   EXPORT_FILE_NAMES,
   type ExportManifest,
   getRecordFileName,
   RECORD_DIRECTORY_NAME,
 } from '../../domain/export/exportFormat';
-import { formatFileSize } from '../../domain/format/formatFileSize';
 import { getPhotoPath } from '../../domain/photos/photoPaths';
 import {
   findRootPrefix,
@@ -22,6 +20,7 @@ import type { ProgressOptions } from '../../services/files/ZipArchiver';
 import { getRecordKey, type StoredRecord } from '../../storage/storedRecord';
 import { throwIfAborted } from '../../utils/throwIfAborted';
 import type { CoreStores } from '../createCoreStores';
+import { assertFreeSpace } from '../files/assertFreeSpace';
 import { parseRecordFile } from './parseRecordFile';
 import { convertToPhoto } from './restoreRules';
 
@@ -99,18 +98,9 @@ export class ExportReader {
       throw new RestoreRefusal('tooLarge');
     }
     // The extracted files and the restored data exist at the same time.
-    await this.checkFreeSpace(2 * sum(entries, (entry) => entry.byteCount));
+    const requiredByteCount = 2 * sum(entries, (entry) => entry.byteCount);
+    await assertFreeSpace(this.core, requiredByteCount, 'for this export');
     return rootPrefix;
-  }
-
-  private async checkFreeSpace(requiredByteCount: number): Promise<void> {
-    const missingByteCount =
-      requiredByteCount - (await this.fileStore.getFreeByteCount());
-    if (missingByteCount > 0) {
-      throw new UserFacingError(
-        `There isn’t enough space on this phone for this export. Free up about ${formatFileSize(missingByteCount, this.core.preferences.format)}, then try again.`,
-      );
-    }
   }
 
   private async readRecords(
@@ -119,7 +109,7 @@ export class ExportReader {
   ): Promise<StoredRecord[]> {
     const { signal, onProgress } = this.options;
     const recordsByKey = new Map<string, StoredRecord>();
-    // Each read lets the screen render and handle touches.
+    // Each read yields to the event loop.
     for (let index = 0; index < recordFileCount; index += 1) {
       throwIfAborted(signal);
       const text = await this.readText(

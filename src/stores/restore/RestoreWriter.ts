@@ -47,11 +47,9 @@ export class RestoreWriter implements PullHooks {
       'unconfirmedRestoreKeys',
       z.array(z.string()),
     );
-    this.repository.subscribeToChanges(({ origin }) => {
-      if (origin === 'erase') {
-        // A key has no effect without its record, so a failure is harmless.
-        this.clearUnconfirmedKeys().catch(() => undefined);
-      }
+    this.repository.subscribeToErasure(() => {
+      // A key has no effect without its record, so a failure is harmless.
+      this.clearUnconfirmedKeys().catch(() => undefined);
     });
   }
 

@@ -1,5 +1,6 @@
 import { sum } from 'd3-array';
 import type { ExportManifest } from '../../domain/export/exportFormat';
+import { getBodyName } from '../../storage/storedRecord';
 import type { ExportContent } from './ExportReader';
 import type { MergeOutcome, MergePlan } from './planMerge';
 
@@ -27,13 +28,9 @@ export function summarizeRestore(
 ): RestoreSummary {
   return {
     manifest,
-    items: plans.flatMap(({ root, rootBody, outcome }) => {
-      if (!rootBody) {
-        return [];
-      }
-      const name = 'name' in rootBody ? String(rootBody.name) : undefined;
-      return { kind: root.kind, name, outcome };
-    }),
+    items: plans.flatMap(({ root, rootBody, outcome }) =>
+      rootBody ? { kind: root.kind, name: getBodyName(rootBody), outcome } : [],
+    ),
     hasChanges: plans.some((plan) => plan.writes.length > 0),
     deletedEntryCount: sum(plans, (plan) => plan.deletedRecordCount),
     unsupportedRecordCount: records.filter((record) => !record.body).length,

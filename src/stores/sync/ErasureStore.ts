@@ -72,7 +72,9 @@ export class ErasureStore {
         throw error;
       }
       // Either an earlier attempt deleted the account, or the token expired.
-      this.setResult(this.result === 'erased' ? 'erased' : 'unconfirmed');
+      if (this.result !== 'erased') {
+        this.setResult('unconfirmed');
+      }
     }
     await this.session.finishAccountDeletion();
   }

@@ -38,7 +38,7 @@ export class SignInStore {
     return this.services.api.requestCode(email).catch(throwSignInError);
   }
 
-  /** After `accountSwitch`, nothing moves until `confirmAccountSwitch`. */
+  /** After `accountSwitch`, no record is synced until `confirmAccountSwitch`. */
   async verifyCode(
     email: string,
     code: string,

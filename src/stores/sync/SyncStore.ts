@@ -79,11 +79,9 @@ export class SyncStore {
       () => database.unreadableValueCount,
       () => void this.requestSync(),
     );
-    this.repository.subscribeToChanges(({ origin }) => {
-      if (origin === 'erase') {
-        this.dismissDiscardedChanges();
-        this.replaceEngine();
-      }
+    this.repository.subscribeToErasure(() => {
+      this.dismissDiscardedChanges();
+      this.replaceEngine();
     });
     services.connectivity.subscribeToConnectivity(this.handleConnectivity);
     services.lifecycle.subscribeToForeground(() => this.engine?.resumeSync());

@@ -37,8 +37,8 @@ export function persistDiscardedChanges(
   }
 
   // An erasure that a launch completes precedes `loadChanges`.
-  database.repository.subscribeToChanges(({ origin }) => {
-    if (origin === 'erase' && !database.isOpen) {
+  database.repository.subscribeToErasure(() => {
+    if (!database.isOpen) {
       saveChanges([]).catch(() => undefined);
     }
   });

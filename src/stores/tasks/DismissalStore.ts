@@ -40,11 +40,9 @@ export class DismissalStore {
       () => database.isOpen,
       () => void this.queue.runTask(() => this.loadTable()),
     );
-    database.repository.subscribeToChanges(({ origin }) => {
-      if (origin === 'erase') {
-        // After a failure, the next dismissal drops the remaining entries.
-        this.queue.runTask(() => this.saveTable({})).catch(() => undefined);
-      }
+    database.repository.subscribeToErasure(() => {
+      // After a failure, the next dismissal drops the remaining entries.
+      this.queue.runTask(() => this.saveTable({})).catch(() => undefined);
     });
   }
 

@@ -3,9 +3,9 @@ import type { CompletionAction } from '../../data/taskText';
 import type { Assessment } from '../../domain/assessment/assessProject';
 import { deriveTasks } from '../../domain/tasks/deriveTasks';
 import { compareTasks, type Task } from '../../domain/tasks/task';
+import { computePerProject } from '../computePerProject';
 import type { CoreStores } from '../createCoreStores';
 import type { UndoAction } from '../FeedbackStore';
-import { computePerProject } from '../reminders/computePerProject';
 import type { ForecastStore } from '../weather/ForecastStore';
 import type { DismissalStore } from './DismissalStore';
 

@@ -34,8 +34,8 @@ type Dependencies = Pick<
 >;
 
 /**
- * Keeps a forecast for each cell that has an outdoor project. It fetches before
- * a project is opened, because there may be no signal beside the pile.
+ * Caches a forecast for each cell that has an outdoor project. It prefetches,
+ * because the device may be offline when the project is opened.
  */
 export class ForecastStore {
   private snapshots: Snapshots = {};
@@ -93,11 +93,7 @@ export class ForecastStore {
       this.isOnline = isOnline;
       this.retryImmediately();
     });
-    database.repository.subscribeToChanges(({ origin }) => {
-      if (origin === 'erase') {
-        this.saveSnapshots({});
-      }
-    });
+    database.repository.subscribeToErasure(() => this.saveSnapshots({}));
   }
 
   private retryImmediately(): void {

@@ -62,7 +62,7 @@ const notifier = new NotifeeNotifier(jest.fn());
 
 /** Returns what Notifee passes to native code after validation. */
 async function displayNotification(notification) {
-  await notifier.display(notification);
+  await notifier.displayNotification(notification);
   return nativeModule.displayNotification.mock.lastCall[0];
 }
 

@@ -279,7 +279,7 @@ describe('the reheat alert', () => {
     await app.startCuring();
     await app.logTemperature(35);
     await app.logTemperature(48);
-    jest.spyOn(notifier, 'display');
+    jest.spyOn(notifier, 'displayNotification');
   });
 
   it('is displayed immediately', () => {
@@ -289,13 +289,13 @@ describe('the reheat alert', () => {
   it('is not repeated by another hot reading', async () => {
     await app.logTemperature(50);
 
-    expect(notifier.display).not.toHaveBeenCalled();
+    expect(notifier.displayNotification).not.toHaveBeenCalled();
   });
 
   it('is not repeated by a restart', async () => {
     await restartApp();
 
-    expect(notifier.display).not.toHaveBeenCalled();
+    expect(notifier.displayNotification).not.toHaveBeenCalled();
   });
 
   it('is removed by a normal reading', async () => {
@@ -308,7 +308,7 @@ describe('the reheat alert', () => {
     await app.logTemperature(36);
     await app.logTemperature(49);
 
-    expect(notifier.display).toHaveBeenCalledTimes(1);
+    expect(notifier.displayNotification).toHaveBeenCalledTimes(1);
   });
 
   it('is not displayed when it is turned off', async () => {
@@ -316,7 +316,7 @@ describe('the reheat alert', () => {
     await app.saveSetting('isReheatReminderOn', false);
     await app.logTemperature(49);
 
-    expect(notifier.display).not.toHaveBeenCalled();
+    expect(notifier.displayNotification).not.toHaveBeenCalled();
   });
 });
 

@@ -1,6 +1,6 @@
 import { autorun } from 'mobx';
-import { computePerProject } from '../../../src/stores/reminders/computePerProject';
-import { insertProject, openStores } from '../../helpers/openStores';
+import { computePerProject } from '../../src/stores/computePerProject';
+import { insertProject, openStores } from '../helpers/openStores';
 
 it('recomputes only the project that a save changes', async () => {
   const { stores } = await openStores();

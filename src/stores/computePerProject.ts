@@ -1,6 +1,6 @@
 import { compareShallow, computed, type IComputedValue } from 'mobx';
-import type { Assessment } from '../../domain/assessment/assessProject';
-import type { ProjectStore } from '../ProjectStore';
+import type { Assessment } from '../domain/assessment/assessProject';
+import type { ProjectStore } from './ProjectStore';
 
 /**
  * Maps each unfinished project with `computeValue`. While the result is
