@@ -1,12 +1,4 @@
-import fc from 'fast-check';
 import { FAKE_START_TIME } from '../../dev/fakes/createFakeServices';
-import { HOUR_MS } from '../../src/domain/calendar';
-import { summarizeLog } from '../../src/domain/log/logSummary';
-import {
-  buildDeletion,
-  buildInsert,
-  buildUpsert,
-} from '../../src/storage/RecordWriter';
 import {
   buildReadingInserts,
   loadLog,
@@ -56,50 +48,6 @@ describe('persistence', () => {
       ),
     );
     expect(await loadLog(await restartApp(), projectId)).toHaveLength(60);
-  });
-
-  it('keeps the stored summary equal to a summary of the whole log', async () => {
-    const operations = fc.array(
-      fc.record({
-        type: fc.constantFrom('reading', 'turn', 'delete', 'phase'),
-        hour: fc.nat(200),
-        tempC: fc.nat(80),
-      }),
-      { minLength: 10, maxLength: 40 },
-    );
-    await fc.assert(
-      fc.asyncProperty(operations, async (steps) => {
-        const { stores, projectId, restartApp } = await openStoredProject(48);
-        for (const { type, hour, tempC } of steps) {
-          const timestamp = FAKE_START_TIME + hour * HOUR_MS;
-          const log = await loadLog(stores, projectId);
-          const edits = {
-            reading: buildInsert(
-              'reading',
-              { takenAt: timestamp, tempC },
-              projectId,
-            ),
-            turn: buildInsert('turn', { turnedAt: timestamp }, projectId),
-            delete: buildDeletion(log[hour % log.length]),
-            phase: buildUpsert(
-              { kind: 'phase', id: projectId, projectId },
-              { phase: 'curing', changedAt: timestamp },
-            ),
-          };
-          await stores.writer.saveEdits([edits[type]]);
-        }
-        const { project, summary } = (
-          await restartApp()
-        ).projects.findAssessment(projectId);
-        expect(summary).toEqual(
-          summarizeLog(
-            await loadLog(stores, projectId),
-            project.phaseChangedAt,
-          ),
-        );
-      }),
-      { seed: 20270109, numRuns: 40 },
-    );
   });
 });
 

@@ -1,4 +1,5 @@
 import { group, max, range } from 'd3-array';
+import type { MemoryAccount } from '../../dev/fakes/sync/MemoryAccount';
 import type { RecordEnvelope } from '../../src/services/sync/ApiClient';
 import { getRecordKey } from '../../src/storage/storedRecord';
 import {
@@ -12,6 +13,8 @@ import { Simulation } from './simulation/Simulation';
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 100);
 const STEP_COUNT = 80;
+
+type Snapshot = Awaited<ReturnType<typeof loadSnapshot>>;
 
 /**
  * Returns the versions that may survive, by record key, without the app's merge
@@ -51,6 +54,38 @@ async function loadSnapshot(device: Device) {
   };
 }
 
+function listLiveRecords({ envelopes }: Snapshot, kind: string) {
+  return Object.values(envelopes).filter(
+    (envelope) => envelope.kind === kind && !envelope.deleted,
+  );
+}
+
+function expectWinningVersions(
+  { envelopes }: Snapshot,
+  savedVersions: RecordEnvelope[],
+) {
+  const winnersByKey = findWinningVersions(savedVersions);
+  expect(Object.keys(envelopes).sort()).toEqual(
+    Object.keys(winnersByKey).sort(),
+  );
+  for (const [key, envelope] of Object.entries(envelopes)) {
+    expect(winnersByKey[key]).toContainEqual(envelope);
+  }
+}
+
+function expectUniquePinAndHarvests(snapshot: Snapshot) {
+  const harvestedIds = listLiveRecords(snapshot, 'harvest').map(
+    ({ projectId }) => projectId,
+  );
+  expect(snapshot.pinnedIds.length).toBeLessThanOrEqual(1);
+  expect(new Set(harvestedIds).size).toBe(harvestedIds.length);
+}
+
+function expectPhotosUploaded(snapshot: Snapshot, account: MemoryAccount) {
+  const photoIds = listLiveRecords(snapshot, 'photo').map(({ id }) => id);
+  expect([...account.media.keys()].sort()).toEqual(photoIds.sort());
+}
+
 afterEach(() => jest.restoreAllMocks());
 
 test.each(range(FIRST_SEED, FIRST_SEED + SEED_COUNT))(
@@ -72,27 +107,8 @@ test.each(range(FIRST_SEED, FIRST_SEED + SEED_COUNT))(
     for (const device of simulation.devices) {
       expect(await loadSnapshot(device)).toEqual(snapshot);
     }
-
-    const winnersByKey = findWinningVersions(simulation.savedVersions);
-    expect(Object.keys(snapshot.envelopes).sort()).toEqual(
-      Object.keys(winnersByKey).sort(),
-    );
-    for (const [key, envelope] of Object.entries(snapshot.envelopes)) {
-      expect(winnersByKey[key]).toContainEqual(envelope);
-    }
-
-    const listLiveRecords = (kind: string) =>
-      Object.values(snapshot.envelopes).filter(
-        (envelope) => envelope.kind === kind && !envelope.deleted,
-      );
-    const harvestedIds = listLiveRecords('harvest').map(
-      ({ projectId }) => projectId,
-    );
-    const photoIds = listLiveRecords('photo').map(({ id }) => id);
-    expect(snapshot.pinnedIds.length).toBeLessThanOrEqual(1);
-    expect(new Set(harvestedIds).size).toBe(harvestedIds.length);
-    expect([...simulation.account.media.keys()].sort()).toEqual(
-      photoIds.sort(),
-    );
+    expectWinningVersions(snapshot, simulation.savedVersions);
+    expectUniquePinAndHarvests(snapshot);
+    expectPhotosUploaded(snapshot, simulation.account);
   },
 );

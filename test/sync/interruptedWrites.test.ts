@@ -13,7 +13,7 @@ import {
   waitForIdle,
 } from '../helpers/syncDevices';
 
-const WRITE_BUDGET = 1000;
+const MAX_WRITE_COUNT = 1000;
 
 const EXPECTED_STATE = {
   logs: { Renamed: [41, 42, 'photo'], 'South bay': [43] },
@@ -77,7 +77,7 @@ async function loadState(device: Device) {
   return { logs, outbox: device.stores.sync.outbox };
 }
 
-async function freeStorage(device: Device) {
+async function retryWithWritableStorage(device: Device) {
   device.services.storage.remainingWriteCount = Infinity;
   device.services.clock.advanceTime(300_000);
   await waitForIdle();
@@ -90,13 +90,14 @@ describe.each([
 ])('when storage fails at any write of %s', (_, isServerRestored) => {
   test.each([
     ['a restart', restartDevice],
-    ['the next retry', freeStorage],
+    ['the next retry', retryWithWritableStorage],
   ])('%s completes it', async (_, recoverDevice) => {
     const { services } = await syncWithWriteLimit(
       isServerRestored,
-      WRITE_BUDGET,
+      MAX_WRITE_COUNT,
     );
-    const totalWriteCount = WRITE_BUDGET - services.storage.remainingWriteCount;
+    const totalWriteCount =
+      MAX_WRITE_COUNT - services.storage.remainingWriteCount;
     expect(totalWriteCount).toBeGreaterThan(10);
 
     for (let writeCount = 0; writeCount < totalWriteCount; writeCount += 1) {

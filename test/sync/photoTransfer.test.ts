@@ -21,8 +21,8 @@ function readPhotoBytes({ services: { fileStore } }: Device, photo: Photo) {
   return fileStore.readBytes(getPhotoPath(fileStore.documentDirectory, photo));
 }
 
-test('a photo’s record is pushed before its file, without local fields', async () => {
-  const { phone, account, projectId } = await openDevicePair();
+test('an uploaded photo stores its cloudRef', async () => {
+  const { phone, projectId } = await openDevicePair();
 
   const photo = await insertPhoto(phone, projectId);
 
@@ -30,6 +30,16 @@ test('a photo’s record is pushed before its file, without local fields', async
     uploadState: 'done',
     cloudRef: `/media/${photo.id}`,
   });
+});
+
+test('a photo’s record is pushed without its local fields', async () => {
+  const { phone, account, projectId } = await openDevicePair();
+
+  const photo = await insertPhoto(phone, projectId);
+
+  expect(account.records).toContainEqual(
+    expect.objectContaining({ id: photo.id }),
+  );
   expect(JSON.stringify(account.records)).not.toMatch(
     /uploadState|cloudRef|photos\//,
   );

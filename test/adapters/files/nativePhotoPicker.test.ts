@@ -70,7 +70,7 @@ it.each([
   });
 });
 
-it('removes the copy of the original that the library leaves behind', async () => {
+it('removes the library’s temporary copy of the original', async () => {
   RNFS.exists.mockResolvedValue(true);
   RNFS.readDir.mockResolvedValue([
     { name: RESULT_NAME },

@@ -1,45 +1,16 @@
-import {
-  AppRegistry,
-  DeviceEventEmitter,
-  NativeModules,
-  Platform,
-} from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { FakeClock } from '../../../dev/fakes/FakeClock';
 import { FakeNotifier } from '../../../dev/fakes/reminders/FakeNotifier';
 import { REMINDER_KINDS } from '../../../src/types/notification';
-
-// Only the native module is mocked, so Notifee's own validators run.
-const nativeModule = Object.fromEntries(
-  [
-    'addListener',
-    'removeListeners',
-    'createChannels',
-    'setNotificationCategories',
-    'createTriggerNotification',
-    'displayNotification',
-    'cancelNotification',
-    'cancelAllNotificationsWithIds',
-    'getTriggerNotifications',
-    'getDisplayedNotifications',
-    'getNotificationSettings',
-    'requestPermission',
-    'getInitialNotification',
-  ].map((name) => [name, jest.fn(async () => undefined)]),
-);
-NativeModules.NotifeeApiModule = { ...nativeModule, ANDROID_API_LEVEL: 36 };
-const headlessTaskProviders = new Map();
-jest
-  .spyOn(AppRegistry, 'registerHeadlessTask')
-  .mockImplementation((name, provider) =>
-    headlessTaskProviders.set(name, provider),
-  );
-
-// Notifee reads the native module while it loads.
-const { AlarmType, AndroidVisibility, AuthorizationStatus, EventType } =
-  jest.requireActual('@notifee/react-native');
-const { NotifeeNotifier } = jest.requireActual(
-  '../../../src/adapters/reminders/NotifeeNotifier',
-);
+import {
+  AlarmType,
+  AndroidVisibility,
+  AuthorizationStatus,
+  EventType,
+  headlessTaskProviders,
+  nativeModule,
+  NotifeeNotifier,
+} from './notifeeMock';
 
 const EVENT_NAME = 'app.notifee.notification-event';
 const TURN_REMINDER = {

@@ -8,12 +8,15 @@ import {
   insertPhoto,
   insertRemotePhoto,
   restartApp,
-  waitForPendingTasks,
   writeSyncedRecord,
 } from '../../helpers/files';
 import { openExportZip } from '../../helpers/openExportZip';
 import { insertProject, openStores } from '../../helpers/openStores';
-import { openSignedInDevice, signIn } from '../../helpers/syncDevices';
+import {
+  openSignedInDevice,
+  signIn,
+  waitForIdle,
+} from '../../helpers/syncDevices';
 
 let stores, services, projectId;
 
@@ -159,9 +162,9 @@ describe('photos', () => {
     await insertRemotePhoto(stores, projectId);
     stores.photoFiles.setDownloader(() => new Promise(() => undefined));
     void stores.dataExport.startExport();
-    await waitForPendingTasks();
+    await waitForIdle();
     stores.dataExport.discardExport();
-    await waitForPendingTasks();
+    await waitForIdle();
     expect(services.fileStore.listFilePaths()).toEqual([]);
   });
 

@@ -1,12 +1,9 @@
 import { autorun } from 'mobx';
 import { SAMPLE_PNG_BYTES } from '../../../dev/fakes/files/samplePng';
 import { getPhotoPath } from '../../../src/domain/photos/photoPaths';
-import {
-  insertPhoto,
-  insertRemotePhoto,
-  waitForPendingTasks,
-} from '../../helpers/files';
+import { insertPhoto, insertRemotePhoto } from '../../helpers/files';
 import { insertProject, openStores } from '../../helpers/openStores';
+import { waitForIdle } from '../../helpers/syncDevices';
 
 let stores, services, projectId, remotePhoto, downloadPhoto;
 
@@ -69,19 +66,19 @@ describe('retryDownloads', () => {
   beforeEach(async () => {
     downloadPhoto.mockResolvedValueOnce('notUploaded');
     stopObserving = autorun(() => stores.photoFiles.getStatus(remotePhoto));
-    await waitForPendingTasks();
+    await waitForIdle();
   });
 
   it('downloads an observed photo', async () => {
     stores.photoFiles.retryDownloads();
-    await waitForPendingTasks();
+    await waitForIdle();
     expect(stores.photoFiles.getStatus(remotePhoto)).toBe('present');
   });
 
   it('skips a photo that is no longer observed', async () => {
     stopObserving();
     stores.photoFiles.retryDownloads();
-    await waitForPendingTasks();
+    await waitForIdle();
     expect(downloadPhoto).toHaveBeenCalledTimes(1);
   });
 });
@@ -92,6 +89,6 @@ it('repeats a download that was in flight when a retry was requested', async () 
     return 'notUploaded';
   });
   autorun(() => stores.photoFiles.getStatus(remotePhoto));
-  await waitForPendingTasks();
+  await waitForIdle();
   expect(stores.photoFiles.getStatus(remotePhoto)).toBe('present');
 });

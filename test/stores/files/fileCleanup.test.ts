@@ -3,10 +3,10 @@ import { LAUNCH_CLEANUP_DELAY_MS } from '../../../src/stores/files/startFileClea
 import {
   insertPhoto,
   restartApp,
-  waitForPendingTasks,
   writeSyncedRecord,
 } from '../../helpers/files';
 import { insertProject, openStores } from '../../helpers/openStores';
+import { waitForIdle } from '../../helpers/syncDevices';
 
 let stores, services, projectId, photo;
 
@@ -49,7 +49,7 @@ describe.each([
 ])('%s', (_name, deleteRecords) => {
   it('removes the file', async () => {
     await deleteRecords();
-    await waitForPendingTasks();
+    await waitForIdle();
     expect(services.fileStore.listFilePaths()).toEqual([]);
   });
 
@@ -57,7 +57,7 @@ describe.each([
     services.fileStore.countsRemovalsAsWrites = true;
     services.fileStore.remainingWriteCount = 0;
     await deleteRecords();
-    await waitForPendingTasks();
+    await waitForIdle();
     expect(services.fileStore.listFilePaths()).toHaveLength(1);
 
     await restartApp(services);
@@ -94,11 +94,11 @@ it('keeps a file that is being saved while the launch cleanup runs', async () =>
   const saveEdits = stores.writer.saveEdits.bind(stores.writer);
   jest.spyOn(stores.writer, 'saveEdits').mockImplementation(async (edits) => {
     services.clock.advanceTime(LAUNCH_CLEANUP_DELAY_MS);
-    await waitForPendingTasks();
+    await waitForIdle();
     await saveEdits(edits);
   });
   await insertPhoto(stores, projectId);
-  await waitForPendingTasks();
+  await waitForIdle();
   expect(services.fileStore.listFilePaths('/documents')).toHaveLength(2);
 });
 

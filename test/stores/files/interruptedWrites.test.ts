@@ -2,13 +2,10 @@ import {
   getPhotoFileName,
   getPhotoPath,
 } from '../../../src/domain/photos/photoPaths';
-import {
-  insertPhoto,
-  restartApp,
-  waitForPendingTasks,
-} from '../../helpers/files';
+import { insertPhoto, restartApp } from '../../helpers/files';
 import { openExportZip } from '../../helpers/openExportZip';
 import { insertProject, openStores } from '../../helpers/openStores';
+import { waitForIdle } from '../../helpers/syncDevices';
 
 async function openProject() {
   const app = await openStores();
@@ -27,7 +24,7 @@ async function* interruptAtEachWrite(serviceName, prepareApp, runOperation) {
     writeCount += 1
   ) {
     const app = await prepareApp();
-    await waitForPendingTasks();
+    await waitForIdle();
     app.services.fileStore.countsRemovalsAsWrites = true;
     app.services[serviceName].remainingWriteCount = writeCount;
     const [{ status }] = await Promise.allSettled([runOperation(app)]);
@@ -107,7 +104,7 @@ it('removes a file whose process ended before its record was written', async () 
   const { stores, services, projectId } = await openProject();
   jest.spyOn(stores.writer, 'saveEdits').mockReturnValue(new Promise(() => {}));
   void insertPhoto(stores, projectId);
-  await waitForPendingTasks();
+  await waitForIdle();
   expect(services.fileStore.listFilePaths('/documents')).toHaveLength(1);
 
   await restartApp(services);

@@ -1,10 +1,7 @@
 import dayjs from 'dayjs';
 import { insertProject } from '../../helpers/openStores';
-import {
-  openReconciledProject,
-  resumeApp,
-  waitForReconcilers,
-} from '../../helpers/reminders';
+import { openReconciledProject, resumeApp } from '../../helpers/reminders';
+import { waitForIdle } from '../../helpers/syncDevices';
 
 const ANDROID_SERVICES = { liveActivity: undefined };
 
@@ -44,7 +41,7 @@ describe('the Live Activity', () => {
     await stores.pinnedStatus.pinProject(
       await insertProject(stores, { name: 'South bay' }),
     );
-    await waitForReconcilers();
+    await waitForIdle();
 
     expect(services.liveActivity.state.name).toBe('South bay');
   });
@@ -59,7 +56,7 @@ describe('the Live Activity', () => {
   it('ends when the project is deleted', async () => {
     const { stores, services, projectId } = await openPinnedProject();
     await stores.projects.deleteProject(projectId);
-    await waitForReconcilers();
+    await waitForIdle();
 
     expect(services.liveActivity.state).toBeUndefined();
   });
@@ -130,7 +127,7 @@ describe('the Android notification', () => {
   it('is removed with its replacement on unpinning', async () => {
     const { stores, services } = await openPinnedProject(ANDROID_SERVICES);
     await stores.pinnedStatus.unpinProject();
-    await waitForReconcilers();
+    await waitForIdle();
 
     const { displayed, scheduled } = services.notifier;
     expect([...displayed, ...scheduled].map(({ kind }) => kind)).toEqual([
@@ -151,7 +148,7 @@ it.each([
     await advanceTo('2027-05-18 09:00');
     await logTurn();
     await stores.erasure.deleteAllData();
-    await waitForReconcilers();
+    await waitForIdle();
 
     expect(services.notifier.scheduled).toEqual([]);
     expect(services.notifier.displayed).toEqual([]);

@@ -1,15 +1,12 @@
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { createAppStores } from '../../../src/stores/createAppStores';
 import { openStores } from '../../helpers/openStores';
-import {
-  openReconciledProject,
-  resumeApp,
-  waitForReconcilers,
-} from '../../helpers/reminders';
+import { openReconciledProject, resumeApp } from '../../helpers/reminders';
+import { waitForIdle } from '../../helpers/syncDevices';
 
 it('writes an empty snapshot on the first launch', async () => {
   const { services } = await openStores();
-  await waitForReconcilers();
+  await waitForIdle();
 
   expect(services.widgets.snapshot).toEqual({ version: 1, projects: [] });
 });

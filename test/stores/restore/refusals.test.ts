@@ -15,7 +15,7 @@ beforeEach(async () => {
   await waitForIdle();
 });
 
-/** A refusal states its reason, and leaves no value and no file behind. */
+/** A refusal states its reason, and stores no value and no file. */
 async function expectRefusal(bytes, expectedReason) {
   const { fileStore, storage } = newPhone.services;
   const expectedValues = new Map(storage.values);

@@ -3,6 +3,7 @@ import { MemoryServer } from '../../../dev/fakes/sync/MemoryServer';
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/calendar';
 import { getDeviceValueKey } from '../../../src/storage/DeviceValue';
 import { insertProject, openStores } from '../../helpers/openStores';
+import { waitForIdle } from '../../helpers/syncDevices';
 import { addReadingNow, insertWarmVermiProject } from '../../helpers/tasks';
 
 function dismissFirstTask({ tasks }) {
@@ -48,7 +49,7 @@ describe('a dismissal', () => {
   it('is erased with all records', async () => {
     const { stores, services } = await openWithDismissal();
     await stores.database.repository.eraseAllRecords();
-    await new Promise(setImmediate);
+    await waitForIdle();
     expect(getStoredText(services)).toBe('{}');
   });
 });

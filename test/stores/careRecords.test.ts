@@ -1,16 +1,16 @@
-import { FAKE_START_TIME } from '../../../dev/fakes/createFakeServices';
-import { rankYields } from '../../../src/domain/analytics/rankYields';
-import { HOUR_MS } from '../../../src/domain/calendar';
-import { saveHarvest } from '../../helpers/harvest';
-import { openExportZip } from '../../helpers/openExportZip';
-import { insertProject } from '../../helpers/openStores';
+import { FAKE_START_TIME } from '../../dev/fakes/createFakeServices';
+import { rankYields } from '../../src/domain/analytics/rankYields';
+import { HOUR_MS } from '../../src/domain/calendar';
+import { saveHarvest } from '../helpers/harvest';
+import { openExportZip } from '../helpers/openExportZip';
+import { insertProject } from '../helpers/openStores';
 import {
   disconnectDevices,
   loadLog,
   openDevicePair,
   reconnectDevices,
   waitForIdle,
-} from '../../helpers/syncDevices';
+} from '../helpers/syncDevices';
 
 const PARTIAL_HARVEST = {
   harvestedAt: FAKE_START_TIME,
