@@ -126,14 +126,10 @@ export function listWeatherCandidates(
   forecast: WeatherSnapshot,
   dismissals: Dismissals,
 ): TaskCandidate[] {
-  const { summary, today } = assessment;
+  const { today } = assessment;
   const { fetchedAt } = forecast;
   return selectWeatherAdvice(assessment, forecast)
-    .filter(
-      ({ id }) =>
-        !isDismissed(dismissals, id, fetchedAt) &&
-        !isLoggedSince(summary, WEATHER_TASKS[id].action, getStartOfDay(today)),
-    )
+    .filter(({ id }) => !isDismissed(dismissals, id, fetchedAt))
     .map(({ id, severity }) => ({
       ...WEATHER_TASKS[id],
       cause: getWeatherCause(id, forecast),

@@ -3,6 +3,8 @@ import type { Forecast } from '../../services/sync/ApiClient';
 import type { Status } from '../../types/compost';
 import type { ProjectState } from '../assessment/projectState';
 import { VERMI_OVERHEATED_C } from '../assessment/temperatureGuidance';
+import { getStartOfDay } from '../calendar';
+import { isWateredSince } from '../care/careEvents';
 import { isAbove, isAtLeast } from '../ranges';
 import { isExposedToWeather } from './forecast';
 
@@ -18,14 +20,17 @@ export interface WeatherAdvice {
 
 /** Returns the advice that `forecast` adds for a project, most severe first. */
 export function selectWeatherAdvice(
-  { project, conditions }: Pick<ProjectState, 'project' | 'conditions'>,
+  { project, summary, conditions, today }: ProjectState,
   { rainNext24hMm, maxTempNext24hC, minTempNext24hC }: Forecast,
 ): WeatherAdvice[] {
-  if (!isExposedToWeather(project)) {
+  // Covering a pile at fire risk would trap its heat.
+  if (!isExposedToWeather(project) || conditions.isFireRisk) {
     return [];
   }
   const isVermi = project.method === 'vermi';
-  const isBelowMoistureRange = (conditions.moisture?.deviation ?? 0) < 0;
+  const needsWater =
+    (conditions.moisture?.deviation ?? 0) < 0 &&
+    !isWateredSince(summary, getStartOfDay(today));
   const advice: WeatherAdvice[] = [];
   if (isVermi && isAbove(maxTempNext24hC, VERMI_OVERHEATED_C)) {
     advice.push({ id: 'shadeBin', severity: 'problem' });
@@ -36,7 +41,7 @@ export function selectWeatherAdvice(
   if (isAbove(rainNext24hMm, HEAVY_RAIN_MM)) {
     advice.push({ id: 'coverPile', severity: 'attention' });
   }
-  if (isBelowMoistureRange && isAbove(maxTempNext24hC, DRYING_HEAT_C)) {
+  if (needsWater && isAbove(maxTempNext24hC, DRYING_HEAT_C)) {
     advice.push({ id: 'waterToday', severity: 'attention' });
   }
   return advice;

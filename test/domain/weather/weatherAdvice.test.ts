@@ -11,7 +11,10 @@ const MILD_FORECAST = {
   minTempNext24hC: 9,
 };
 
-function selectAdviceIds(forecast, { moisturePct, ...projectFields } = {}) {
+function selectAdviceIds(
+  forecast,
+  { tempC, moisturePct, laterEntries = [], ...projectFields } = {},
+) {
   const project = {
     method: 'hot',
     phase: 'active',
@@ -20,7 +23,8 @@ function selectAdviceIds(forecast, { moisturePct, ...projectFields } = {}) {
     ...projectFields,
   };
   const summary = summarizeLog([
-    { kind: 'reading', takenAt: getStartOfDay(TODAY), moisturePct },
+    { kind: 'reading', takenAt: getStartOfDay(TODAY), tempC, moisturePct },
+    ...laterEntries,
   ]);
   return selectWeatherAdvice(assessProject(project, summary, TODAY), {
     ...MILD_FORECAST,
@@ -29,6 +33,24 @@ function selectAdviceIds(forecast, { moisturePct, ...projectFields } = {}) {
 }
 
 describe('selectWeatherAdvice', () => {
+  it('does not advise covering a pile at fire risk', () => {
+    expect(selectAdviceIds({ rainNext24hMm: 15 }, { tempC: 80 })).toEqual([]);
+  });
+
+  it('does not advise watering again on the same day', () => {
+    const watering = {
+      kind: 'careEvent',
+      careType: 'watered',
+      performedAt: getStartOfDay(TODAY) + 1,
+    };
+    expect(
+      selectAdviceIds(
+        { maxTempNext24hC: 35 },
+        { moisturePct: 30, laterEntries: [watering] },
+      ),
+    ).toEqual([]);
+  });
+
   it.each([
     [10, []],
     [10.1, ['coverPile']],

@@ -43,7 +43,7 @@ export const WeatherCard = observer(function WeatherCard({
   }
 
   const snapshot = forecasts.findSnapshot(project);
-  if (!snapshot) {
+  if (!snapshot || assessment.conditions.isFireRisk) {
     return null;
   }
   const summary = describeForecast(snapshot, time.now, preferences.format);
