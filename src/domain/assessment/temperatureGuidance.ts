@@ -2,6 +2,7 @@ import type { GuidanceId } from '../../data/guidanceText';
 import type { Measurement } from '../../types/compost';
 import { countElapsedDays, getDayIndex, getLocalDate } from '../calendar';
 import type { Cooling } from '../log/logSummary';
+import { getFullDate } from '../project/projectSchedule';
 import { isAbove } from '../ranges';
 import { getAdviceTemperature, isFireTemperature } from './conditions';
 import type { ProjectState } from './projectState';
@@ -53,13 +54,13 @@ function selectCoolHotPileGuidance(
 }
 
 function selectCoolTumblerGuidance(
-  { project: { filledAt }, summary, today }: ProjectState,
+  { project, summary, today }: ProjectState,
   temperature: Measurement,
 ): GuidanceId {
   const cooling = summary.coolingByMethod.tumbler;
   const isMature =
-    filledAt !== undefined &&
-    countElapsedDays(getLocalDate(filledAt), today) >= MIN_DAYS_BEFORE_CURING;
+    !project.isFilling &&
+    countElapsedDays(getFullDate(project), today) >= MIN_DAYS_BEFORE_CURING;
   return cooling && isMature
     ? REHEAT_TEST_GUIDANCE_IDS.tumbler[getReheatTestStage(cooling, temperature)]
     : 'tumblerTooCool';

@@ -88,6 +88,14 @@ describe('guidance for a full tumbler below range', () => {
       ).toEqual([expected]);
     },
   );
+
+  it('advises the reheat test if it started full', () => {
+    const assessment = assessOnDay(31, {
+      method: 'tumbler',
+      entries: cooledEntries,
+    });
+    expect(listGuidanceIds(assessment)).toEqual(['tumblerCooledUnturned']);
+  });
 });
 
 describe('guidance for bokashi', () => {
