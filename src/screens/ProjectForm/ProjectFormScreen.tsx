@@ -94,6 +94,7 @@ export const ProjectFormScreen = observer(function ProjectFormScreen({
   const { method } = form.values;
   // A project that is filling is marked full from its detail screen.
   const hasFillingSwitch =
+    phase === 'active' &&
     METHOD_PROFILES[method].supportsFilling &&
     !storedAssessment?.project.isFilling;
 

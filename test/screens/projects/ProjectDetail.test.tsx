@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
+  advanceDays,
   fillField,
   pressButton,
   selectDate,
@@ -50,6 +51,16 @@ describe('ProjectDetailScreen', () => {
       screen.getByLabelText(
         'Temperature chart. 1 reading, lowest 61°C, highest 61°C on day 0, latest 61°C.',
       ),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows the age of a moisture that is older than the temperature', async () => {
+    const { services } = await renderProjectDetail();
+    await submitReading({ moisture: '50' });
+    await advanceDays(services, 2);
+    await submitReading({ temperature: '61' });
+    expect(
+      screen.getByText('just now · 50% moisture 2 days ago'),
     ).toBeOnTheScreen();
   });
 

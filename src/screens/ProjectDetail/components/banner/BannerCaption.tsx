@@ -1,3 +1,5 @@
+import type { DisplayFormat } from '../../../../domain/format/displayFormat';
+import type { Timestamp } from '../../../../types/compost';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { Typography } from '../../../../components/display/Typography';
@@ -18,6 +20,30 @@ interface BannerCaptionProps {
   includesTemperature?: boolean;
 }
 
+/** A moisture that was not logged with the temperature gets its own age. */
+function describeLatestValues(
+  { conditions, summary }: Assessment,
+  includesTemperature: boolean,
+  now: Timestamp,
+  format: DisplayFormat,
+): string {
+  const { temperature, moisture } = conditions;
+  const temperatureText =
+    includesTemperature &&
+    temperature &&
+    formatTemperature(temperature.value, format);
+  const temperatureAge = temperature && formatAge(temperature.takenAt, now);
+  const moistureText =
+    moisture &&
+    formatMoisture(moisture.value, summary.latestSqueezeLevel, format);
+  const moistureAge = moisture && formatAge(moisture.takenAt, now);
+  const segments =
+    temperatureAge && moistureAge && temperatureAge !== moistureAge
+      ? [temperatureText, temperatureAge, `${moistureText} ${moistureAge}`]
+      : [temperatureText, moistureText, temperatureAge ?? moistureAge];
+  return segments.filter(Boolean).join(' · ');
+}
+
 /** The latest values with their age, and the number of turns. */
 export const BannerCaption = observer(function BannerCaption({
   assessment,
@@ -25,28 +51,18 @@ export const BannerCaption = observer(function BannerCaption({
 }: BannerCaptionProps): ReactElement | null {
   const { preferences, time } = useAppStores();
   const { summary, countdown } = assessment;
-  const { temperature, moisture } = assessment.conditions;
-  const latest = temperature ?? moisture;
-
-  const readingSegments = [
-    includesTemperature &&
-      temperature &&
-      formatTemperature(temperature.value, preferences.format),
-    moisture &&
-      formatMoisture(
-        moisture.value,
-        summary.latestSqueezeLevel,
-        preferences.format,
-      ),
-    latest && formatAge(latest.takenAt, time.now),
-  ];
   const turnText =
     formatOverdueDays(countdown) ??
     (summary.turnCount > 0
       ? `${formatCount(summary.turnCount, 'turn')}${countdown.kind === 'turn' ? ' so far' : ''}`
       : '');
   const captions = [
-    readingSegments.filter(Boolean).join(' · '),
+    describeLatestValues(
+      assessment,
+      includesTemperature,
+      time.now,
+      preferences.format,
+    ),
     turnText,
   ].filter(Boolean);
 
