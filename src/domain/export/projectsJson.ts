@@ -31,7 +31,13 @@ function convertProject(project: Project): object {
       phaseChangedAt === undefined ? startedAt : getLocalDate(phaseChangedAt),
     finishedAt: harvest && getLocalDate(harvest.harvestedAt),
     pinned: project.pinned,
-    updatedAt: formatIsoTimestamp(project.updatedAt),
+    updatedAt: formatIsoTimestamp(
+      Math.max(
+        project.updatedAt,
+        project.phaseEnteredAt ?? 0,
+        harvest?.updatedAt ?? 0,
+      ),
+    ),
     deleted: false,
     note: project.note,
     harvest: harvest && convertHarvest(harvest),
