@@ -50,7 +50,7 @@ export const PRIVACY_TOPICS: HelpTopic[] = [
   {
     icon: 'cloud-sync-outline',
     title: 'If you turn on sync',
-    body: 'The sync server stores your batches with their locations, logs, photos, recipes and settings, only to copy them to your other phones. Nothing is shared or public. Your email address is used to send your code, and is kept only in a scrambled form.',
+    body: 'The sync server stores your batches with their locations, logs, photos, recipes and settings, only to copy them to your other phones. Nothing is shared or public. It is encrypted on the way there, but whoever runs the server could read it. Your email address is used to send your code, and is kept only in a scrambled form.',
   },
   {
     icon: 'weather-partly-cloudy',
