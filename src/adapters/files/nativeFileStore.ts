@@ -9,7 +9,9 @@ export const nativeFileStore: FileStore = {
   getUri: convertPathToUri,
   getFreeByteCount: async () => (await RNFS.getFSInfo()).freeSpace,
   hasPath: (path) => RNFS.exists(path),
-  createDirectory: (path) => RNFS.mkdir(path),
+  // By default, iOS copies the document directory to the iCloud backup.
+  createDirectory: (path) =>
+    RNFS.mkdir(path, { NSURLIsExcludedFromBackupKey: true }),
   // The library's own UTF-8 mode is slow, and throws on a truncated emoji.
   appendText: (path, text) =>
     RNFS.appendFile(

@@ -1,9 +1,10 @@
 import RNFS from 'react-native-fs';
 import { nativeFileStore } from '../../../src/adapters/files/nativeFileStore';
 
-jest.mock('react-native-fs', () =>
-  jest.requireActual('../../helpers/nativeFileSystemMock'),
-);
+jest.mock('react-native-fs', () => ({
+  ...jest.requireActual('../../helpers/nativeFileSystemMock').default,
+  mkdir: jest.fn(),
+}));
 
 beforeEach(() => jest.resetAllMocks());
 
@@ -37,6 +38,13 @@ it.each([
   );
 });
 
+it('excludes a new directory from the iOS backup', async () => {
+  await nativeFileStore.createDirectory('/data/files/photos/a');
+  expect(RNFS.mkdir).toHaveBeenCalledWith('/data/files/photos/a', {
+    NSURLIsExcludedFromBackupKey: true,
+  });
+});
+
 it('rejects when the disk is full', async () => {
   RNFS.appendFile.mockRejectedValue(
     new Error('write failed: ENOSPC (No space left on device)'),
@@ -47,11 +55,9 @@ it('rejects when the disk is full', async () => {
 });
 
 it('reads text from the file’s URI', async () => {
-  jest
-    .spyOn(globalThis, 'fetch')
-    .mockImplementation(async (uri) => ({
-      text: async () => `text of ${uri}`,
-    }));
+  jest.spyOn(globalThis, 'fetch').mockImplementation(async (uri) => ({
+    text: async () => `text of ${uri}`,
+  }));
   expect(await nativeFileStore.readText('/data/a.csv')).toBe(
     'text of file:///data/a.csv',
   );
