@@ -87,6 +87,11 @@ export class JsonStorage {
     return texts[DATA_LOSS_KEY] ?? undefined;
   }
 
+  /** True from the first lost value until all records are erased. */
+  hasDataLoss(): Promise<boolean> {
+    return this.hasKey(DATA_LOSS_KEY);
+  }
+
   hasUnacknowledgedDataLoss(): Promise<boolean> {
     return this.hasKey(UNACKNOWLEDGED_LOSS_KEY);
   }

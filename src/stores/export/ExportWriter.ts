@@ -90,6 +90,10 @@ export class ExportWriter {
       );
     }
     await this.writeQuarantine();
+    if (await this.core.database.storage.hasDataLoss()) {
+      // The lost values may have held the records of these photos.
+      await this.copyUnreferencedPhotos();
+    }
     await this.appendText(
       EXPORT_FILE_NAMES.manifest,
       JSON.stringify(this.manifest, null, 2),
@@ -173,8 +177,6 @@ export class ExportWriter {
         EXPORT_FILE_NAMES.quarantine,
         JSON.stringify(texts, null, 2),
       );
-      // The quarantined values may include the records of these photos.
-      await this.copyUnreferencedPhotos();
     }
   }
 

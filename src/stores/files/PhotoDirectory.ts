@@ -6,7 +6,6 @@ import {
   type PhotoFileKey,
 } from '../../domain/photos/photoPaths';
 import type { DirectoryEntry, FileStore } from '../../services/files/FileStore';
-import { QUARANTINE_PREFIX } from '../../storage/JsonStorage';
 import { CATALOG_PARTITION_ID } from '../../storage/storedRecord';
 import { getParentDirectory } from '../../utils/filePaths';
 import { SerialQueue } from '../../utils/SerialQueue';
@@ -168,17 +167,15 @@ export class PhotoDirectory {
         .filter((record) => record.kind === kind)
         .map((record) => [convertToPathSegment(record.id), record]),
     );
+    // Follows `loadRecords`, which is what detects a damaged page.
+    const hasDataLoss = await this.database.storage.hasDataLoss();
     for (const { name } of entries) {
       const record = recordsByName.get(name.replace(/\.\w+$/, ''));
-      // An absent record may be in the quarantine, so its file is then kept.
-      const isOrphan = record ? record.deleted : !(await this.hasQuarantine());
+      // After a data loss, a file without a record may be the only copy.
+      const isOrphan = record ? record.deleted : !hasDataLoss;
       if (isOrphan) {
         await this.fileStore.removePath(`${directory}/${name}`);
       }
     }
-  }
-
-  private async hasQuarantine(): Promise<boolean> {
-    return (await this.database.storage.listKeys(QUARANTINE_PREFIX)).length > 0;
   }
 }

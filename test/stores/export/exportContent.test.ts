@@ -219,3 +219,12 @@ describe('an unreadable page', () => {
     );
   });
 });
+
+it('includes the photos of a missing page', async () => {
+  const photo = await insertPhoto(stores, projectId);
+  services.storage.values.delete(`page/${projectId}/0`);
+  ({ stores, services } = await restartApp(services));
+  expect(Object.keys((await exportZip()).files)).toContain(
+    getPhotoFileName(photo),
+  );
+});

@@ -74,21 +74,23 @@ it('keeps the other files of a project when one photo is deleted', async () => {
   ]);
 });
 
-it.each([
-  ['log', () => projectId],
-  ['catalog', () => 'catalog'],
-])(
-  'keeps a file whose %s page is unreadable',
-  async (_name, getPartitionId) => {
-    services.storage.values.set(`page/${getPartitionId()}/0`, '[{"kind":');
+describe.each([
+  ['unreadable', (key) => services.storage.values.set(key, '[{"kind":')],
+  ['missing', (key) => services.storage.values.delete(key)],
+])('a page that is %s', (_state, damagePage) => {
+  it.each([
+    ['log', () => projectId],
+    ['catalog', () => 'catalog'],
+  ])('in the %s causes no file removal', async (_name, getPartitionId) => {
+    damagePage(`page/${getPartitionId()}/0`);
     const restarted = await restartApp(services);
     await restarted.stores.database.repository.loadLog(projectId);
     await restartApp(services);
     expect(services.fileStore.listFilePaths()).toEqual([
       getPhotoPath('/documents', photo),
     ]);
-  },
-);
+  });
+});
 
 it('keeps a file that is being saved while the launch cleanup runs', async () => {
   const saveEdits = stores.writer.saveEdits.bind(stores.writer);
