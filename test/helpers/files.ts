@@ -4,11 +4,7 @@ import type { StoredRecord } from '../../src/storage/storedRecord';
 import type { AppStores } from '../../src/stores/createAppStores';
 import { LAUNCH_CLEANUP_DELAY_MS } from '../../src/stores/files/startFileCleanup';
 import { openStores } from './openStores';
-
-/** Waits for work that was started without being awaited, such as a cleanup. */
-export function waitForPendingTasks() {
-  return new Promise((resolve) => setImmediate(resolve));
-}
+import { waitForIdle } from './syncDevices';
 
 export async function loadPhotos(stores: AppStores, projectId: string) {
   return listPhotos(await stores.database.repository.loadLog(projectId));
@@ -68,11 +64,11 @@ export async function insertRemotePhoto(
 
 /** Ends any simulated failure, opens the same data and runs the cleanup. */
 export async function restartApp({ storage, fileStore }: FakeServices) {
-  await waitForPendingTasks();
+  await waitForIdle();
   storage.remainingWriteCount = Infinity;
   fileStore.remainingWriteCount = Infinity;
   const app = await openStores({ storage, fileStore });
   app.services.clock.advanceTime(LAUNCH_CLEANUP_DELAY_MS);
-  await waitForPendingTasks();
+  await waitForIdle();
   return app;
 }

@@ -3,12 +3,8 @@ import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import { MINUTE_MS } from '../../src/domain/calendar';
 import { saveHarvest, startCuring } from './harvest';
 import { insertProject, openStores } from './openStores';
+import { waitForIdle } from './syncDevices';
 import { addReadingNow } from './tasks';
-
-/** The fakes resolve without timers, so one macrotask completes every run. */
-export function waitForReconcilers() {
-  return new Promise((resolve) => setImmediate(resolve));
-}
 
 /** Returns local times such as "2027-05-18 09:00". */
 export function listFireTimes({ notifier }: FakeServices, kind: string) {
@@ -19,7 +15,7 @@ export function listFireTimes({ notifier }: FakeServices, kind: string) {
 
 export async function resumeApp({ lifecycle }: FakeServices) {
   lifecycle.emitForeground();
-  await waitForReconcilers();
+  await waitForIdle();
 }
 
 /** Opens stores with one project. Each returned action awaits the reconcilers. */
@@ -30,7 +26,7 @@ export async function openReconciledProject(
   const { stores, services } = await openStores(overrides);
   const { clock } = services;
   const projectId = await insertProject(stores, fields);
-  await waitForReconcilers();
+  await waitForIdle();
   return {
     stores,
     services,
@@ -38,29 +34,29 @@ export async function openReconciledProject(
     async logTemperature(tempC: number) {
       clock.advanceTime(MINUTE_MS);
       await addReadingNow(stores, projectId, { tempC });
-      await waitForReconcilers();
+      await waitForIdle();
     },
     async logTurn() {
       await stores.logs.addTurn(projectId);
-      await waitForReconcilers();
+      await waitForIdle();
     },
     async startCuring() {
       await startCuring(stores, projectId);
-      await waitForReconcilers();
+      await waitForIdle();
     },
     async harvestProject() {
       await saveHarvest(stores, projectId);
-      await waitForReconcilers();
+      await waitForIdle();
     },
     async saveSetting(name, value) {
       await stores.preferences.saveSetting(name, value);
-      await waitForReconcilers();
+      await waitForIdle();
     },
     /** Also delivers the notifications that are due at `localTime`. */
     async advanceTo(localTime: string) {
       clock.setCurrentTime(dayjs(localTime).valueOf());
       services.notifier.deliverDueNotifications();
-      await waitForReconcilers();
+      await waitForIdle();
     },
   };
 }
