@@ -93,12 +93,6 @@ def upgrade() -> None:
         sa.Column("updated_at", sa.BigInteger(), nullable=False),
         sa.Column("deleted", sa.Boolean(), nullable=False),
         sa.Column("body", sa.Text(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["account_id"],
-            ["accounts.id"],
-            name=op.f("fk_records_account_id"),
-            ondelete="CASCADE",
-        ),
         sa.PrimaryKeyConstraint("account_id", "kind", "id", name=op.f("pk_records")),
     )
     op.create_index(

@@ -104,9 +104,9 @@ class Record(Base):
         ),
     )
 
-    account_id: Mapped[UUID] = mapped_column(
-        ForeignKey(Account.id, ondelete="CASCADE"), primary_key=True
-    )
+    # Not a foreign key, whose check would take 40 % of an insert. A push holds the
+    # lock of its account row, and `delete_account` deletes records under that lock.
+    account_id: Mapped[UUID] = mapped_column(primary_key=True)
     kind: Mapped[Identifier] = mapped_column(primary_key=True)
     id: Mapped[Identifier] = mapped_column(primary_key=True)
     project_id: Mapped[Identifier | None]

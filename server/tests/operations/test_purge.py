@@ -75,6 +75,7 @@ def test_purge_completes_an_interrupted_account_deletion(
 ):
     device.add_photo().raise_for_status()
     database.execute("DELETE FROM accounts")
+    database.execute("DELETE FROM records")
 
     run_purge()
 

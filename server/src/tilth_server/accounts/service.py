@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from tilth_server.context import AppContext
 from tilth_server.media.cleanup import purge_account_media
-from tilth_server.models import Account
+from tilth_server.models import Account, Record
 from tilth_server.sync.changes import publish_change
 
 
@@ -28,7 +28,9 @@ async def get_or_create_account(connection: AsyncConnection, email_hash: bytes) 
 async def delete_account(context: AppContext, account_id: UUID) -> None:
     """Erase the account with its sessions, records and photos."""
     async with context.engine.begin() as connection:
+        # The account is first: its row lock waits for any push in progress.
         await connection.execute(delete(Account).where(Account.id == account_id))
+        await connection.execute(delete(Record).where(Record.account_id == account_id))
         await publish_change(connection, account_id)
     # If this step is interrupted, the purge job removes the remaining files.
     async with context.engine.begin() as connection:

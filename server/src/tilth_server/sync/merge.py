@@ -1,5 +1,6 @@
 """The server's merge rules: last write wins, and deletion is final."""
 
+from dataclasses import dataclass
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -29,6 +30,7 @@ UPSERT_RECORDS = text(f"""
             updated_at bigint, deleted boolean, body text
         )
     ) WITH ORDINALITY
+    WHERE project_id IS NULL OR project_id <> ALL(CAST(:deleted_project_ids AS text[]))
     ON CONFLICT (account_id, kind, id) DO UPDATE SET
         sequence = excluded.sequence,
         project_id =
@@ -58,14 +60,36 @@ ALLOCATE_SEQUENCES = (
 )
 
 
-async def merge_records(
-    connection: AsyncConnection, account_id: UUID, records: list[RecordEnvelope]
-) -> None:
-    """Merge `records` into the account, within the transaction of `connection`."""
+@dataclass(frozen=True)
+class MergeBatch:
+    """The statement parameters for a list of records."""
+
+    records_json: str
+    record_count: int
+    parent_ids: list[str]
+    deleted_project_ids: list[str]
+
+
+def build_merge_batch(records: list[RecordEnvelope]) -> MergeBatch:
     records = _deduplicate_records(records)
-    parent_ids = list({record.project_id for record in records if record.project_id})
+    return MergeBatch(
+        records_json=RECORD_LIST_ADAPTER.dump_json(records).decode(),
+        record_count=len(records),
+        parent_ids=list({record.project_id for record in records if record.project_id}),
+        deleted_project_ids=[
+            record.id
+            for record in records
+            if record.deleted and record.kind == "project"
+        ],
+    )
+
+
+async def merge_batch(
+    connection: AsyncConnection, account_id: UUID, batch: MergeBatch
+) -> None:
+    """Merge `batch` into the account, within the transaction of `connection`."""
     base_sequence = await _allocate_sequences(
-        connection, account_id, len(parent_ids) + len(records)
+        connection, account_id, len(batch.parent_ids) + batch.record_count
     )
 
     # A device that pushes a child of a deleted project may have discarded the
@@ -75,30 +99,26 @@ async def merge_records(
         {
             "account_id": account_id,
             "base_sequence": base_sequence,
-            "project_ids": parent_ids,
+            "project_ids": batch.parent_ids,
         },
     )
-    newly_deleted_ids = [
-        record.id for record in records if record.kind == "project" and record.deleted
-    ]
-    deleted_project_ids = {*previously_deleted_ids, *newly_deleted_ids}
-    retained_records = [
-        record for record in records if record.project_id not in deleted_project_ids
-    ]
-
     await connection.execute(
         UPSERT_RECORDS,
         {
             "account_id": account_id,
-            "base_sequence": base_sequence + len(parent_ids),
-            "records": RECORD_LIST_ADAPTER.dump_json(retained_records).decode(),
+            "base_sequence": base_sequence + len(batch.parent_ids),
+            "records": batch.records_json,
+            "deleted_project_ids": [
+                *previously_deleted_ids,
+                *batch.deleted_project_ids,
+            ],
         },
     )
-    if newly_deleted_ids:
+    if batch.deleted_project_ids:
         await connection.execute(
             delete(Record).where(
                 Record.account_id == account_id,
-                Record.project_id.in_(newly_deleted_ids),
+                Record.project_id.in_(batch.deleted_project_ids),
             )
         )
 

@@ -7,7 +7,7 @@ from tilth_server.context import AppContext
 from tilth_server.errors import ApiError, PayloadTooLargeError, StorageFullError
 from tilth_server.sync.changes import publish_change
 from tilth_server.sync.limits import MAX_PUSH_RECORDS
-from tilth_server.sync.merge import merge_records
+from tilth_server.sync.merge import build_merge_batch, merge_batch
 from tilth_server.sync.schemas import RecordEnvelope, RejectedRecord
 from tilth_server.sync.validation import find_record_error
 
@@ -37,6 +37,8 @@ async def store_batch(
         if record.body is not None
     )
     limit_bytes = context.config.account_storage_limit_bytes
+    # Built before the account is locked, so that its other pushes do not wait for it.
+    batch = build_merge_batch(accepted_records)
     async with context.engine.begin() as connection:
         if not await reserve_storage(connection, account_id, size_bytes, limit_bytes):
             # Tombstones are still accepted, because they free storage.
@@ -45,9 +47,11 @@ async def store_batch(
                 for record in accepted_records
                 if not record.deleted
             ]
-            accepted_records = [record for record in accepted_records if record.deleted]
-        if accepted_records:
-            await merge_records(connection, account_id, accepted_records)
+            batch = build_merge_batch(
+                [record for record in accepted_records if record.deleted]
+            )
+        if batch.record_count > 0:
+            await merge_batch(connection, account_id, batch)
             await publish_change(connection, account_id)
     return rejected_records
 

@@ -8,8 +8,7 @@ from tilth_server.sync.schemas import RecordEnvelope
 
 KIND_PATTERN = re.compile(r"[A-Za-z0-9_.-]{1,64}")
 ID_PATTERN = re.compile(r"[^\x00-\x1f\ud800-\udfff]{1,128}")
-# PostgreSQL text cannot hold NUL, and UTF-8 cannot encode a lone surrogate.
-UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
+SURROGATE_PATTERN = re.compile(r"[\ud800-\udfff]")
 
 
 def find_record_error(record: RecordEnvelope) -> ApiError | None:
@@ -33,6 +32,11 @@ def _describe_invalid_value(record: RecordEnvelope) -> str | None:
         return f"updatedAt must be between 0 and {MAX_UPDATED_AT}."
     if record.deleted != (record.body is None):
         return "body must be null if and only if deleted is true."
-    if record.body is not None and UNSTORABLE_CHARACTER.search(record.body):
+    if record.body is not None and not _is_storable_text(record.body):
         return "body must not contain an unescaped NUL or lone surrogate."
     return None
+
+
+def _is_storable_text(text: str) -> bool:
+    """PostgreSQL text cannot hold NUL, and UTF-8 cannot encode a lone surrogate."""
+    return "\x00" not in text and (text.isascii() or not SURROGATE_PATTERN.search(text))
