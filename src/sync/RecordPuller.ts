@@ -80,7 +80,11 @@ export class RecordPuller {
       // The next page downloads while this one is stored. Its rejection is
       // thrown by the `await` above, or is irrelevant if storing fails.
       nextPage = page.hasMore ? this.fetchPage(page.since) : undefined;
-      nextPage?.catch(() => undefined);
+      if (nextPage) {
+        nextPage.catch(() => undefined);
+        // The request is sent asynchronously, and merging would delay it.
+        await this.context.clock.yieldToEventLoop();
+      }
       await this.mergeRecords(page.records);
       await onPageStored?.(page);
     }

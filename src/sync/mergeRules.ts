@@ -55,10 +55,8 @@ export function applyPushResult(
 }
 
 function markSynced(record: StoredRecord): StoredRecord {
-  return {
-    ...record,
-    syncState: 'synced',
-    syncError: undefined,
-    wasSynced: undefined,
-  };
+  const synced: StoredRecord = { ...record, syncState: 'synced' };
+  delete synced.syncError;
+  delete synced.wasSynced;
+  return synced;
 }
