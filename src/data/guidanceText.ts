@@ -281,7 +281,7 @@ export const GUIDANCE_TEXT = {
   curingReheat: {
     icon: 'thermometer-alert',
     title: 'Reheat alert: it is active again',
-    body: 'Something in it is still breaking down. Add nothing, uncover it so that it can breathe, and keep it away from plants until it cools.',
+    body: 'Something in it is still breaking down. Add nothing, let air reach its sides, and keep it away from plants until it cools.',
   },
   curingTooDry: {
     icon: 'watering-can-outline',

@@ -77,7 +77,7 @@ export const TEMPERATURE_TASKS: GuidanceTasks = {
   },
   johnsonSuTooCool: { title: 'Insulate it', action: 'dismiss' },
   curingStillHot: { title: 'Still hot: keep it off plants', action: 'dismiss' },
-  curingReheat: { title: 'Reheating: uncover it', action: 'dismiss' },
+  curingReheat: { title: 'Reheating: let it air', action: 'dismiss' },
   hotCoolingTrend: { title: 'Turn before it cools', action: 'turn' },
   hotWarmingTrend: { title: 'Turn to release heat', action: 'turn' },
   tumblerCoolingTrend: { title: 'Spin and move into the sun', action: 'turn' },

@@ -72,10 +72,15 @@ export function compareCandidates(
   );
 }
 
-/** Orders by fire risk, worst severity, cause, earliest date and project name. */
+/**
+ * Orders by fire risk, worst severity, cause, earliest date and project name.
+ * Rain advice is last, because it repeats for every outdoor project.
+ */
 export function compareTasks(first: Task, second: Task): number {
   return (
     Number(second.isFireRisk) - Number(first.isFireRisk) ||
+    Number(first.cause.kind === 'forecastRain') -
+      Number(second.cause.kind === 'forecastRain') ||
     compareCandidates(first, second) ||
     compareByName(first, second)
   );

@@ -45,7 +45,10 @@ export function ProjectDetailScreen({
               project.phase !== 'finished' && <LogActions project={project} />
             }
           >
-            <LogTimeline project={project}>
+            <LogTimeline
+              project={project}
+              hasProblem={assessment.status === 'problem'}
+            >
               <UnreadableDataNotice />
               <PhaseBanner assessment={assessment} />
               {assessment.guidance.map((guidance) => (

@@ -60,7 +60,7 @@ describe('ProjectDetailScreen', () => {
     await advanceDays(services, 2);
     await submitReading({ temperature: '61' });
     expect(
-      screen.getByText('just now · 50% moisture 2 days ago'),
+      screen.getByText('Measured just now · 50% moisture 2 days ago'),
     ).toBeOnTheScreen();
   });
 

@@ -1,5 +1,3 @@
-import type { DisplayFormat } from '../../../../domain/format/displayFormat';
-import type { Timestamp } from '../../../../types/compost';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { Typography } from '../../../../components/display/Typography';
@@ -7,12 +5,14 @@ import { layoutStyles } from '../../../../components/layout/layoutStyles';
 import { WrappingRow } from '../../../../components/layout/WrappingRow';
 import type { Assessment } from '../../../../domain/assessment/assessProject';
 import { formatOverdueDays } from '../../../../domain/assessment/countdown';
+import type { DisplayFormat } from '../../../../domain/format/displayFormat';
 import { formatAge } from '../../../../domain/format/formatDates';
 import {
   formatMoisture,
   formatTemperature,
 } from '../../../../domain/format/formatQuantities';
 import { useAppStores } from '../../../../hooks/useAppStores';
+import type { Timestamp } from '../../../../types/compost';
 import { formatCount } from '../../../../utils/formatCount';
 
 interface BannerCaptionProps {
@@ -39,7 +39,10 @@ function describeLatestValues(
   const moistureAge = moisture && formatAge(moisture.takenAt, now);
   const segments =
     temperatureAge && moistureAge && temperatureAge !== moistureAge
-      ? [temperatureText, temperatureAge, `${moistureText} ${moistureAge}`]
+      ? [
+          `${temperatureText || 'Measured'} ${temperatureAge}`,
+          `${moistureText} ${moistureAge}`,
+        ]
       : [temperatureText, moistureText, temperatureAge ?? moistureAge];
   return segments.filter(Boolean).join(' · ');
 }

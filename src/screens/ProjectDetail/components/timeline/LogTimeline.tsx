@@ -1,5 +1,11 @@
 import { observer } from 'mobx-react-lite';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useMemo,
+  useRef,
+} from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ListRow } from '../../../../components/controls/ListRow';
 import { GroupHeading } from '../../../../components/display/GroupHeading';
@@ -16,6 +22,7 @@ import { LogEntryRow } from './LogEntryRow';
 
 interface LogTimelineProps {
   project: Project;
+  hasProblem: boolean;
   /** Content above the log, which scrolls with it. */
   children: ReactNode;
 }
@@ -23,6 +30,7 @@ interface LogTimelineProps {
 /** A virtualized list of a project's entries, newest first. */
 export const LogTimeline = observer(function LogTimeline({
   project,
+  hasProblem,
   children,
 }: LogTimelineProps): ReactElement {
   const { logs, preferences, time } = useAppStores();
@@ -33,8 +41,15 @@ export const LogTimeline = observer(function LogTimeline({
     [entries],
   );
 
+  // A new phase or problem changes the banner and advice above the log.
+  const listRef = useRef<FlatList>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [project.phase, hasProblem]);
+
   return (
     <FlatList
+      ref={listRef}
       data={newestFirst}
       keyExtractor={({ entry }) => entry.id}
       renderItem={({ item, index }) => (
