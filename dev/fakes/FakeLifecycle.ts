@@ -1,10 +1,10 @@
-import type { Settings } from '../../src/domain/records/settingSchemas';
+import type { SettingValues } from '../../src/domain/records/settingSchemas';
 import type { AppLifecycle } from '../../src/services/AppLifecycle';
 
 export class FakeLifecycle implements AppLifecycle {
   isSplashVisible = true;
   systemSettingsOpenCount = 0;
-  appearance: Settings['appearance'] = 'system';
+  appearance: SettingValues['appearance'] = 'system';
   private readonly listeners = new Set<() => void>();
 
   subscribeToForeground(listener: () => void): () => void {
@@ -16,7 +16,7 @@ export class FakeLifecycle implements AppLifecycle {
     this.isSplashVisible = false;
   }
 
-  setAppearance(appearance: Settings['appearance']): void {
+  setAppearance(appearance: SettingValues['appearance']): void {
     this.appearance = appearance;
   }
 

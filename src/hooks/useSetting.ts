@@ -1,5 +1,8 @@
 import { getUserMessage } from '../domain/errors';
-import type { SettingName, Settings } from '../domain/records/settingSchemas';
+import type {
+  SettingName,
+  SettingValues,
+} from '../domain/records/settingSchemas';
 import { useAppStores } from './useAppStores';
 
 interface SettingProps<Value> {
@@ -10,7 +13,7 @@ interface SettingProps<Value> {
 /** Binds a control to a setting. The calling component must be an observer. */
 export function useSetting<Name extends SettingName>(
   name: Name,
-): SettingProps<Settings[Name]> {
+): SettingProps<SettingValues[Name]> {
   const { feedback, preferences } = useAppStores();
   return {
     value: preferences.settings[name],

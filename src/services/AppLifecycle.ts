@@ -1,4 +1,4 @@
-import type { Settings } from '../domain/records/settingSchemas';
+import type { SettingValues } from '../domain/records/settingSchemas';
 
 export interface AppLifecycle {
   /**
@@ -8,7 +8,7 @@ export interface AppLifecycle {
   subscribeToForeground(listener: () => void): () => void;
   hideSplash(): void;
   /** Applies `appearance` to what the system draws, such as date dialogs. */
-  setAppearance(appearance: Settings['appearance']): void;
+  setAppearance(appearance: SettingValues['appearance']): void;
   /** Opens the app's page in the system settings, to change a permission. */
   openSystemSettings(): Promise<void>;
 }

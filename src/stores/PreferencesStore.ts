@@ -3,7 +3,7 @@ import type { DisplayFormat } from '../domain/format/displayFormat';
 import {
   DEFAULT_SETTINGS,
   type SettingName,
-  type Settings,
+  type SettingValues,
   settingsSchema,
 } from '../domain/records/settingSchemas';
 import { buildUpsert, type RecordWriter } from '../storage/RecordWriter';
@@ -22,7 +22,7 @@ export class PreferencesStore {
   }
 
   /** A stored value that this version does not support reads as the default. */
-  get settings(): Settings {
+  get settings(): SettingValues {
     const { temperatureUnit, unitSystem } = this.localeFormat;
     const settings = { ...DEFAULT_SETTINGS, temperatureUnit, unitSystem };
     for (const [name, schema] of Object.entries(settingsSchema.shape)) {
@@ -41,7 +41,7 @@ export class PreferencesStore {
 
   saveSetting<Name extends SettingName>(
     name: Name,
-    value: Settings[Name],
+    value: SettingValues[Name],
   ): Promise<void> {
     return this.writer.saveEdits([
       buildUpsert({ kind: 'setting', id: name }, { value }),

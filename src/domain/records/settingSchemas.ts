@@ -23,12 +23,12 @@ export const settingsSchema = z.object({
   processSystem: z.enum(PROCESS_SYSTEMS),
 });
 
-export type Settings = z.infer<typeof settingsSchema>;
-export type SettingName = keyof Settings;
+export type SettingValues = z.infer<typeof settingsSchema>;
+export type SettingName = keyof SettingValues;
 
 /** The unit settings are absent, because they default from the locale. */
 export const DEFAULT_SETTINGS: Omit<
-  Settings,
+  SettingValues,
   'temperatureUnit' | 'unitSystem'
 > = {
   appearance: 'system',

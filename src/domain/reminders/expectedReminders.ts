@@ -1,7 +1,7 @@
 import { groups } from 'd3-array';
 import dayjs from 'dayjs';
 import type { LocalNotification, ReminderKind } from '../../types/notification';
-import type { SettingName, Settings } from '../records/settingSchemas';
+import type { SettingName, SettingValues } from '../records/settingSchemas';
 import {
   describeSingleReminder,
   describeGroupReminder,
@@ -17,7 +17,7 @@ export const REMINDER_SETTING_NAMES = {
 } as const satisfies Record<ReminderKind, SettingName>;
 
 export type ReminderSettings = Pick<
-  Settings,
+  SettingValues,
   'reminderHour' | (typeof REMINDER_SETTING_NAMES)[ReminderKind]
 >;
 

@@ -4,14 +4,14 @@ import { ChipGroup } from '../../../components/controls/ChipGroup';
 import { LabeledField } from '../../../components/forms/LabeledField';
 import type {
   SettingName,
-  Settings,
+  SettingValues,
 } from '../../../domain/records/settingSchemas';
 import { useSetting } from '../../../hooks/useSetting';
 
 interface SettingChoiceProps<Name extends SettingName> {
   name: Name;
   label: string;
-  options: { value: Settings[Name]; label: string }[];
+  options: { value: SettingValues[Name]; label: string }[];
 }
 
 export const SettingChoice = observer(function SettingChoice<
