@@ -28,7 +28,7 @@ export const PHOTO_PERMISSION_TEXT = {
   },
 };
 
-export const PHOTO_REFUSAL_TEXT = {
+export const PHOTO_ERROR_TEXT = {
   cameraUnavailable:
     'The camera isn’t available. Choose a photo from your library instead.',
   unsupported: 'Tilth can’t use that picture. Choose another, or take a photo.',

@@ -27,7 +27,7 @@ export class ChangeHintSocket {
     // Proxies log URLs, so the token is the first message instead.
     socket.onopen = () => socket.send(this.token);
     socket.onmessage = ({ data }) => this.handleMessage(String(data));
-    socket.onclose = ({ code }) => this.handleClose(code);
+    socket.onclose = ({ code }) => this.handleSocketClose(code);
     socket.onerror = () => this.scheduleReconnection();
     this.restartHeartbeatTimeout();
   }
@@ -56,7 +56,7 @@ export class ChangeHintSocket {
     }
   }
 
-  private handleClose(code: number | undefined): void {
+  private handleSocketClose(code: number | undefined): void {
     if (code === UNAUTHORIZED_CLOSE_CODE) {
       this.closeConnection();
       // The pull receives a 401, which pauses the session.

@@ -14,7 +14,7 @@ import {
 } from '../calendar';
 import type { LogSummary } from '../log/logSummary';
 import type { Project } from '../project/project';
-import { getFullDate, getTurnIntervalDays } from '../project/projectSchedule';
+import { getFilledDate, getTurnIntervalDays } from '../project/projectSchedule';
 import type { Conditions } from './conditions';
 
 interface Deadline {
@@ -95,7 +95,7 @@ export function getCountdown(
   if (project.method === 'bokashi') {
     return project.isFilling
       ? { kind: 'filling', day }
-      : getFermentCountdown(getFullDate(project), today);
+      : getFermentCountdown(getFilledDate(project), today);
   }
   const turnIntervalDays = getTurnIntervalDays(project);
   if (turnIntervalDays === undefined) {

@@ -2,7 +2,7 @@ import type { GuidanceId } from '../../data/guidanceText';
 import type { Measurement } from '../../types/compost';
 import { countElapsedDays, getDayIndex, getLocalDate } from '../calendar';
 import type { Cooling } from '../log/logSummary';
-import { getFullDate } from '../project/projectSchedule';
+import { getFilledDate } from '../project/projectSchedule';
 import { isAbove } from '../ranges';
 import { getAdviceTemperature, isFireTemperature } from './conditions';
 import type { ProjectState } from './projectState';
@@ -60,7 +60,7 @@ function selectCoolTumblerGuidance(
   const cooling = summary.coolingByMethod.tumbler;
   const isMature =
     !project.isFilling &&
-    countElapsedDays(getFullDate(project), today) >= MIN_DAYS_BEFORE_CURING;
+    countElapsedDays(getFilledDate(project), today) >= MIN_DAYS_BEFORE_CURING;
   return cooling && isMature
     ? REHEAT_TEST_GUIDANCE_IDS.tumbler[getReheatTestStage(cooling, temperature)]
     : 'tumblerTooCool';

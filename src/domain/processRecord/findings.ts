@@ -169,12 +169,12 @@ function describeStartingRatio(
 export function listFindings(
   record: ProcessRecord,
   format: DisplayFormat,
-  formatDate: (date: LocalDate) => string,
+  formatLocalDate: (date: LocalDate) => string,
 ): Finding[] {
   const formatInterval: IntervalFormatter = ({ startDate, endDate }) =>
     startDate === endDate
-      ? formatDate(startDate)
-      : `${formatDate(startDate)} to ${formatDate(endDate)}`;
+      ? formatLocalDate(startDate)
+      : `${formatLocalDate(startDate)} to ${formatLocalDate(endDate)}`;
   return [
     describeQualifyingDays(record, formatInterval),
     describeLongestRun(record, formatInterval, format),

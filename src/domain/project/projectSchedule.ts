@@ -20,7 +20,7 @@ export function getReadingIntervalDays(project: Project): number {
 }
 
 /** Returns the date from which the ferment and the expected finish count. */
-export function getFullDate({ startedAt, filledAt }: Project): LocalDate {
+export function getFilledDate({ startedAt, filledAt }: Project): LocalDate {
   return filledAt === undefined ? startedAt : getLocalDate(filledAt);
 }
 
@@ -28,6 +28,6 @@ export function getFullDate({ startedAt, filledAt }: Project): LocalDate {
 export function getExpectedDayCount(project: Project): number | undefined {
   return project.isFilling
     ? undefined
-    : countElapsedDays(project.startedAt, getFullDate(project)) +
+    : countElapsedDays(project.startedAt, getFilledDate(project)) +
         METHOD_PROFILES[project.method].typicalDays;
 }

@@ -5,7 +5,7 @@ import {
   type ExportManifest,
   manifestSchema,
 } from '../export/exportFormat';
-import { RestoreRefusal } from './refusals';
+import { InvalidExportError } from './refusals';
 
 /** The fields that every format version has. */
 const formatSchema = manifestSchema.pick({ format: true, formatVersion: true });
@@ -31,19 +31,19 @@ export function findRootPrefix(paths: string[]): string | undefined {
     : undefined;
 }
 
-/** Throws a `RestoreRefusal` unless this version can read the export. */
+/** Throws a `InvalidExportError` unless this version can read the export. */
 export function parseManifest(text: string): ExportManifest {
   const value = parseJson(text);
   const format = formatSchema.safeParse(value);
   if (!format.success) {
-    throw new RestoreRefusal(value === undefined ? 'damaged' : 'foreign');
+    throw new InvalidExportError(value === undefined ? 'damaged' : 'foreign');
   }
   if (format.data.formatVersion > EXPORT_FORMAT_VERSION) {
-    throw new RestoreRefusal('newerFormat');
+    throw new InvalidExportError('newerFormat');
   }
   const manifest = manifestSchema.safeParse(value);
   if (!manifest.success) {
-    throw new RestoreRefusal('damaged');
+    throw new InvalidExportError('damaged');
   }
   return manifest.data;
 }

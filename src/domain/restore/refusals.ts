@@ -19,7 +19,7 @@ const ERROR_MESSAGES = {
 };
 
 /** The selected file cannot be restored. */
-export class RestoreRefusal extends UserFacingError {
+export class InvalidExportError extends UserFacingError {
   constructor(reason: keyof typeof ERROR_MESSAGES) {
     super(ERROR_MESSAGES[reason]);
   }

@@ -70,22 +70,22 @@ function describeWithCountdown(
 
 function describeCountdownDate(
   { project, countdown }: Assessment,
-  formatDate: (date: LocalDate) => string,
+  formatLocalDate: (date: LocalDate) => string,
 ): string {
   switch (countdown.kind) {
     case 'turn': {
       const label = countdown.isOptional ? 'Optional turn' : 'Turn due';
-      return `${label} ${formatDate(countdown.dueDate)}`;
+      return `${label} ${formatLocalDate(countdown.dueDate)}`;
     }
     case 'turnSuspended':
     case 'filling':
       return formatCountdown(countdown);
     case 'ferment':
-      return `Ferment ends ${formatDate(countdown.dueDate)}`;
+      return `Ferment ends ${formatLocalDate(countdown.dueDate)}`;
     case 'phaseEnd':
-      return `Ready ${formatDate(countdown.dueDate)}`;
+      return `Ready ${formatLocalDate(countdown.dueDate)}`;
     default:
-      return `Started ${formatDate(project.startedAt)}`;
+      return `Started ${formatLocalDate(project.startedAt)}`;
   }
 }
 
@@ -95,14 +95,14 @@ function describeWithDates(
   format: DisplayFormat,
 ): string {
   const { summary, today } = assessment;
-  const formatDate = (date: LocalDate): string =>
+  const formatLocalDate = (date: LocalDate): string =>
     formatCalendarDate(date, today, format);
   const readingText =
     summary.lastReadingAt === undefined
       ? 'no reading yet'
-      : `logged ${formatDate(getLocalDate(summary.lastReadingAt))}`;
+      : `logged ${formatLocalDate(getLocalDate(summary.lastReadingAt))}`;
   return joinSegments(
-    describeCountdownDate(assessment, formatDate),
+    describeCountdownDate(assessment, formatLocalDate),
     readingText,
   );
 }

@@ -1,6 +1,6 @@
 import {
   PHOTO_PERMISSION_TEXT,
-  PHOTO_REFUSAL_TEXT,
+  PHOTO_ERROR_TEXT,
 } from '../../data/photoText';
 import type { PhotoDraft } from '../../domain/photos/photoEntries';
 import type { PhotoSource } from '../../services/files/PhotoPicker';
@@ -59,7 +59,7 @@ export function usePhotoMenu(
     } else if (selection.status === 'denied') {
       showPermissionMenu(source);
     } else if (selection.status !== 'cancelled') {
-      feedback.showError(PHOTO_REFUSAL_TEXT[selection.status]);
+      feedback.showError(PHOTO_ERROR_TEXT[selection.status]);
     }
   }
 

@@ -30,7 +30,7 @@ function NoteEditor({ projectName, record }: NoteEditorProps): ReactElement {
     },
     async onSave({ note }) {
       if (note !== initialNote) {
-        await projects.updateNote(record, note);
+        await projects.updateRecordNote(record, note);
       }
     },
     onSaved() {

@@ -46,12 +46,12 @@ export class DeepLinkStore {
     }
     const press = await notifier.getInitialPress();
     if (press) {
-      await this.handlePress(press);
+      await this.handleNotificationPress(press);
     }
   }
 
   /** Never rejects: a failure is shown in the snackbar. */
-  async handlePress({
+  async handleNotificationPress({
     notification,
     action: pressAction,
   }: NotificationPress): Promise<void> {

@@ -42,7 +42,7 @@ export function createReminderStores(core: CoreStores): ReminderStores {
   services.lifecycle.subscribeToForeground(() => void runReconcilers());
   services.links.subscribeToUrls((url) => deepLinks.openUrl(url));
   services.notifier.setPressHandler(async (press) => {
-    await deepLinks.handlePress(press);
+    await deepLinks.handleNotificationPress(press);
     // In the background, the system may suspend the app once this resolves.
     await runReconcilers();
   });

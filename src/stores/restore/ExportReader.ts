@@ -13,7 +13,7 @@ import {
 } from '../../domain/restore/exportChecks';
 import {
   MAX_RECORD_BYTE_COUNT,
-  RestoreRefusal,
+  InvalidExportError,
 } from '../../domain/restore/refusals';
 import type { FileStore } from '../../services/files/FileStore';
 import type { ProgressOptions } from '../../services/files/ZipArchiver';
@@ -67,7 +67,7 @@ export class ExportReader {
         onProgress: (fraction) => onProgress(fraction * EXTRACTION_FRACTION),
       })
       .catch(() => {
-        throw new RestoreRefusal('damaged');
+        throw new InvalidExportError('damaged');
       });
     return `${this.outputDirectory}/${rootPrefix}`.replace(/\/$/, '');
   }
@@ -77,15 +77,15 @@ export class ExportReader {
     const entries = await this.core.services.zipArchiver
       .listEntries(zipPath)
       .catch(() => {
-        throw new RestoreRefusal('notZip');
+        throw new InvalidExportError('notZip');
       });
     const paths = entries.map((entry) => entry.path);
     if (paths.some(isEscapingPath)) {
-      throw new RestoreRefusal('unsafePath');
+      throw new InvalidExportError('unsafePath');
     }
     const rootPrefix = findRootPrefix(paths);
     if (rootPrefix === undefined) {
-      throw new RestoreRefusal('foreign');
+      throw new InvalidExportError('foreign');
     }
     const parsedEntries = entries.filter(
       ({ path }) =>
@@ -95,7 +95,7 @@ export class ExportReader {
     if (
       sum(parsedEntries, (entry) => entry.byteCount) > MAX_RECORD_BYTE_COUNT
     ) {
-      throw new RestoreRefusal('tooLarge');
+      throw new InvalidExportError('tooLarge');
     }
     // The extracted files and the restored data exist at the same time.
     const requiredByteCount = 2 * sum(entries, (entry) => entry.byteCount);
@@ -122,7 +122,7 @@ export class ExportReader {
       onProgress(EXTRACTION_FRACTION + fraction * (1 - EXTRACTION_FRACTION));
     }
     if (recordsByKey.size !== sum(Object.values(recordCounts))) {
-      throw new RestoreRefusal('damaged');
+      throw new InvalidExportError('damaged');
     }
     return Array.from(recordsByKey.values());
   }
@@ -142,13 +142,13 @@ export class ExportReader {
       }
     }
     if (missingPhotoCount > manifest.missingPhotoCount) {
-      throw new RestoreRefusal('damaged');
+      throw new InvalidExportError('damaged');
     }
   }
 
   private readText(path: string): Promise<string> {
     return this.fileStore.readText(path).catch(() => {
-      throw new RestoreRefusal('damaged');
+      throw new InvalidExportError('damaged');
     });
   }
 }

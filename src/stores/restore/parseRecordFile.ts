@@ -6,7 +6,7 @@ import {
   isRecordKind,
 } from '../../domain/records/recordKinds';
 import { timestampSchema } from '../../domain/records/valueSchemas';
-import { RestoreRefusal } from '../../domain/restore/refusals';
+import { InvalidExportError } from '../../domain/restore/refusals';
 import {
   CATALOG_PARTITION_ID,
   type StoredRecord,
@@ -30,7 +30,7 @@ function checkIds({ kind, id, projectId }: ParsedRecord): void {
   const pathIds =
     kind === 'project' || kind === 'photo' ? [id, projectId ?? ''] : [];
   if (pathIds.some((pathId) => convertToPathSegment(pathId) !== pathId)) {
-    throw new RestoreRefusal('unsafePath');
+    throw new InvalidExportError('unsafePath');
   }
   const isLogKind = isRecordKind(kind) && !isCatalogKind(kind);
   const hasValidParent =
@@ -39,7 +39,7 @@ function checkIds({ kind, id, projectId }: ParsedRecord): void {
     (value) => value === '' || value === CATALOG_PARTITION_ID,
   );
   if (!hasValidParent || hasReservedId) {
-    throw new RestoreRefusal('damaged');
+    throw new InvalidExportError('damaged');
   }
 }
 
@@ -67,11 +67,11 @@ function convertToPendingRecord(parsed: ParsedRecord): StoredRecord {
   return kind === 'photo' ? { ...record, uploadState: 'pending' } : record;
 }
 
-/** Throws a `RestoreRefusal` if `text` is not a valid file of `records/`. */
+/** Throws a `InvalidExportError` if `text` is not a valid file of `records/`. */
 export function parseRecordFile(text: string): StoredRecord[] {
   const result = recordFileSchema.safeParse(parseJson(text));
   if (!result.success) {
-    throw new RestoreRefusal('damaged');
+    throw new InvalidExportError('damaged');
   }
   result.data.forEach(checkIds);
   return result.data.map(convertToPendingRecord);

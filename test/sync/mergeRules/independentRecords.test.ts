@@ -17,7 +17,7 @@ test('a later harvest note does not repeat an undone harvest', async () => {
   await phone.stores.phases.undoHarvest(projectId);
   tablet.services.clock.advanceTime(HOUR_MS);
   const { harvest } = tablet.stores.projects.getProject(projectId);
-  await tablet.stores.projects.updateNote(harvest!, 'Crumbly');
+  await tablet.stores.projects.updateRecordNote(harvest!, 'Crumbly');
 
   await reconnectDevices(tablet);
 

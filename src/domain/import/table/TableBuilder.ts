@@ -3,7 +3,7 @@ import { findColumnRole, findStatedUnit } from './columnRoles';
 import {
   appendRow,
   copyLayout,
-  createTable,
+  createCsvTable,
   type CsvRow,
   type CsvTable,
   getCell,
@@ -80,7 +80,7 @@ export class TableBuilder {
       .split(/[\r\n]/)
       .map((line) => formatTitle(line.split(delimiter)));
     const title = titles.filter(Boolean).at(-1) ?? '';
-    this.table = createTable({
+    this.table = createCsvTable({
       preamble,
       title,
       delimiter,
@@ -130,7 +130,7 @@ export class TableBuilder {
       this.previousRow = undefined;
     }
     this.flushRow();
-    this.table = createTable({
+    this.table = createCsvTable({
       preamble: `${this.preamble}\n${title}`,
       title,
       delimiter: table.delimiter,

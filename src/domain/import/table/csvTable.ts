@@ -36,7 +36,7 @@ export interface CsvTable {
   rows: CsvRow[];
 }
 
-export function createTable(
+export function createCsvTable(
   header: Omit<CsvTable, 'columns' | 'rows'>,
 ): CsvTable {
   return {

@@ -4,7 +4,7 @@ import { parseSerialDays } from './parseTime';
 
 export const DATE_ORDERS: DateOrder[] = ['dayFirst', 'monthFirst', 'yearFirst'];
 
-const MONTH_NAMES =
+const ENGLISH_MONTH_NAMES =
   'january february march april may june july august september october november december'.split(
     ' ',
   );
@@ -59,7 +59,7 @@ export function splitDateFields(dateText: string): string[] {
 }
 
 function parseMonthName(text: string): number | undefined {
-  const index = MONTH_NAMES.findIndex((name) => name.startsWith(text));
+  const index = ENGLISH_MONTH_NAMES.findIndex((name) => name.startsWith(text));
   return text.length >= 3 && index >= 0 ? index + 1 : undefined;
 }
 

@@ -5,7 +5,7 @@ import { ListRow } from '../../../../components/controls/ListRow';
 import { getStartOfDay } from '../../../../domain/calendar';
 import { formatRelativeDate } from '../../../../domain/format/formatDates';
 import type { Project } from '../../../../domain/project/project';
-import { getFullDate } from '../../../../domain/project/projectSchedule';
+import { getFilledDate } from '../../../../domain/project/projectSchedule';
 import { useAppStores } from '../../../../hooks/useAppStores';
 import { useAsyncAction } from '../../../../hooks/useAsyncAction';
 import type { Timestamp } from '../../../../types/compost';
@@ -19,7 +19,7 @@ export const FullDateRow = observer(function FullDateRow({
   const { feedback, phases, preferences, services, time } = useAppStores();
   const { DatePicker } = services.views;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const fullDate = getFullDate(project);
+  const fullDate = getFilledDate(project);
   const { runAction: saveFullDate } = useAsyncAction(
     async (filledAt: Timestamp) => {
       feedback.showConfirmation(
