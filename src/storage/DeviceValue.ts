@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { SerialQueue } from '../utils/SerialQueue';
+import { SerialQueue } from '../utils/async/SerialQueue';
 import type { JsonStorage } from './JsonStorage';
 
 export function getDeviceValueKey(name: string): string {

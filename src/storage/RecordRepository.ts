@@ -1,6 +1,6 @@
 import { UserFacingError } from '../domain/errors';
 import type { LogEntry } from '../domain/log/logEntry';
-import { SerialQueue } from '../utils/SerialQueue';
+import { SerialQueue } from '../utils/async/SerialQueue';
 import { DeviceValue } from './DeviceValue';
 import { ERASURE_MARKER, ERASURE_MARKER_KEY } from './erasureMarker';
 import { checkFormatVersion } from './formatVersion';

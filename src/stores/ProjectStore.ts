@@ -163,7 +163,10 @@ export class ProjectStore {
   }
 
   /** Unlike other fields, notes can change after the project is finished. */
-  updateRecordNote(record: AnnotatedRecord, note: string | undefined): Promise<void> {
+  updateRecordNote(
+    record: AnnotatedRecord,
+    note: string | undefined,
+  ): Promise<void> {
     // Rewriting a harvest record would reverse an undo on another device.
     const edit =
       record.kind === 'harvest'

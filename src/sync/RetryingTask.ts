@@ -1,7 +1,7 @@
 import { HOUR_MS } from '../domain/calendar';
 import type { Clock } from '../services/Clock';
 import { ApiError } from '../services/sync/ApiError';
-import { computeBackoffDelay } from '../utils/computeBackoffDelay';
+import { computeBackoffDelay } from '../utils/async/computeBackoffDelay';
 
 const MAX_RETRY_AFTER_MS = 24 * HOUR_MS;
 

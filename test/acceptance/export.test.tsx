@@ -4,7 +4,7 @@ import {
   submitProjectForm,
   submitReading,
 } from '../helpers/actions/userActions';
-import { openExportZip } from '../helpers/openExportZip';
+import { openExportZip } from '../helpers/export/openExportZip';
 import { renderApp } from '../helpers/renderApp';
 
 it('exports a zip that contains both projects and their readings', async () => {

@@ -5,9 +5,9 @@ import type {
   ApiClient,
   RecordEnvelope,
 } from '../../src/services/sync/ApiClient';
-import { createNodeApiClient } from '../helpers/createNodeApiClient';
-import { startDevServer } from '../helpers/devServer';
-import { waitUntil } from '../helpers/processes';
+import { createNodeApiClient } from '../helpers/server/createNodeApiClient';
+import { startDevServer } from '../helpers/server/devServer';
+import { waitUntil } from '../helpers/server/processes';
 
 export const TOMBSTONE = { deleted: true, body: null };
 const fileStore = new MemoryFileStore();

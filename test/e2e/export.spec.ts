@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { clickButton, openApp } from '../helpers/browser/pageActions';
 import { downloadExport } from '../helpers/browser/restore';
-import { openExportZip } from '../helpers/openExportZip';
+import { openExportZip } from '../helpers/export/openExportZip';
 
 test('the downloaded zip holds every project, reading and photo', async ({
   page,

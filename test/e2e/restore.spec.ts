@@ -2,7 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 import { unzipSync, zipSync } from 'fflate';
 import { clickButton, openApp } from '../helpers/browser/pageActions';
 import { selectExportFile, downloadExport } from '../helpers/browser/restore';
-import { openExportZip } from '../helpers/openExportZip';
+import { openExportZip } from '../helpers/export/openExportZip';
 
 async function exportData(page: Page) {
   await clickButton(page, 'Settings');

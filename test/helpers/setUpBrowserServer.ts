@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { SERVER_PORT } from './browserPorts';
-import { startDevServer } from './devServer';
+import { startDevServer } from './server/devServer';
 
 /**
  * Playwright's global setup. Workers are separate processes, so each sign-in

@@ -1,7 +1,7 @@
 import { renderHook } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { useBottomPadding } from '../../src/hooks/useBottomPadding';
+import { useBottomPadding } from '../../src/hooks/layout/useBottomPadding';
 import { hideKeyboard, showKeyboard } from '../helpers/systemEvents';
 
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };

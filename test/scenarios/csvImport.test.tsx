@@ -5,7 +5,7 @@ import {
   selectMenuItem,
   setSwitch,
 } from '../helpers/actions/userActions';
-import { setPickedCsv } from '../helpers/csvImport';
+import { setPickedCsv } from '../helpers/domain/csvImport';
 import { renderApp, renderProjectDetail } from '../helpers/renderApp';
 import { loadLog } from '../helpers/storedProject';
 

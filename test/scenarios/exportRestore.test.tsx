@@ -5,9 +5,9 @@ import {
   submitProjectForm,
   submitReading,
 } from '../helpers/actions/userActions';
-import { appendRecord, replaceEntries } from '../helpers/editExportZip';
+import { appendRecord, replaceEntries } from '../helpers/export/editExportZip';
+import { createExportedProject } from '../helpers/export/restore';
 import { renderApp } from '../helpers/renderApp';
-import { createExportedProject } from '../helpers/restore';
 
 async function selectExportFile({ filePicker }, bytes) {
   filePicker.file = bytes && { name: 'tilth-export.zip', bytes };

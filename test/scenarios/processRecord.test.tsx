@@ -10,9 +10,9 @@ import {
   submitReading,
   typeOnKeypad,
 } from '../helpers/actions/userActions';
-import { createReading, getDayTime } from '../helpers/assessment';
+import { createReading, getDayTime } from '../helpers/domain/assessment';
+import { createDailyLog, createRecipe } from '../helpers/domain/processRecord';
 import { insertProject } from '../helpers/openStores';
-import { createDailyLog, createRecipe } from '../helpers/processRecord';
 import { renderApp, renderProjectDetail } from '../helpers/renderApp';
 
 const WINDROW_LOG = createDailyLog(

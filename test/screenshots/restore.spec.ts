@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { strToU8, zipSync } from 'fflate';
 import { clickButton } from '../helpers/browser/pageActions';
 import { selectExportFile, downloadExport } from '../helpers/browser/restore';
-import { appendRecord } from '../helpers/editExportZip';
+import { appendRecord } from '../helpers/export/editExportZip';
 import { defineScene } from './defineScene';
 
 function eraseRecords() {

@@ -5,9 +5,13 @@ import { BODY_SCHEMAS } from '../../src/domain/records/recordKinds';
 import { getParentDirectory } from '../../src/utils/filePaths';
 import expected from '../fixtures/formats/expected-v1.json';
 import storedValues from '../fixtures/formats/storage-v1.json';
+import {
+  loadUserData,
+  omitTombstones,
+  restoreZip,
+} from '../helpers/export/restore';
 import { loadPhotos, restartApp } from '../helpers/files';
 import { openStores } from '../helpers/openStores';
-import { loadUserData, omitTombstones, restoreZip } from '../helpers/restore';
 
 describe('phone storage in format version 1', () => {
   let phone;

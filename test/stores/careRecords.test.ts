@@ -1,8 +1,8 @@
 import { FAKE_START_TIME } from '../../dev/fakes/createFakeServices';
 import { rankYields } from '../../src/domain/analytics/rankYields';
 import { HOUR_MS } from '../../src/domain/calendar';
+import { openExportZip } from '../helpers/export/openExportZip';
 import { saveHarvest } from '../helpers/harvest';
-import { openExportZip } from '../helpers/openExportZip';
 import { insertProject } from '../helpers/openStores';
 import {
   disconnectDevices,

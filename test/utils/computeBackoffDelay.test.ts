@@ -1,4 +1,4 @@
-import { computeBackoffDelay } from '../../src/utils/computeBackoffDelay';
+import { computeBackoffDelay } from '../../src/utils/async/computeBackoffDelay';
 
 test.each([
   [0, [2000, 4000, 8000, 300_000]],

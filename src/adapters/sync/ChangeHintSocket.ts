@@ -1,6 +1,6 @@
 import type { Clock } from '../../services/Clock';
 import type { ApiSchemas } from '../../services/sync/ApiClient';
-import { computeBackoffDelay } from '../../utils/computeBackoffDelay';
+import { computeBackoffDelay } from '../../utils/async/computeBackoffDelay';
 import { parseJson } from '../../utils/parseJson';
 
 /** The server sends a heartbeat after 25 seconds without another event. */

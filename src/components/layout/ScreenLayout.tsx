@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomPadding } from '../../hooks/layout/useBottomPadding';
 import { useAppStores } from '../../hooks/useAppStores';
-import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { spacingScale } from '../../theme/metrics';
 import { usePalette } from '../../theme/ThemeContext';
 import { Snackbar } from '../overlays/Snackbar';

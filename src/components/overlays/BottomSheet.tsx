@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { useBottomPadding } from '../../hooks/layout/useBottomPadding';
 import { radiusScale, spacingScale } from '../../theme/metrics';
 import { usePalette } from '../../theme/ThemeContext';
 import { IconButton } from '../controls/IconButton';

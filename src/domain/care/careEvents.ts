@@ -1,4 +1,4 @@
-import { CARE_LABELS } from '../../data/careLabels';
+import { CARE_LABELS } from '../../data/care/careLabels';
 import { METHOD_PROFILES } from '../../data/methodProfiles';
 import type { CareType } from '../../types/care';
 import type { LocalDate, Method, Timestamp } from '../../types/compost';

@@ -1,7 +1,7 @@
 import { group, sum } from 'd3-array';
 import { METHOD_PROFILES } from '../../data/methodProfiles';
 import type { Measurement, Timestamp } from '../../types/compost';
-import type { Steps } from '../../utils/steps';
+import type { Steps } from '../../utils/async/steps';
 import { getLocalDate } from '../calendar';
 import type { LogEntry } from '../log/logEntry';
 import type { Project } from '../project/project';

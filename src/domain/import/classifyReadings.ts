@@ -1,5 +1,9 @@
 import { greatest, group, least } from 'd3-array';
-import { scaleProgress, type Steps, visitInSteps } from '../../utils/steps';
+import {
+  scaleProgress,
+  type Steps,
+  visitInSteps,
+} from '../../utils/async/steps';
 import { HOUR_MS } from '../calendar';
 import type { Reading } from '../log/logEntry';
 import { getMaxTempC, getMinTempC } from '../log/probePoints';

@@ -1,4 +1,8 @@
-import { completeSteps, scaleProgress, type Steps } from '../../utils/steps';
+import {
+  completeSteps,
+  scaleProgress,
+  type Steps,
+} from '../../utils/async/steps';
 import { AmbiguityError } from './csvErrors';
 import type { CsvOptions, ParsedCsv } from './csvTypes';
 import { readRows } from './readRows';

@@ -1,6 +1,6 @@
 import { pairs, sum } from 'd3-array';
 import type { Timestamp } from '../../types/compost';
-import { type Steps, visitInSteps } from '../../utils/steps';
+import { type Steps, visitInSteps } from '../../utils/async/steps';
 import { RowError } from './csvErrors';
 import type { ImportedReading, ParsedCsv, SkippedRow } from './csvTypes';
 import type { CsvRow } from './table/csvTable';

@@ -1,4 +1,4 @@
-import { CARE_LABELS, SYMPTOM_LABELS } from '../../data/careLabels';
+import { CARE_LABELS, SYMPTOM_LABELS } from '../../data/care/careLabels';
 import type { Method } from '../../types/compost';
 import type { IconName } from '../../types/icon';
 import { getCareLabel } from '../care/careEvents';

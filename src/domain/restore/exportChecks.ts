@@ -5,7 +5,7 @@ import {
   type ExportManifest,
   manifestSchema,
 } from '../export/exportFormat';
-import { InvalidExportError } from './refusals';
+import { InvalidExportError } from './restoreErrors';
 
 /** The fields that every format version has. */
 const formatSchema = manifestSchema.pick({ format: true, formatVersion: true });

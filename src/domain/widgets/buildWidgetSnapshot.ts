@@ -18,7 +18,7 @@ import { addDays } from '../calendar';
 import type { DisplayFormat } from '../format/displayFormat';
 import { formatDegrees } from '../format/formatQuantities';
 import { compareNames } from '../project/compareByName';
-import { buildProjectUrl } from '../reminders/projectLinks';
+import { buildProjectUrl } from '../project/projectLinks';
 import { abbreviateCountdown } from './shortCountdown';
 import { buildWidgetChart } from './widgetChart';
 

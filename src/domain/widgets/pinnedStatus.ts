@@ -23,7 +23,7 @@ import {
 import type { DisplayFormat } from '../format/displayFormat';
 import { formatCalendarDate, formatClockTime } from '../format/formatDates';
 import { formatDegrees, formatTemperature } from '../format/formatQuantities';
-import { buildProjectUrl } from '../reminders/projectLinks';
+import { buildProjectUrl } from '../project/projectLinks';
 import { abbreviateCountdown } from './shortCountdown';
 
 export const PINNED_NOTIFICATION_ID = 'pinned';

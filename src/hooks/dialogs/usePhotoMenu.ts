@@ -1,7 +1,4 @@
-import {
-  PHOTO_PERMISSION_TEXT,
-  PHOTO_ERROR_TEXT,
-} from '../../data/photoText';
+import { PHOTO_PERMISSION_TEXT, PHOTO_ERROR_TEXT } from '../../data/photoText';
 import type { PhotoDraft } from '../../domain/photos/photoEntries';
 import type { PhotoSource } from '../../services/files/PhotoPicker';
 import { useAppStores } from '../useAppStores';

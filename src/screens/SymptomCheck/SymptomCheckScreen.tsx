@@ -8,7 +8,7 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { ProjectGate } from '../../components/states/ProjectGate';
-import { SYMPTOM_LABELS } from '../../data/careLabels';
+import { SYMPTOM_LABELS } from '../../data/care/careLabels';
 import type { Assessment } from '../../domain/assessment/assessProject';
 import { isSymptomOpen, listSymptoms } from '../../domain/care/symptoms';
 import { useAppNavigation } from '../../hooks/useAppNavigation';

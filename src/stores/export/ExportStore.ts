@@ -6,8 +6,8 @@ import {
 } from '../../domain/export/exportEstimate';
 import type { ExportManifest } from '../../domain/export/exportFormat';
 import type { ProgressOptions } from '../../services/files/ZipArchiver';
-import { SerialQueue } from '../../utils/SerialQueue';
-import { waitUnlessAborted } from '../../utils/waitUnlessAborted';
+import { SerialQueue } from '../../utils/async/SerialQueue';
+import { waitUnlessAborted } from '../../utils/async/waitUnlessAborted';
 import type { CoreStores } from '../createCoreStores';
 import { assertFreeSpace } from '../files/assertFreeSpace';
 import type { PhotoFileStore } from '../files/PhotoFileStore';

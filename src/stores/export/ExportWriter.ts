@@ -26,10 +26,10 @@ import {
   CATALOG_PARTITION_ID,
   type StoredRecord,
 } from '../../storage/storedRecord';
+import { throwIfAborted } from '../../utils/async/throwIfAborted';
+import { waitUnlessAborted } from '../../utils/async/waitUnlessAborted';
 import { getParentDirectory } from '../../utils/filePaths';
 import { splitIntoChunks } from '../../utils/splitIntoChunks';
-import { throwIfAborted } from '../../utils/throwIfAborted';
-import { waitUnlessAborted } from '../../utils/waitUnlessAborted';
 import type { CoreStores } from '../createCoreStores';
 import type { PhotoFileStore } from '../files/PhotoFileStore';
 

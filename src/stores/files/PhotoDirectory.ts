@@ -7,8 +7,8 @@ import {
 } from '../../domain/photos/photoPaths';
 import type { DirectoryEntry, FileStore } from '../../services/files/FileStore';
 import { CATALOG_PARTITION_ID } from '../../storage/storedRecord';
+import { SerialQueue } from '../../utils/async/SerialQueue';
 import { getParentDirectory } from '../../utils/filePaths';
-import { SerialQueue } from '../../utils/SerialQueue';
 import type { DatabaseStore } from '../DatabaseStore';
 import type { TemporaryFiles } from './TemporaryFiles';
 

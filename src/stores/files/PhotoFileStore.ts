@@ -7,7 +7,7 @@ import {
 } from 'mobx';
 import type { Photo } from '../../domain/log/logEntry';
 import type { FileStore } from '../../services/files/FileStore';
-import { SerialQueue } from '../../utils/SerialQueue';
+import { SerialQueue } from '../../utils/async/SerialQueue';
 import type { PhotoDirectory } from './PhotoDirectory';
 import type { TemporaryFiles } from './TemporaryFiles';
 

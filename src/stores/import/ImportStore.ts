@@ -23,7 +23,7 @@ import {
 } from '../../domain/import/planImport';
 import type { CsvTable } from '../../domain/import/table/csvTable';
 import { readTables } from '../../domain/import/table/readTables';
-import { scaleProgress, type Steps } from '../../utils/steps';
+import { scaleProgress, type Steps } from '../../utils/async/steps';
 import type { CoreStores } from '../createCoreStores';
 import type { TemporaryFiles } from '../files/TemporaryFiles';
 import { buildImportEdits } from './buildImportEdits';

@@ -4,7 +4,7 @@ import {
 } from '../../domain/import/importReceipt';
 import type { ImportPlan } from '../../domain/import/planImport';
 import { buildUpsert, type RecordEdit } from '../../storage/RecordWriter';
-import { type Steps, visitInSteps } from '../../utils/steps';
+import { type Steps, visitInSteps } from '../../utils/async/steps';
 
 export function* buildImportEdits(
   { idPrefix, projectId, startChange }: ImportReceipt,

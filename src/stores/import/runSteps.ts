@@ -1,6 +1,6 @@
 import type { Clock } from '../../services/Clock';
 import type { ProgressReporter } from '../../storage/WriteProgress';
-import type { Steps } from '../../utils/steps';
+import type { Steps } from '../../utils/async/steps';
 
 const TIME_SLICE_MS = 40;
 

@@ -1,10 +1,10 @@
 import { action, makeObservable, observableRef, when } from 'mobx';
 import { getLocalDate, getStartOfDay } from '../../domain/calendar';
 import { getUserMessage } from '../../domain/errors';
-import { parseProjectUrl } from '../../domain/reminders/projectLinks';
+import { parseProjectUrl } from '../../domain/project/projectLinks';
 import type { Timestamp } from '../../types/compost';
 import type { NotificationPress } from '../../types/notification';
-import { SerialQueue } from '../../utils/SerialQueue';
+import { SerialQueue } from '../../utils/async/SerialQueue';
 import type { CoreStores } from '../createCoreStores';
 
 /** Without `projectId`, the target is the project list. */

@@ -1,5 +1,5 @@
 import { action, makeObservable, observable } from 'mobx';
-import { SerialQueue } from '../../utils/SerialQueue';
+import { SerialQueue } from '../../utils/async/SerialQueue';
 
 /**
  * Serializes the calls to `reconcileState`. Requests that arrive during a run

@@ -14,11 +14,11 @@ import {
 import {
   MAX_RECORD_BYTE_COUNT,
   InvalidExportError,
-} from '../../domain/restore/refusals';
+} from '../../domain/restore/restoreErrors';
 import type { FileStore } from '../../services/files/FileStore';
 import type { ProgressOptions } from '../../services/files/ZipArchiver';
 import { getRecordKey, type StoredRecord } from '../../storage/storedRecord';
-import { throwIfAborted } from '../../utils/throwIfAborted';
+import { throwIfAborted } from '../../utils/async/throwIfAborted';
 import type { CoreStores } from '../createCoreStores';
 import { assertFreeSpace } from '../files/assertFreeSpace';
 import { parseRecordFile } from './parseRecordFile';

@@ -1,8 +1,8 @@
 import { action, makeObservable, observable, observableRef } from 'mobx';
 import { getUserMessage } from '../../domain/errors';
 import type { ProgressOptions } from '../../services/files/ZipArchiver';
-import { SerialQueue } from '../../utils/SerialQueue';
-import { throwIfAborted } from '../../utils/throwIfAborted';
+import { SerialQueue } from '../../utils/async/SerialQueue';
+import { throwIfAborted } from '../../utils/async/throwIfAborted';
 import type { CoreStores } from '../createCoreStores';
 import type { TemporaryFiles } from '../files/TemporaryFiles';
 import { type ExportContent, ExportReader } from './ExportReader';

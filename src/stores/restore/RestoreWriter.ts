@@ -10,8 +10,8 @@ import {
 } from '../../storage/storedRecord';
 import { convertToRecord } from '../../sync/envelopes';
 import type { PullHooks } from '../../sync/PullHooks';
-import { SerialQueue } from '../../utils/SerialQueue';
-import { throwIfAborted } from '../../utils/throwIfAborted';
+import { SerialQueue } from '../../utils/async/SerialQueue';
+import { throwIfAborted } from '../../utils/async/throwIfAborted';
 import type { CoreStores } from '../createCoreStores';
 import type { PhotoDirectory } from '../files/PhotoDirectory';
 import { type MergePlan, type MergeSource, planMerge } from './planMerge';

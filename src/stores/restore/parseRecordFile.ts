@@ -6,7 +6,7 @@ import {
   isRecordKind,
 } from '../../domain/records/recordKinds';
 import { timestampSchema } from '../../domain/records/valueSchemas';
-import { InvalidExportError } from '../../domain/restore/refusals';
+import { InvalidExportError } from '../../domain/restore/restoreErrors';
 import {
   CATALOG_PARTITION_ID,
   type StoredRecord,

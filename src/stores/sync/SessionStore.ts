@@ -4,7 +4,7 @@ import type { Credentials } from '../../services/sync/ApiClient';
 import type { SyncServices } from '../../services/sync/SyncServices';
 import { DeviceValue } from '../../storage/DeviceValue';
 import { ERASURE_MARKER } from '../../storage/erasureMarker';
-import { SerialQueue } from '../../utils/SerialQueue';
+import { SerialQueue } from '../../utils/async/SerialQueue';
 import type { DatabaseStore } from '../DatabaseStore';
 
 const ownerSchema = z.object({ accountId: z.string(), email: z.string() });

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { timestampSchema } from '../../domain/records/valueSchemas';
 import type { Dismissals } from '../../domain/tasks/task';
 import { DeviceValue } from '../../storage/DeviceValue';
-import { SerialQueue } from '../../utils/SerialQueue';
+import { SerialQueue } from '../../utils/async/SerialQueue';
 import type { CoreStores } from '../createCoreStores';
 import type { UndoAction } from '../FeedbackStore';
 

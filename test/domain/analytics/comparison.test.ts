@@ -1,5 +1,5 @@
 import { comparePeaks } from '../../../src/domain/analytics/comparison';
-import { assessOnDay, createReading } from '../../helpers/assessment';
+import { assessOnDay, createReading } from '../../helpers/domain/assessment';
 
 /** `temperaturesByDay` maps a day of the test calendar to a temperature in °C. */
 function createState(name: string, temperaturesByDay: object, fields = {}) {

@@ -3,7 +3,7 @@ import {
   countProjectsByMethod,
   summarizeProjects,
 } from '../../../src/domain/analytics/summarizeProjects';
-import { assessOnDay, createReading } from '../../helpers/assessment';
+import { assessOnDay, createReading } from '../../helpers/domain/assessment';
 
 function createFinishedState({
   dayCount = 60,

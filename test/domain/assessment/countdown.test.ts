@@ -2,7 +2,11 @@ import {
   formatCountdown,
   formatOverdueDays,
 } from '../../../src/domain/assessment/countdown';
-import { assessOnDay, createTurn, getDayTime } from '../../helpers/assessment';
+import {
+  assessOnDay,
+  createTurn,
+  getDayTime,
+} from '../../helpers/domain/assessment';
 
 describe('countdown', () => {
   it.each([

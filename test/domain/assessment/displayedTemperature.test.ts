@@ -3,7 +3,7 @@ import {
   assessOnDay,
   createReading,
   getDayTime,
-} from '../../helpers/assessment';
+} from '../../helpers/domain/assessment';
 
 const entries = [createReading(29, { tempC: 62 })];
 

@@ -6,7 +6,7 @@ import {
   createReading,
   createSymptom,
   listGuidanceIds,
-} from '../../helpers/assessment';
+} from '../../helpers/domain/assessment';
 
 const FIRE_POINT_READING = createReading(3, combineProbePoints([85, 55], 52));
 

@@ -8,7 +8,7 @@ import {
   createTurn,
   getDayTime,
   listGuidanceIds,
-} from '../../helpers/assessment';
+} from '../../helpers/domain/assessment';
 
 describe('guidance for a hot project below range', () => {
   const cooledEntries = [

@@ -12,7 +12,7 @@ import {
   createSymptom,
   getDayTime,
   listGuidanceIds,
-} from '../../helpers/assessment';
+} from '../../helpers/domain/assessment';
 
 const PROPERTY_OPTIONS = { seed: 20270515, numRuns: 2000 };
 const TURN_PATTERN = /\b(turn|spin|rotat|stir|mix|remix|fork|tumbl)/i;

@@ -2,7 +2,7 @@ import {
   assessOnDay,
   createReading,
   getDayTime,
-} from '../../helpers/assessment';
+} from '../../helpers/domain/assessment';
 
 describe('status', () => {
   it.each([

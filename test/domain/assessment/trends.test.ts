@@ -6,7 +6,7 @@ import {
   createReading,
   createTurn,
   getDayTime,
-} from '../../helpers/assessment';
+} from '../../helpers/domain/assessment';
 
 const LAST_DAY = 10;
 

@@ -8,7 +8,7 @@ import {
   assessOnDay,
   createCareEvent,
   getDayTime,
-} from '../../helpers/assessment';
+} from '../../helpers/domain/assessment';
 
 const FILLING = { isFilling: true };
 const FULL_ON_DAY_20 = { isFilling: false, filledAt: getDayTime(20) };

@@ -7,7 +7,7 @@ import {
   createSymptom,
   getDayTime,
   listGuidanceIds,
-} from '../../helpers/assessment';
+} from '../../helpers/domain/assessment';
 
 function getCauseId(symptomId: string, assessment) {
   const symptom = listSymptoms(assessment.project).find(

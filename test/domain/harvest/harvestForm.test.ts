@@ -5,7 +5,7 @@ import {
   assessOnDay,
   createReading,
   getDayTime,
-} from '../../helpers/assessment';
+} from '../../helpers/domain/assessment';
 
 const US_FORMAT = { ...METRIC_FORMAT, unitSystem: 'us' };
 

@@ -1,4 +1,4 @@
-import { parseLines, parseLocalTime } from '../../helpers/csvImport';
+import { parseLines, parseLocalTime } from '../../helpers/domain/csvImport';
 
 const takenAt = parseLocalTime('2027-05-01');
 

@@ -1,6 +1,6 @@
 import { range } from 'd3-array';
 import { parseReadingsCsv } from '../../../src/domain/import/parseReadingsCsv';
-import { parseLines, parseLocalTime } from '../../helpers/csvImport';
+import { parseLines, parseLocalTime } from '../../helpers/domain/csvImport';
 
 const HEADER = 'Date,Temp (°C),Moisture,Notes';
 const CLEAN_TEXT = `${HEADER}\n2027-05-01 08:30,55.5,50,Turned\n2027-05-02 08:30,61,,\n`;

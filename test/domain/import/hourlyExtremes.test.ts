@@ -2,9 +2,9 @@ import { mean, range } from 'd3-array';
 import fc from 'fast-check';
 import { MINUTE_MS } from '../../../src/domain/calendar';
 import { buildPreview } from '../../../src/domain/import/buildPreview';
-import { completeSteps } from '../../../src/utils/steps';
-import { parseLocalTime } from '../../helpers/csvImport';
-import { buildRecord } from '../../helpers/processRecord';
+import { completeSteps } from '../../../src/utils/async/steps';
+import { parseLocalTime } from '../../helpers/domain/csvImport';
+import { buildRecord } from '../../helpers/domain/processRecord';
 
 const START_TIME = parseLocalTime('2027-05-01T23:00');
 

@@ -1,4 +1,4 @@
-import { parseLines, parseWithAnswer } from '../../helpers/csvImport';
+import { parseLines, parseWithAnswer } from '../../helpers/domain/csvImport';
 
 function listTemperatures({ readings }) {
   return readings.map(({ tempC }) => tempC);

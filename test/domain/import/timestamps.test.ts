@@ -2,7 +2,7 @@ import {
   parseLines,
   parseLocalTime,
   parseWithAnswer,
-} from '../../helpers/csvImport';
+} from '../../helpers/domain/csvImport';
 
 function buildLines(dateCells: string[]) {
   return ['Date;Temp °C', ...dateCells.map((cell) => `${cell};60`)];

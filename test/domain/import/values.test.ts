@@ -2,7 +2,7 @@ import {
   parseLines,
   parseLocalTime,
   parseWithAnswer,
-} from '../../helpers/csvImport';
+} from '../../helpers/domain/csvImport';
 
 const takenAt = parseLocalTime('2027-05-01');
 

@@ -1,6 +1,9 @@
 import { METRIC_FORMAT } from '../../../dev/fakes/createFakeServices';
 import { describeEntry } from '../../../src/domain/log/describeEntry';
-import { createCareEvent, createReading } from '../../helpers/assessment';
+import {
+  createCareEvent,
+  createReading,
+} from '../../helpers/domain/assessment';
 
 it('lists the probe points of a reading in the display unit', () => {
   const reading = createReading(1, { tempC: 60, probeTempsC: [55, 60, 65] });

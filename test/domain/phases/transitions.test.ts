@@ -4,7 +4,7 @@ import {
   getSuggestedAction,
 } from '../../../src/domain/phases/transitions';
 import { METHODS } from '../../../src/types/compost';
-import { assessOnDay } from '../../helpers/assessment';
+import { assessOnDay } from '../../helpers/domain/assessment';
 
 const PHASES = ['active', 'curing', 'soilIntegration', 'finished'];
 

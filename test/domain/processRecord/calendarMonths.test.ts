@@ -1,6 +1,9 @@
 import { METRIC_FORMAT } from '../../../dev/fakes/createFakeServices';
 import { groupIntoMonths } from '../../../src/domain/processRecord/calendarMonths';
-import { buildRecord, createDailyLog } from '../../helpers/processRecord';
+import {
+  buildRecord,
+  createDailyLog,
+} from '../../helpers/domain/processRecord';
 
 it.each([
   ['Monday', 0, METRIC_FORMAT],

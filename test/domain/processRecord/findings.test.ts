@@ -6,7 +6,7 @@ import {
   buildRecord,
   createDailyLog,
   createRecipe,
-} from '../../helpers/processRecord';
+} from '../../helpers/domain/processRecord';
 
 function getFinding(title: string, entries, options = {}) {
   return listFindings(buildRecord(entries, options), METRIC_FORMAT, (date) =>

@@ -7,8 +7,8 @@ import {
   createReading,
   createTurn,
   getDayTime,
-} from '../../helpers/assessment';
-import { buildRecord } from '../../helpers/processRecord';
+} from '../../helpers/domain/assessment';
+import { buildRecord } from '../../helpers/domain/processRecord';
 
 function createLoggerReadings(count: number, fields = {}) {
   return range(count).map((index) =>

@@ -1,6 +1,9 @@
 import { TEMPERATURE_UNITS } from '../../../src/domain/format/units';
-import { createReading } from '../../helpers/assessment';
-import { buildRecord, createDailyLog } from '../../helpers/processRecord';
+import { createReading } from '../../helpers/domain/assessment';
+import {
+  buildRecord,
+  createDailyLog,
+} from '../../helpers/domain/processRecord';
 
 function listStatuses(entries, options = {}) {
   return buildRecord(entries, options).days.map((day) => day.status);

@@ -1,6 +1,9 @@
 import { HOUR_MS } from '../../../src/domain/calendar';
-import { createReading, getDayTime } from '../../helpers/assessment';
-import { buildRecord, createDailyLog } from '../../helpers/processRecord';
+import { createReading, getDayTime } from '../../helpers/domain/assessment';
+import {
+  buildRecord,
+  createDailyLog,
+} from '../../helpers/domain/processRecord';
 
 it('counts nothing in an empty log', () => {
   expect(buildRecord([])).toMatchObject({

@@ -1,6 +1,9 @@
 import { METRIC_FORMAT } from '../../../dev/fakes/createFakeServices';
 import { defineAmountForm } from '../../../src/domain/recipes/amountForm';
-import { createItem, US_UNITS_FORMAT } from '../../helpers/recipeFixtures';
+import {
+  createItem,
+  US_UNITS_FORMAT,
+} from '../../helpers/domain/recipeFixtures';
 
 describe('defineAmountForm', () => {
   const ingredient = createItem({ densityKgM3: 500 });

@@ -1,6 +1,6 @@
 import { createPresetItem } from '../../../dev/samples/recipeSample';
 import { analyzeMix } from '../../../src/domain/recipes/analyzeMix';
-import { createItem } from '../../helpers/recipeFixtures';
+import { createItem } from '../../helpers/domain/recipeFixtures';
 
 it.each([
   [19.4, 19, 'nitrogenRich'],

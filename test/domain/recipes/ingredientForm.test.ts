@@ -1,6 +1,6 @@
 import { METRIC_FORMAT } from '../../../dev/fakes/createFakeServices';
 import { defineIngredientForm } from '../../../src/domain/recipes/ingredientForm';
-import { US_UNITS_FORMAT } from '../../helpers/recipeFixtures';
+import { US_UNITS_FORMAT } from '../../helpers/domain/recipeFixtures';
 
 function parseValues(values, format = METRIC_FORMAT) {
   const { schema, initialValues } = defineIngredientForm(format);

@@ -3,7 +3,10 @@ import {
   formatAmount,
   stepAmount,
 } from '../../../src/domain/recipes/itemAmounts';
-import { createItem, US_UNITS_FORMAT } from '../../helpers/recipeFixtures';
+import {
+  createItem,
+  US_UNITS_FORMAT,
+} from '../../helpers/domain/recipeFixtures';
 
 describe('formatAmount', () => {
   it.each([

@@ -1,6 +1,6 @@
 import { searchIngredients } from '../../../src/domain/recipes/searchIngredients';
 import { ingredientBodySchema } from '../../../src/domain/records/recipeSchemas';
-import { createItem } from '../../helpers/recipeFixtures';
+import { createItem } from '../../helpers/domain/recipeFixtures';
 
 function listResults(query, customIngredients = []) {
   return searchIngredients(query, customIngredients).flatMap(

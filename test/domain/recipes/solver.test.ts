@@ -7,7 +7,7 @@ import {
   solveForRatio,
 } from '../../../src/domain/recipes/solver';
 import { MAX_RECIPE_ITEM_COUNT } from '../../../src/domain/records/recipeSchemas';
-import { createItem } from '../../helpers/recipeFixtures';
+import { createItem } from '../../helpers/domain/recipeFixtures';
 
 const GRASS = createPresetItem('grassClippings', 10);
 const STRAW = getPresetIngredient('straw');

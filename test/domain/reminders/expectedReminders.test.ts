@@ -16,7 +16,7 @@ import {
   createReading,
   createTurn,
   getDayTime,
-} from '../../helpers/assessment';
+} from '../../helpers/domain/assessment';
 
 function listReminders(kind: string, assessments, settings = {}) {
   return listExpectedReminders(assessments.flatMap(listDueTasks), {

@@ -10,7 +10,7 @@ import {
   createSymptom,
   createTurn,
   getDayTime,
-} from '../../helpers/assessment';
+} from '../../helpers/domain/assessment';
 
 function createForecast(fields: object) {
   return {

@@ -7,7 +7,7 @@ import {
   assessOnDay,
   createReading,
   getDayTime,
-} from '../../helpers/assessment';
+} from '../../helpers/domain/assessment';
 
 function buildProjects(...assessments) {
   return buildWidgetSnapshot(

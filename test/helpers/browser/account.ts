@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { existsSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
-import { waitUntil } from '../processes';
+import { waitUntil } from '../server/processes';
 import { clickButton, dismissSnackbar } from './pageActions';
 
 /** All tests share one server, so each needs an account of its own. */

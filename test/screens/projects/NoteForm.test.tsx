@@ -6,7 +6,9 @@ it('keeps a note that arrived while the untouched form was open', async () => {
   const { stores, projectId } = await renderProjectDetail({ note: 'Old' });
   const { projects } = stores;
   await selectMenuItem('Edit note');
-  await act(() => projects.updateRecordNote(projects.getProject(projectId), 'New'));
+  await act(() =>
+    projects.updateRecordNote(projects.getProject(projectId), 'New'),
+  );
 
   await pressButton('Save');
 

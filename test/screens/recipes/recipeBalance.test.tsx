@@ -9,7 +9,7 @@ import {
   selectOption,
   setSwitch,
 } from '../../helpers/actions/userActions';
-import { createItem } from '../../helpers/recipeFixtures';
+import { createItem } from '../../helpers/domain/recipeFixtures';
 
 async function renderBalance(items) {
   await renderSavedRecipe(items);

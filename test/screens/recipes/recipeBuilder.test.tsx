@@ -9,7 +9,10 @@ import {
   submitAmount,
 } from '../../helpers/actions/recipeActions';
 import { fillField, pressButton } from '../../helpers/actions/userActions';
-import { createItem, US_UNITS_FORMAT } from '../../helpers/recipeFixtures';
+import {
+  createItem,
+  US_UNITS_FORMAT,
+} from '../../helpers/domain/recipeFixtures';
 
 const STRAW = createPresetItem('straw', 2);
 

@@ -4,13 +4,13 @@ import { createFarmSample } from '../../../dev/samples/farmSample';
 import { GARDEN_SAMPLE } from '../../../dev/samples/gardenSample';
 import { loadSample } from '../../../dev/samples/loadSample';
 import { getPhotoFileName } from '../../../src/domain/photos/photoPaths';
+import { openExportZip } from '../../helpers/export/openExportZip';
 import {
   insertPhoto,
   insertRemotePhoto,
   restartApp,
   writeSyncedRecord,
 } from '../../helpers/files';
-import { openExportZip } from '../../helpers/openExportZip';
 import { insertProject, openStores } from '../../helpers/openStores';
 import {
   openSignedInDevice,

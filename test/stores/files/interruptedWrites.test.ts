@@ -2,8 +2,8 @@ import {
   getPhotoFileName,
   getPhotoPath,
 } from '../../../src/domain/photos/photoPaths';
+import { openExportZip } from '../../helpers/export/openExportZip';
 import { insertPhoto, restartApp } from '../../helpers/files';
-import { openExportZip } from '../../helpers/openExportZip';
 import { insertProject, openStores } from '../../helpers/openStores';
 import { waitForIdle } from '../../helpers/syncDevices';
 

@@ -1,7 +1,7 @@
 import { FAKE_START_TIME } from '../../../dev/fakes/createFakeServices';
 import { buildLoggerCsv } from '../../../dev/samples/buildLoggerCsv';
 import { listUndoableImports } from '../../../src/domain/import/importReceipt';
-import { parseLocalTime, setPickedCsv } from '../../helpers/csvImport';
+import { parseLocalTime, setPickedCsv } from '../../helpers/domain/csvImport';
 import { restartApp } from '../../helpers/files';
 import { insertProject, TODAY } from '../../helpers/openStores';
 import { loadLog } from '../../helpers/storedProject';

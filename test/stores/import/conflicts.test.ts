@@ -1,5 +1,5 @@
 import { buildUpsert } from '../../../src/storage/RecordWriter';
-import { setPickedCsv } from '../../helpers/csvImport';
+import { setPickedCsv } from '../../helpers/domain/csvImport';
 import { restartApp } from '../../helpers/files';
 import { loadLog } from '../../helpers/storedProject';
 import {

@@ -1,5 +1,5 @@
 import { planImport } from '../../../src/domain/import/planImport';
-import { setPickedCsv } from '../../helpers/csvImport';
+import { setPickedCsv } from '../../helpers/domain/csvImport';
 import { insertProject, openStores } from '../../helpers/openStores';
 
 export const CSV_TEXT = 'Date,Temp °C\n2027-05-01,55\n2027-05-02,61';

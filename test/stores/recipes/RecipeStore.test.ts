@@ -1,6 +1,6 @@
 import { defineRecipeForm } from '../../../src/domain/recipes/recipeForm';
+import { createItem } from '../../helpers/domain/recipeFixtures';
 import { openStores } from '../../helpers/openStores';
-import { createItem } from '../../helpers/recipeFixtures';
 
 const HOPS = {
   name: 'Spent hops',

@@ -1,12 +1,12 @@
 import { buildUpsert } from '../../../src/storage/RecordWriter';
-import { loadPhotos } from '../../helpers/files';
-import { openStores } from '../../helpers/openStores';
 import {
   createExportedProject,
   exportZip,
   loadUserData,
   restoreZip,
-} from '../../helpers/restore';
+} from '../../helpers/export/restore';
+import { loadPhotos } from '../../helpers/files';
+import { openStores } from '../../helpers/openStores';
 import { openSignedInDevice } from '../../helpers/syncDevices';
 import {
   deleteOnlyProject,

@@ -1,12 +1,12 @@
-import { restartApp } from '../../helpers/files';
-import { openStores } from '../../helpers/openStores';
 import {
   createExportedProject,
   exportZip,
   loadUserData,
   restoreZip,
   selectZip,
-} from '../../helpers/restore';
+} from '../../helpers/export/restore';
+import { restartApp } from '../../helpers/files';
+import { openStores } from '../../helpers/openStores';
 import { buildReadingInserts } from '../../helpers/storedProject';
 import { waitForIdle } from '../../helpers/syncDevices';
 

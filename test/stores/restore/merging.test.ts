@@ -1,15 +1,18 @@
 import { buildDeletion, buildInsert } from '../../../src/storage/RecordWriter';
-import { appendRecord, replaceEntries } from '../../helpers/editExportZip';
-import { writeSyncedRecord } from '../../helpers/files';
-import { openExportZip } from '../../helpers/openExportZip';
-import { insertProject, openStores } from '../../helpers/openStores';
+import {
+  appendRecord,
+  replaceEntries,
+} from '../../helpers/export/editExportZip';
+import { openExportZip } from '../../helpers/export/openExportZip';
 import {
   createExportedProject,
   exportZip,
   loadUserData,
   restoreZip,
   selectZip,
-} from '../../helpers/restore';
+} from '../../helpers/export/restore';
+import { writeSyncedRecord } from '../../helpers/files';
+import { insertProject, openStores } from '../../helpers/openStores';
 import {
   insertReading,
   listProjectNames,

@@ -1,11 +1,11 @@
 import { HOUR_MS } from '../../../src/domain/calendar';
 import { buildDeletion, buildInsert } from '../../../src/storage/RecordWriter';
-import { openStores } from '../../helpers/openStores';
 import {
   createExportedProject,
   exportZip,
   restoreZip,
-} from '../../helpers/restore';
+} from '../../helpers/export/restore';
+import { openStores } from '../../helpers/openStores';
 import {
   disconnectDevices,
   insertReading,

@@ -1,10 +1,13 @@
 import { strToU8, zipSync } from 'fflate';
 import { getPhotoFileName } from '../../../src/domain/photos/photoPaths';
-import { MAX_RECORD_BYTE_COUNT } from '../../../src/domain/restore/refusals';
-import { appendRecord, replaceEntries } from '../../helpers/editExportZip';
-import { openExportZip } from '../../helpers/openExportZip';
+import { MAX_RECORD_BYTE_COUNT } from '../../../src/domain/restore/restoreErrors';
+import {
+  appendRecord,
+  replaceEntries,
+} from '../../helpers/export/editExportZip';
+import { openExportZip } from '../../helpers/export/openExportZip';
+import { createExportedProject, selectZip } from '../../helpers/export/restore';
 import { openStores } from '../../helpers/openStores';
-import { createExportedProject, selectZip } from '../../helpers/restore';
 import { waitForIdle } from '../../helpers/syncDevices';
 
 let newPhone, projectId, photo, zip;

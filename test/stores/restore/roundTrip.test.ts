@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { UserFacingError } from '../../../src/domain/errors';
 import { getPhotoPath } from '../../../src/domain/photos/photoPaths';
-import { insertProject, openStores } from '../../helpers/openStores';
 import {
   exportZip,
   loadUserData,
   omitTombstones,
   restoreZip,
-} from '../../helpers/restore';
+} from '../../helpers/export/restore';
+import { insertProject, openStores } from '../../helpers/openStores';
 import { insertPhoto } from '../../helpers/syncDevices';
 import { saveRandomEdit } from '../../sync/simulation/saveRandomEdit';
 import { SeededRandom } from '../../sync/simulation/SeededRandom';

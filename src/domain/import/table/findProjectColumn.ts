@@ -1,4 +1,8 @@
-import { scaleProgress, type Steps, visitInSteps } from '../../../utils/steps';
+import {
+  scaleProgress,
+  type Steps,
+  visitInSteps,
+} from '../../../utils/async/steps';
 import type { TimeColumns } from '../time/selectTimeColumns';
 import { type ColumnRole, findStatedUnit, hasOtherUnit } from './columnRoles';
 import { type CsvColumn, type CsvRow, getCell } from './csvTable';

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import type { Steps } from '../../../utils/steps';
+import type { Steps } from '../../../utils/async/steps';
 import { UserFacingError } from '../../errors';
 import type { CsvTable } from './csvTable';
 import { findHeader } from './findHeader';

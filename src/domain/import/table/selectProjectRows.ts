@@ -1,5 +1,5 @@
+import { type Steps, visitInSteps } from '../../../utils/async/steps';
 import { formatCount } from '../../../utils/formatCount';
-import { type Steps, visitInSteps } from '../../../utils/steps';
 import { unescapeFormula } from '../../export/readingsCsv';
 import { AmbiguityError, quoteCell } from '../csvErrors';
 import type { CsvChoice, CsvOptions } from '../csvTypes';

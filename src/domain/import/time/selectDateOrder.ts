@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { type Steps, visitInSteps } from '../../../utils/steps';
+import { type Steps, visitInSteps } from '../../../utils/async/steps';
 import { formatUtcDate } from '../../calendar';
 import { AmbiguityError, quoteCell } from '../csvErrors';
 import type { CsvQuestion, DateOrder } from '../csvTypes';

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { ActionButton } from '../../../components/controls/ActionButton';
 import { AdviceCard } from '../../../components/display/AdviceCard';
-import { CARE_LABELS } from '../../../data/careLabels';
+import { CARE_LABELS } from '../../../data/care/careLabels';
 import type { Assessment } from '../../../domain/assessment/assessProject';
 import {
   getGuidanceText,

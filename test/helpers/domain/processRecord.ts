@@ -1,7 +1,7 @@
 import { mean } from 'd3-array';
-import { compareEntries } from '../../src/domain/log/logEntry';
-import { buildProcessRecord } from '../../src/domain/processRecord/processRecord';
-import { getProcessRule } from '../../src/domain/processRecord/processRules';
+import { compareEntries } from '../../../src/domain/log/logEntry';
+import { buildProcessRecord } from '../../../src/domain/processRecord/processRecord';
+import { getProcessRule } from '../../../src/domain/processRecord/processRules';
 import { createReading, createTurn } from './assessment';
 
 /** One element per day: a temperature, probe points, or null for no reading. */

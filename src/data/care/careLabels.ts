@@ -1,5 +1,5 @@
-import type { CareType, SymptomId } from '../types/care';
-import type { IconName } from '../types/icon';
+import type { CareType, SymptomId } from '../../types/care';
+import type { IconName } from '../../types/icon';
 
 interface IconLabel {
   label: string;

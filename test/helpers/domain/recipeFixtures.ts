@@ -1,5 +1,5 @@
-import { METRIC_FORMAT } from '../../dev/fakes/createFakeServices';
-import type { RecipeItem } from '../../src/domain/records/recipeSchemas';
+import { METRIC_FORMAT } from '../../../dev/fakes/createFakeServices';
+import type { RecipeItem } from '../../../src/domain/records/recipeSchemas';
 
 export const US_UNITS_FORMAT = { ...METRIC_FORMAT, unitSystem: 'us' } as const;
 

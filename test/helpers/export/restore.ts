@@ -1,6 +1,6 @@
-import { insertPhoto } from './files';
-import { insertProject, openStores } from './openStores';
-import { type Device, loadEnvelopes, waitForIdle } from './syncDevices';
+import { insertPhoto } from '../files';
+import { insertProject, openStores } from '../openStores';
+import { type Device, loadEnvelopes, waitForIdle } from '../syncDevices';
 
 export async function exportZip({ stores, services }: Device) {
   await waitForIdle();

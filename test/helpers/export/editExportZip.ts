@@ -1,5 +1,5 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
-import { getRecordFileName } from '../../src/domain/export/exportFormat';
+import { getRecordFileName } from '../../../src/domain/export/exportFormat';
 import { openExportZip } from './openExportZip';
 
 /** Replaces entries by name: bytes as they are, other values as JSON. Undefined removes. */

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
-import type { FakeServices } from '../../dev/fakes/createFakeServices';
-import { parseReadingsCsv } from '../../src/domain/import/parseReadingsCsv';
+import type { FakeServices } from '../../../dev/fakes/createFakeServices';
+import { parseReadingsCsv } from '../../../src/domain/import/parseReadingsCsv';
 
 export function parseLines(lines: string[], options = {}) {
   return parseReadingsCsv(lines.join('\n'), options);

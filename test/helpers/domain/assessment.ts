@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
-import { assessProject } from '../../src/domain/assessment/assessProject';
-import { addDays } from '../../src/domain/calendar';
-import { summarizeLog } from '../../src/domain/log/logSummary';
-import { composeProject } from '../../src/domain/project/project';
+import { assessProject } from '../../../src/domain/assessment/assessProject';
+import { addDays } from '../../../src/domain/calendar';
+import { summarizeLog } from '../../../src/domain/log/logSummary';
+import { composeProject } from '../../../src/domain/project/project';
 
 const START_DATE = '2027-03-01';
 
