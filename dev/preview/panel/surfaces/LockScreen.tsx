@@ -26,13 +26,11 @@ function listWidgetProps({
 }: FakeReminderServices): WidgetProps[] {
   return (widgets.snapshot?.projects ?? [])
     .flatMap((project) =>
-      project.days
-        .slice(0, 1)
-        .map((day) => ({
-          project,
-          day,
-          onClick: () => links.emitUrl(project.url),
-        })),
+      project.days.slice(0, 1).map((day) => ({
+        project,
+        day,
+        onClick: () => links.emitUrl(project.url),
+      })),
     )
     .sort(
       (first, second) =>
