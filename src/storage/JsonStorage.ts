@@ -66,6 +66,15 @@ export class JsonStorage {
     return Boolean(texts[key]);
   }
 
+  async findStoredKeys(keys: string[]): Promise<Set<string>> {
+    const storedKeys = new Set<string>();
+    for (const chunk of splitIntoChunks(keys, MAX_KEYS_PER_CALL)) {
+      const texts = await this.storage.getMany(chunk);
+      chunk.filter((key) => texts[key]).forEach((key) => storedKeys.add(key));
+    }
+    return storedKeys;
+  }
+
   async listKeys(prefix: string): Promise<string[]> {
     const keys = await this.storage.getAllKeys();
     return keys.filter((key) => key.startsWith(prefix));

@@ -30,15 +30,20 @@ describe('persistence', () => {
     ]);
   });
 
-  it('hides a multi-call write that failed before its last call', async () => {
-    const { stores, storage, projectId, restartApp } =
-      await openStoredProject(3);
-    storage.remainingWriteCount = 2;
-    await expect(
-      stores.writer.saveEdits(buildReadingInserts(projectId, 41_000)),
-    ).rejects.toThrow();
-    expect(await loadLog(await restartApp(), projectId)).toHaveLength(3);
-  });
+  it.each([0, 3])(
+    'hides a multi-call write to a log of %i entries that failed before its last call',
+    async (entryCount) => {
+      const { stores, storage, projectId, restartApp } =
+        await openStoredProject(entryCount);
+      storage.remainingWriteCount = 2;
+      await expect(
+        stores.writer.saveEdits(buildReadingInserts(projectId, 41_000)),
+      ).rejects.toThrow();
+      expect(await loadLog(await restartApp(), projectId)).toHaveLength(
+        entryCount,
+      );
+    },
+  );
 
   it('stores every one of several concurrent writes', async () => {
     const { stores, projectId, restartApp } = await openStoredProject(0);

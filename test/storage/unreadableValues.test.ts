@@ -30,6 +30,22 @@ describe.each(['{"truncated', '42', '[null]'])(
   },
 );
 
+describe('a missing header', () => {
+  it('of a log hides no entry', async () => {
+    const { storage, projectId, restartApp } = await openStoredProject(120);
+    storage.values.delete(`header/${projectId}`);
+    expect(await loadLog(await restartApp(), projectId)).toHaveLength(120);
+  });
+
+  it('of the catalog hides no project', async () => {
+    const { storage, projectId, restartApp } = await openStoredProject(1);
+    storage.values.delete('header/catalog');
+    expect((await restartApp()).catalog.listIds('project')).toEqual([
+      projectId,
+    ]);
+  });
+});
+
 describe('an unreadable header', () => {
   it('of a log is rebuilt from the pages', async () => {
     const { stores, storage, projectId, restartApp } =

@@ -70,20 +70,29 @@ export class PartitionStorage {
   constructor(private readonly storage: JsonStorage) {}
 
   /**
-   * Omits partitions that do not exist. An unreadable header is replaced by
-   * one with `summaryVersion` 0, which makes the caller rebuild it.
+   * Omits partitions that do not exist. A lost or unreadable header is replaced
+   * by one with `summaryVersion` 0, which makes the caller rebuild it.
    */
   async readHeaders(
     partitionIds: string[],
   ): Promise<Map<string, PartitionHeader>> {
     const keys = partitionIds.map((id) => HEADER_PREFIX + id);
     const results = await this.storage.readValues(keys, isHeader);
+    // A first page is stored with its header, so one without it shows a loss.
+    const orphanedPageKeys = await this.storage.findStoredKeys(
+      partitionIds
+        .filter((_, index) => results[index]?.status === 'missing')
+        .map((id) => getPageKey(id, 0)),
+    );
     const headers = new Map<string, PartitionHeader>();
     for (const [index, partitionId] of partitionIds.entries()) {
       const result = results[index];
       if (result?.status === 'found') {
         headers.set(partitionId, result.value);
-      } else if (result?.status === 'unreadable') {
+      } else if (
+        result?.status === 'unreadable' ||
+        orphanedPageKeys.has(getPageKey(partitionId, 0))
+      ) {
         const pageKeys = await this.storage.listKeys(
           `${PAGE_PREFIX}${partitionId}/`,
         );
@@ -132,7 +141,8 @@ export class PartitionStorage {
         JSON.stringify(header),
       ]);
       for (const [pageIndex, text] of pageTexts) {
-        const target = pageIndex < storedPageCount ? visibleEntries : newPages;
+        const isVisible = pageIndex === 0 || pageIndex < storedPageCount;
+        const target = isVisible ? visibleEntries : newPages;
         target.push([getPageKey(partitionId, pageIndex), text]);
       }
     }
